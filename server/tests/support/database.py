@@ -1,0 +1,34 @@
+import os
+import secrets
+from contextlib import contextmanager
+from pathlib import Path
+
+import psycopg
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import make_url
+
+ALEMBIC_CONFIG = Config(Path(__file__).parents[2] / "alembic.ini")
+
+
+def configure_test_environment():
+    """Point the settings at a database of this process's own, on the server of DATABASE_URL."""
+    url = make_url(os.environ["DATABASE_URL"]).set(database=f"tillstead_test_{os.getpid()}")
+    os.environ["DATABASE_URL"] = url.render_as_string(hide_password=False)
+    os.environ["SECRET_KEY"] = secrets.token_hex(32)
+    os.environ["PASSWORD_HASH_ROUNDS"] = "4"
+
+
+@contextmanager
+def create_migrated_database():
+    url = os.environ["DATABASE_URL"]
+    name = make_url(url).database
+    with psycopg.connect(url, dbname="postgres", autocommit=True) as connection:
+        connection.execute(f"DROP DATABASE IF EXISTS {name}")
+        connection.execute(f"CREATE DATABASE {name}")
+        connection.execute(f"ALTER DATABASE {name} SET synchronous_commit = off")
+        try:
+            command.upgrade(ALEMBIC_CONFIG, "head")
+            yield
+        finally:
+            connection.execute(f"DROP DATABASE {name} WITH (FORCE)")

@@ -1,0 +1,73 @@
+import datetime as dt
+from collections.abc import Iterable
+from decimal import Decimal
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from tillstead.accounting.models import AccountKey
+from tillstead.balances.models import BalanceMovement, CashMovement, TenderMethod
+from tillstead.contacts.models import Contact
+from tillstead.core.database import insert_rows
+
+
+class CashChange(NamedTuple):
+    pos_id: UUID
+    method: TenderMethod
+    amount: Decimal
+
+
+def get_cash_account_key(method: TenderMethod) -> AccountKey:
+    return AccountKey.CASH if method is TenderMethod.CASH else AccountKey.BANK
+
+
+def write_cash_movements(
+    session: Session,
+    changes: Iterable[CashChange],
+    *,
+    business_id: UUID,
+    date: dt.date,
+    document_id: UUID | None = None,
+    compensation_entry_id: UUID | None = None,
+    is_reversal: bool = False,
+) -> None:
+    """Write one movement per non-zero change. A reversal negates the amounts."""
+    rows = [
+        {
+            "business_id": business_id,
+            "pos_id": change.pos_id,
+            "date": date,
+            "method": change.method,
+            "amount": -change.amount if is_reversal else change.amount,
+            "is_reversal": is_reversal,
+            "document_id": document_id,
+            "compensation_entry_id": compensation_entry_id,
+        }
+        for change in changes
+        if change.amount
+    ]
+    insert_rows(session, CashMovement, rows)
+
+
+def write_balance_movement(
+    session: Session,
+    contact: Contact,
+    amount: Decimal,
+    *,
+    pos_id: UUID,
+    date: dt.date,
+    document_id: UUID,
+    is_reversal: bool = False,
+) -> None:
+    row = {
+        "business_id": contact.business_id,
+        "pos_id": pos_id,
+        "contact_id": contact.id,
+        "contact_type": contact.type,
+        "date": date,
+        "amount": -amount if is_reversal else amount,
+        "is_reversal": is_reversal,
+        "document_id": document_id,
+    }
+    insert_rows(session, BalanceMovement, [row] if amount else [])

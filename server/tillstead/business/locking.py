@@ -1,0 +1,17 @@
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from tillstead.business.models import Business
+from tillstead.core.database import acquire_advisory_lock
+
+
+def lock_business(session: Session, business_id: UUID, *, is_shared: bool) -> Business:
+    """Take the business lock, before any row lock, and return the current settings.
+
+    Whatever saves a document or moves stock or money takes it shared. A change to the conditions
+    of posting (financial mode, lock date, deactivation) takes it exclusive, and so waits for the
+    posts in flight.
+    """
+    acquire_advisory_lock(session, f"business:{business_id}", is_shared=is_shared)
+    return session.get_one(Business, business_id, populate_existing=True)

@@ -1,0 +1,25 @@
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index, column, func
+from sqlalchemy.orm import Mapped, mapped_column
+
+from tillstead.core.models import Record
+
+
+class ContactType(StrEnum):
+    CUSTOMER = "customer"
+    SUPPLIER = "supplier"
+
+
+class Contact(Record):
+    __tablename__ = "contacts"
+    __table_args__ = (Index("ix_contacts_name", "business_id", func.lower(column("name")), "id"),)
+
+    type: Mapped[ContactType]
+    name: Mapped[str]
+    phone: Mapped[str | None]
+    email: Mapped[str | None]
+    tax_number: Mapped[str | None]
+    agent_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"), index=True)
+    active: Mapped[bool] = mapped_column(default=True)

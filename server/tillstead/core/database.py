@@ -1,0 +1,101 @@
+from collections.abc import AsyncIterator, Iterable, Iterator, Mapping, Sequence
+from contextlib import contextmanager
+from functools import cache
+from typing import Annotated, Any
+from uuid import UUID
+
+from anyio import Semaphore
+from fastapi import Depends, Request
+from fastapi.concurrency import contextmanager_in_threadpool
+from sqlalchemy import (
+    ARRAY,
+    URL,
+    ColumnElement,
+    Engine,
+    SQLColumnExpression,
+    Uuid,
+    any_,
+    create_engine,
+    insert,
+    literal,
+    make_url,
+    text,
+)
+from sqlalchemy.orm import Session
+
+from tillstead.core.models import Base
+from tillstead.core.settings import get_settings
+
+EXCLUSIVE_LOCK = text("SELECT pg_advisory_xact_lock(hashtextextended(:key, 0))")
+SHARED_LOCK = text("SELECT pg_advisory_xact_lock_shared(hashtextextended(:key, 0))")
+
+
+def get_database_url() -> URL:
+    return make_url(str(get_settings().database_url)).set(drivername="postgresql+psycopg")
+
+
+@cache
+def get_engine() -> Engine:
+    settings = get_settings()
+    # JIT compilation takes longer than any query of this application.
+    options = f"-c statement_timeout={settings.statement_timeout_ms} -c timezone=UTC -c jit=off"
+    return create_engine(
+        get_database_url(),
+        pool_size=settings.database_pool_size,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        connect_args={"options": options, "connect_timeout": 5},
+    )
+
+
+@cache
+def get_snapshot_engine() -> Engine:
+    return get_engine().execution_options(
+        isolation_level="REPEATABLE READ", postgresql_readonly=True
+    )
+
+
+@contextmanager
+def begin_transaction(*, is_read_only: bool = False) -> Iterator[Session]:
+    """Yield a session that commits on success and rolls back on an exception.
+
+    All queries of a read-only transaction see one snapshot, so a report's figures agree.
+    """
+    engine = get_snapshot_engine() if is_read_only else get_engine()
+    with Session(engine, autoflush=False, expire_on_commit=False) as session, session.begin():
+        yield session
+
+
+@cache
+def get_connection_semaphore() -> Semaphore:
+    return Semaphore(get_settings().database_pool_size)
+
+
+async def open_request_session(request: Request) -> AsyncIterator[Session]:
+    # Requests queue here, on the event loop. Queuing in the connection pool would occupy every
+    # worker thread and deadlock the requests that already hold a connection.
+    transaction = begin_transaction(is_read_only=request.method == "GET")
+    async with get_connection_semaphore(), contextmanager_in_threadpool(transaction) as session:
+        yield session
+
+
+# scope="function" commits the transaction before the response is sent.
+RequestSession = Annotated[Session, Depends(open_request_session, scope="function")]
+
+
+def acquire_advisory_lock(session: Session, key: str, *, is_shared: bool = False) -> None:
+    """Block until the lock named `key` is held. It is released when the transaction ends."""
+    session.connection().execute(SHARED_LOCK if is_shared else EXCLUSIVE_LOCK, {"key": key})
+
+
+def build_id_filter(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Return `column = ANY(ids)`: one parameter and one prepared statement for any id count."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
+
+
+def insert_rows(session: Session, model: type[Base], rows: Sequence[Mapping[str, Any]]) -> None:
+    """Insert `rows` in one round trip. Keys that name no column of `model` are ignored."""
+    if rows:
+        names = rows[0].keys() & model.__table__.columns.keys()
+        values = [{name: row[name] for name in names} for row in rows]
+        session.connection().execute(insert(model), values)

@@ -1,0 +1,52 @@
+"""The stock and money steps that posting and cancelling share."""
+
+from collections import defaultdict
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from tillstead.balances.movements import write_balance_movement, write_cash_movements
+from tillstead.documents.commission import build_commission_entries
+from tillstead.documents.models import Document
+from tillstead.documents.rules.registry import RULES_BY_TYPE
+from tillstead.inventory.models import MovementKind
+from tillstead.inventory.movements import LockedLevels, lock_stock_levels
+
+
+def lock_document_stock(session: Session, document: Document) -> LockedLevels:
+    product_ids = {line.product_id for line in document.stock_lines}
+    return lock_stock_levels(session, document.warehouses, product_ids)
+
+
+def sum_revaluations(levels: LockedLevels) -> dict[UUID, Decimal]:
+    """Return the change in stock value that revaluations made, per POS."""
+    values: defaultdict[UUID, Decimal] = defaultdict(Decimal)
+    for level in levels.values():
+        for movement in level.movements:
+            if movement.kind is MovementKind.REVALUATION:
+                values[level.warehouse.pos_id] += movement.value
+    return values
+
+
+def write_money_movements(session: Session, document: Document, *, is_reversal: bool) -> None:
+    rules = RULES_BY_TYPE[document.type]
+    write_cash_movements(
+        session,
+        rules.list_cash_changes(document),
+        business_id=document.business_id,
+        date=document.date,
+        document_id=document.id,
+        is_reversal=is_reversal,
+    )
+    if document.contact:
+        write_balance_movement(
+            session,
+            document.contact,
+            rules.calculate_balance_change(document),
+            pos_id=document.pos_id,
+            date=document.date,
+            document_id=document.id,
+            is_reversal=is_reversal,
+        )
+    session.add_all(build_commission_entries(document, is_reversal=is_reversal))

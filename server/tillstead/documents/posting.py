@@ -1,0 +1,121 @@
+"""Posts and cancels documents.
+
+Both take their locks in one order, which prevents deadlocks: the business, the document, its
+original, stock levels, the number counter, sales totals, account totals.
+"""
+
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from tillstead.accounting.entries import write_entries
+from tillstead.business.locking import lock_business
+from tillstead.business.periods import require_open_date
+from tillstead.core.clock import get_now
+from tillstead.core.errors import ConflictError
+from tillstead.core.money import format_money
+from tillstead.core.principal import Principal
+from tillstead.documents.access import lock_document
+from tillstead.documents.content import require_fields
+from tillstead.documents.drafts import require_draft
+from tillstead.documents.enums import DocumentStatus, DocumentType
+from tillstead.documents.history import record_document_change, take_document_snapshot
+from tillstead.documents.journal import build_cancellation_entries, build_posting_entries
+from tillstead.documents.models import Document
+from tillstead.documents.movements import lock_document_stock, write_money_movements
+from tillstead.documents.numbering import assign_document_number
+from tillstead.documents.resolution import assign_document_totals, resolve_document
+from tillstead.documents.returns import load_posted_returns, lock_original_document
+from tillstead.documents.rules.registry import RULES_BY_TYPE
+from tillstead.documents.sales_totals import update_sales_totals
+from tillstead.inventory.movements import write_stock_movements
+from tillstead.inventory.reversals import load_receipt_costs, reverse_stock_movements
+from tillstead.inventory.stock_check import require_sufficient_stock
+
+
+def post_document(
+    session: Session, principal: Principal, document_id: UUID, expected_total: Decimal | None = None
+) -> Document:
+    business = lock_business(session, principal.business_id, is_shared=True)
+    document = lock_document(session, principal, document_id)
+    if document.status is DocumentStatus.POSTED:
+        return document
+    require_draft(document)
+    rules = RULES_BY_TYPE[document.type]
+    before = take_document_snapshot(document)
+
+    resolve_document(session, principal, business, document)
+    require_expected_total(document, expected_total)
+    require_open_date(business, document.date)
+    require_fields(document, rules.required_fields)
+    rules.validate_posting(document)
+
+    levels = lock_document_stock(session, document)
+    if document.type is DocumentType.PURCHASE_RETURN:
+        load_receipt_costs(session, levels, document.id)
+    rules.move_stock(document, levels)
+    require_sufficient_stock(principal, levels)
+    assign_document_totals(document)
+    write_stock_movements(session, levels, document_id=document.id, date=document.date)
+
+    assign_document_number(session, document)
+    document.status = DocumentStatus.POSTED
+    document.posted_by = principal.member_id
+    document.posted_at = document.recorded_at = get_now()
+
+    write_money_movements(session, document, is_reversal=False)
+    update_sales_totals(session, document, levels, is_reversal=False)
+    write_entries(session, principal, build_posting_entries(business, document, levels))
+    record_document_change(session, principal, "post", document, before)
+    session.flush()
+    return document
+
+
+def cancel_document(
+    session: Session, principal: Principal, document_id: UUID, note: str | None = None
+) -> Document:
+    business = lock_business(session, principal.business_id, is_shared=True)
+    document = lock_document(session, principal, document_id)
+    if document.status is DocumentStatus.CANCELLED:
+        return document
+    require_cancellable(session, document)
+    require_open_date(business, document.date)
+    if document.original_document_id:
+        lock_original_document(session, principal, document)
+    before = take_document_snapshot(document)
+
+    levels = lock_document_stock(session, document)
+    reverse_stock_movements(session, levels, document.id)
+    require_sufficient_stock(principal, levels)
+    write_stock_movements(session, levels, document_id=document.id, date=document.date)
+
+    document.status = DocumentStatus.CANCELLED
+    document.cancelled_by = principal.member_id
+    document.cancelled_at = get_now()
+    document.cancellation_note = note
+
+    write_money_movements(session, document, is_reversal=True)
+    update_sales_totals(session, document, levels, is_reversal=True)
+    entries = build_cancellation_entries(session, business, document, levels)
+    write_entries(session, principal, entries)
+    record_document_change(session, principal, "cancel", document, before)
+    session.flush()
+    return document
+
+
+def require_expected_total(document: Document, expected_total: Decimal | None) -> None:
+    if expected_total is not None and expected_total != document.total:
+        total = format_money(document.total)
+        message = f"total {total} differs from expectedTotal {expected_total}"
+        raise ConflictError("total_changed", message, total=total)
+
+
+def require_cancellable(session: Session, document: Document) -> None:
+    if document.status is DocumentStatus.DRAFT:
+        message = f"document_id={document.id} has status=draft, expected posted"
+        raise ConflictError("document_not_posted", message)
+    if posted_returns := load_posted_returns(session, document):
+        number = posted_returns[0].number
+        message = f"posted return {number} refers to document_id={document.id}"
+        raise ConflictError("document_has_returns", message, number=number)

@@ -1,0 +1,58 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from pydantic import BaseModel
+from sqlalchemy import text
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from tillstead.core.database import acquire_advisory_lock
+from tillstead.events.models import CatalogChange, CatalogEntity
+
+EVENT_CHANNEL = "tillstead_events"
+NOTIFY_STATEMENT = text("SELECT pg_notify(:channel, :payload)")
+
+
+class LiveEvent(BaseModel):
+    """A change notification. Clients receive only `entity` and `entity_id`.
+
+    `pos_ids` holds the POS units that the record belongs to, and is empty for a record that the
+    whole business shares. `member_id` is the agent or employee whose own record it is.
+    """
+
+    business_id: UUID
+    entity: str
+    entity_id: UUID | None = None
+    pos_ids: list[UUID] = []
+    member_id: UUID | None = None
+
+
+def publish_events(session: Session, *events: LiveEvent) -> None:
+    """Queue `events` for delivery when the transaction commits."""
+    rows = [{"channel": EVENT_CHANNEL, "payload": event.model_dump_json()} for event in events]
+    session.connection().execute(NOTIFY_STATEMENT, rows)
+
+
+def publish_catalog_changes(
+    session: Session, business_id: UUID, entity: CatalogEntity, entity_ids: Sequence[UUID]
+) -> None:
+    """Mark records as created, changed or deleted for the phones' stored catalogs.
+
+    Call it after the transaction's other writes: it takes a per-business lock so that revisions
+    commit in ascending order.
+    """
+    if not entity_ids:
+        return
+    acquire_advisory_lock(session, f"catalog:{business_id}")
+    statement = insert(CatalogChange)
+    session.connection().execute(
+        statement.on_conflict_do_update(
+            index_elements=["business_id", "entity", "entity_id"],
+            set_={"revision": statement.excluded.revision},
+        ),
+        [
+            {"business_id": business_id, "entity": entity, "entity_id": entity_id}
+            for entity_id in entity_ids
+        ],
+    )
+    publish_events(session, LiveEvent(business_id=business_id, entity=entity))

@@ -1,0 +1,70 @@
+from collections.abc import Iterable
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import BigInteger, Text, cast, func, select
+from sqlalchemy.orm import Session, aliased
+
+from tillstead.catalog.models import Product
+from tillstead.core.database import build_id_filter
+from tillstead.core.errors import ConflictError
+from tillstead.inventory.models import StockLevel
+from tillstead.inventory.schemas import StockQuantities
+
+RECEIPT_UNIT_COST = func.round(
+    StockLevel.receipt_value / func.nullif(StockLevel.receipt_quantity, 0), 2
+)
+
+PosLevel = aliased(StockLevel)
+POS_QUANTITY = select(func.sum(PosLevel.quantity)).where(
+    PosLevel.product_id == StockLevel.product_id, PosLevel.pos_id == StockLevel.pos_id
+)
+# Stock is low when the level's POS, over all its warehouses, holds at most the reorder level.
+IS_LOW_STOCK = (
+    Product.active
+    & Product.reorder_level.is_not(None)
+    & (POS_QUANTITY.scalar_subquery() <= Product.reorder_level)
+)
+
+
+def load_receipt_unit_costs(
+    session: Session, warehouse_id: UUID | None, product_ids: Iterable[UUID]
+) -> dict[UUID, Decimal]:
+    """Return the rounded unit cost of the latest stock receipt, for the products that have one."""
+    query = select(StockLevel.product_id, RECEIPT_UNIT_COST).where(
+        StockLevel.warehouse_id == warehouse_id,
+        build_id_filter(StockLevel.product_id, product_ids),
+        StockLevel.receipt_quantity > 0,
+    )
+    return dict(session.execute(query).all())
+
+
+def list_changed_quantities(session: Session, warehouse_id: UUID, since: int) -> StockQuantities:
+    # Every transaction older than the snapshot's xmin has ended, so a request that passes it as
+    # `since` misses no change. A later `since` comes from before a database restore.
+    oldest_running_id = func.pg_snapshot_xmin(func.pg_current_snapshot())
+    revision = session.scalars(select(cast(cast(oldest_running_id, Text), BigInteger))).one()
+    rows = session.execute(
+        select(StockLevel.product_id, StockLevel.quantity).where(
+            StockLevel.warehouse_id == warehouse_id,
+            StockLevel.transaction_id >= (since if since <= revision else 0),
+        )
+    )
+    quantities = {row.product_id: row.quantity for row in rows}
+    return StockQuantities(quantities=quantities, revision=revision)
+
+
+def has_stock_history(session: Session, product_id: UUID) -> bool:
+    query = select(StockLevel.product_id).where(StockLevel.product_id == product_id)
+    return session.scalars(select(query.exists())).one()
+
+
+def require_no_stock(session: Session, warehouse_ids: Iterable[UUID]) -> None:
+    product_count = session.scalar(
+        select(func.count(StockLevel.product_id.distinct())).where(
+            build_id_filter(StockLevel.warehouse_id, warehouse_ids), StockLevel.quantity != 0
+        )
+    )
+    if product_count:
+        message = f"cannot deactivate: {product_count} products have a non-zero quantity"
+        raise ConflictError("holds_stock", message, field="active", count=product_count)

@@ -1,0 +1,98 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+from sqlalchemy import ColumnElement, Text, func, select
+from sqlalchemy.orm import Session
+
+from tillstead.auth.dependencies import ManagerPrincipal, SellerPrincipal
+from tillstead.catalog.models import Product
+from tillstead.core.database import RequestSession
+from tillstead.core.pagination import AnySelect, Page, build_search_filter, fetch_page
+from tillstead.core.principal import Principal
+from tillstead.core.records import get_record
+from tillstead.core.scope import build_scope_filter
+from tillstead.documents.models import Document
+from tillstead.inventory.levels import IS_LOW_STOCK, RECEIPT_UNIT_COST, list_changed_quantities
+from tillstead.inventory.models import StockLevel, StockMovement
+from tillstead.inventory.schemas import (
+    StockLevelQuery,
+    StockLevelResponse,
+    StockMovementResponse,
+    StockQuantities,
+    StockQuantityQuery,
+    StockQuery,
+)
+from tillstead.pos.models import Warehouse
+
+router = APIRouter(tags=["inventory"])
+
+
+def build_stock_filters(
+    session: Session,
+    principal: Principal,
+    model: type[StockLevel] | type[StockMovement],
+    filters: StockQuery,
+) -> list[ColumnElement[bool]]:
+    conditions = [build_scope_filter(principal, model, filters.pos_id)]
+    if filters.warehouse_id:
+        get_record(session, principal, Warehouse, filters.warehouse_id, field="warehouseId")
+        conditions.append(model.warehouse_id == filters.warehouse_id)
+    if filters.product_id:
+        get_record(session, principal, Product, filters.product_id, field="productId")
+        conditions.append(model.product_id == filters.product_id)
+    return conditions
+
+
+@router.get("/stock-levels")
+def list_stock_levels(
+    session: RequestSession,
+    principal: SellerPrincipal,
+    filters: Annotated[StockLevelQuery, Query()],
+) -> Page[StockLevelResponse]:
+    query: AnySelect = (
+        select(StockLevel.pos_id, StockLevel.warehouse_id, StockLevel.product_id)
+        .add_columns(Product.name.label("product_name"), Product.sku, Product.unit)
+        .add_columns(StockLevel.quantity, IS_LOW_STOCK.label("is_low"))
+        .join(Product, Product.id == StockLevel.product_id)
+        .where(
+            *build_stock_filters(session, principal, StockLevel, filters),
+            build_scope_filter(principal, Product),
+            build_search_filter(filters.search, Product.name, Product.sku, Product.barcode),
+        )
+    )
+    if principal.can_read_costs:
+        query = query.add_columns(StockLevel.value, RECEIPT_UNIT_COST.label("receipt_unit_cost"))
+    if filters.is_low:
+        query = query.where(IS_LOW_STOCK)
+    sort_keys = (func.lower(Product.name, type_=Text), Product.id, StockLevel.warehouse_id)
+    rows, next_cursor = fetch_page(session, query, filters, sort_keys)
+    items = [StockLevelResponse.model_validate(row) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)
+
+
+@router.get("/stock-levels/quantities")
+def list_stock_quantities(
+    session: RequestSession,
+    principal: SellerPrincipal,
+    filters: Annotated[StockQuantityQuery, Query()],
+) -> StockQuantities:
+    """Return one warehouse's quantities that changed at or after revision `since`."""
+    get_record(session, principal, Warehouse, filters.warehouse_id, field="warehouseId")
+    return list_changed_quantities(session, filters.warehouse_id, filters.since)
+
+
+@router.get("/stock-movements")
+def list_stock_movements(
+    session: RequestSession, principal: ManagerPrincipal, filters: Annotated[StockQuery, Query()]
+) -> Page[StockMovementResponse]:
+    query = (
+        select(StockMovement.__table__, StockMovement.id.label("sequence"))
+        .add_columns(Product.name.label("product_name"), Product.unit)
+        .add_columns(Document.type.label("document_type"), Document.number.label("document_number"))
+        .join(Product, Product.id == StockMovement.product_id)
+        .join(Document, Document.id == StockMovement.document_id)
+        .where(*build_stock_filters(session, principal, StockMovement, filters))
+    )
+    rows, next_cursor = fetch_page(session, query, filters, [StockMovement.id], is_descending=True)
+    items = [StockMovementResponse.model_validate(row) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)

@@ -1,0 +1,64 @@
+import datetime as dt
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from tillstead.core.fields import Money, Quantity, SearchText
+from tillstead.core.pagination import PageQuery
+from tillstead.core.schemas import RequestModel, ResponseModel
+from tillstead.inventory.models import MovementKind
+
+
+class StockQuery(PageQuery):
+    pos_id: UUID | None = None
+    warehouse_id: UUID | None = None
+    product_id: UUID | None = None
+
+
+class StockLevelQuery(StockQuery):
+    search: SearchText = ""
+    is_low: bool = False
+
+
+class StockLevelResponse(ResponseModel):
+    pos_id: UUID
+    warehouse_id: UUID
+    product_id: UUID
+    product_name: str
+    sku: str | None
+    unit: str | None
+    quantity: Quantity
+    is_low: bool
+    value: Money | None = Field(None, description="Null for an agent.")
+    receipt_unit_cost: Money | None = Field(
+        None, description="Of the latest stock receipt. Null without one, and for an agent."
+    )
+
+
+class StockMovementResponse(ResponseModel):
+    sequence: int = Field(description="The posting order.")
+    pos_id: UUID
+    warehouse_id: UUID
+    product_id: UUID
+    product_name: str
+    unit: str | None
+    document_id: UUID
+    document_type: str
+    document_number: str
+    date: dt.date
+    kind: MovementKind
+    quantity: Quantity
+    value: Money
+    running_quantity: Quantity = Field(description="The warehouse's quantity after the movement.")
+    created_at: dt.datetime
+
+
+class StockQuantityQuery(RequestModel):
+    warehouse_id: UUID
+    since: Annotated[int, Field(ge=0, lt=2**53)] = 0
+
+
+class StockQuantities(ResponseModel):
+    quantities: dict[UUID, Quantity] = Field(description="By product id.")
+    revision: int = Field(description="The `since` of the next request.")

@@ -1,0 +1,75 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from tillstead.audit.log import audit_changes
+from tillstead.business.locking import lock_business
+from tillstead.core.clock import get_today
+from tillstead.core.errors import ConflictError
+from tillstead.core.principal import Principal, Role
+from tillstead.core.records import get_record, reject_duplicates
+from tillstead.core.schemas import assign_fields
+from tillstead.core.scope import require_pos_in_scope
+from tillstead.events.publishing import LiveEvent, publish_events
+from tillstead.members.models import Member, PayType
+from tillstead.members.schemas import MemberUpdate
+
+
+def create_member(
+    session: Session,
+    *,
+    business_id: UUID,
+    email: str,
+    password_hash: str,
+    display_name: str,
+    role: Role,
+    pos_ids: list[UUID],
+) -> Member:
+    """Insert a member with the default rights of `role`. The caller writes the audit event."""
+    member = Member(
+        business_id=business_id,
+        email=email,
+        password_hash=password_hash,
+        display_name=display_name,
+        role=role,
+        pos_ids=pos_ids,
+        track_location=role is Role.AGENT,
+        can_override_price=role in (Role.ADMIN, Role.MANAGER),
+    )
+    session.add(member)
+    with reject_duplicates({"uq_members_email": "email"}):
+        session.flush()
+    return member
+
+
+def update_member(
+    session: Session, principal: Principal, member_id: UUID, body: MemberUpdate
+) -> Member:
+    # The exclusive lock prevents two admins from demoting each other concurrently.
+    lock_business(session, principal.business_id, is_shared=False)
+    member = get_record(session, principal, Member, member_id, for_update=True)
+    for pos_id in body.pos_ids or []:
+        require_pos_in_scope(principal, pos_id, "posIds")
+    with audit_changes(session, principal, member):
+        assign_fields(member, body)
+        if member.pay_type is not PayType.NONE and member.pay_start_date is None:
+            member.pay_start_date = get_today(principal.time_zone)
+    require_active_admin(session, principal.business_id)
+    publish_member_change(session, member)
+    return member
+
+
+def require_active_admin(session: Session, business_id: UUID) -> None:
+    active_admins = select(Member.id).where(
+        Member.business_id == business_id, Member.role == Role.ADMIN, Member.active
+    )
+    if session.scalar(active_admins) is None:
+        raise ConflictError("last_admin", f"business_id={business_id} needs one active admin")
+
+
+def publish_member_change(session: Session, member: Member) -> None:
+    event = LiveEvent(
+        business_id=member.business_id, entity="member", entity_id=member.id, member_id=member.id
+    )
+    publish_events(session, event)

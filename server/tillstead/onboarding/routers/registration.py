@@ -1,0 +1,14 @@
+from fastapi import APIRouter
+
+from tillstead.auth.schemas import LoginResponse
+from tillstead.auth.sessions import start_session
+from tillstead.core.database import RequestSession
+from tillstead.onboarding import registration
+from tillstead.onboarding.schemas import RegisterRequest
+
+router = APIRouter(tags=["auth"])
+
+
+@router.post("/auth/register", status_code=201)
+def register_business(session: RequestSession, body: RegisterRequest) -> LoginResponse:
+    return start_session(session, registration.register_business(session, body))
