@@ -4,7 +4,6 @@ Each job is an idempotent sweep over database state, so a lost or repeated run i
 """
 
 from collections.abc import Callable
-from datetime import timedelta
 
 from celery import Celery
 

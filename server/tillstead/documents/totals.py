@@ -1,4 +1,4 @@
-"""Line amounts. The app repeats `calculate_line_totals` in src/utils/totals.js."""
+"""Line amounts. The app repeats this calculation in src/utils/totals.js."""
 
 from collections.abc import Sequence
 from decimal import Decimal

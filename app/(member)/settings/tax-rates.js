@@ -1,0 +1,1 @@
+export { TaxRatesScreen as default } from '@/src/components/settings/TaxRatesScreen'

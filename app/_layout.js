@@ -1,0 +1,2 @@
+export { CrashScreen as ErrorBoundary } from '@/src/components/navigation/CrashScreen'
+export { RootLayout as default } from '@/src/components/navigation/RootLayout'

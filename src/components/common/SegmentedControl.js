@@ -1,0 +1,48 @@
+import { View } from 'react-native'
+import { MIN_TOUCH_SIZE, radius, spacing } from '@/src/config/theme'
+import { createStylesHook } from '@/src/hooks/useTheme'
+import { Text } from './Text'
+import { Touchable } from './Touchable'
+
+/** A single choice among up to four `options`, each `{ value, label }`. */
+export function SegmentedControl({ options, value, onChange }) {
+  const styles = useStyles()
+  return (
+    <View role="tablist" style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.touchArea}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <Text
+                variant="captionStrong"
+                color={isSelected ? 'text' : 'textMuted'}
+                align="center"
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        )
+      })}
+    </View>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  track: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.border },
+  touchArea: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  segment: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: 9,
+  },
+  selected: { backgroundColor: colors.card },
+}))

@@ -1,0 +1,34 @@
+import { TextInput as NativeTextInput } from 'react-native'
+import { fonts, MIN_TOUCH_SIZE, spacing } from '@/src/config/theme'
+import { createStylesHook, useColors } from '@/src/hooks/useTheme'
+import { MAX_FONT_SCALE } from './Text'
+
+/** A borderless input in the theme's type. Its container draws the border and the focus. */
+export function TextInput({ style, ...props }) {
+  const styles = useStyles()
+  const colors = useColors()
+  return (
+    <NativeTextInput
+      placeholderTextColor={colors.textMuted}
+      cursorColor={colors.primary}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles.input, props.multiline && styles.multiline, style]}
+      {...props}
+    />
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.sm,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 88, paddingVertical: spacing.md, textAlignVertical: 'top' },
+}))

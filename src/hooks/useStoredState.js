@@ -1,0 +1,25 @@
+import { useCallback, useSyncExternalStore } from 'react'
+import { useServices } from '@/src/context/ServicesContext'
+import { useSession } from '@/src/context/SessionContext'
+import { getMemberStorage } from '@/src/offline/memberStorage'
+
+export function useMemberStorage() {
+  return getMemberStorage(useServices().keyValueStore, useSession().member.id)
+}
+
+/**
+ * Like `useState`, but the value belongs to the member, survives a restart, and is shared by every
+ * caller with the same `key`. `defaultValue` must keep its identity between renders.
+ */
+export function useStoredState(key, defaultValue = null) {
+  const storage = useMemberStorage()
+  const value = useSyncExternalStore(storage.subscribe, () => storage.read(key)) ?? defaultValue
+  const setValue = useCallback(
+    (update) => {
+      const currentValue = storage.read(key) ?? defaultValue
+      storage.write(key, typeof update === 'function' ? update(currentValue) : update)
+    },
+    [defaultValue, key, storage],
+  )
+  return [value, setValue]
+}

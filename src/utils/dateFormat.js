@@ -1,0 +1,51 @@
+import { format, parseISO } from 'date-fns'
+import { i18n } from '@/src/locales/i18n'
+import { createZoneConverter, shiftDate } from './dates'
+
+/** Formats dates, and instants in the business's `timeZone`. */
+export function createDateFormatters({ timeZone }) {
+  const toLocalTime = createZoneConverter(timeZone)
+  const getToday = () => toLocalTime(Date.now()).date
+
+  /** 28 Feb, with the year if it is not the current one. */
+  function formatDate(date) {
+    const isCurrentYear = date.slice(0, 4) === getToday().slice(0, 4)
+    return format(parseISO(date), isCurrentYear ? 'd MMM' : 'd MMM yyyy')
+  }
+
+  /** Today, Yesterday or Sun 28 Feb */
+  function formatDay(date) {
+    if (date === getToday()) return i18n.t('today')
+    if (date === shiftDate(getToday(), -1)) return i18n.t('yesterday')
+    return `${format(parseISO(date), 'EEE')} ${formatDate(date)}`
+  }
+
+  /** 1 – 28 Feb */
+  function formatDateRange({ from, to }) {
+    if (from === to) return formatDate(to)
+    const isSameMonth = from.slice(0, 7) === to.slice(0, 7)
+    const isWithinYear = from > shiftDate(to, -365)
+    const longPattern = isWithinYear ? 'd MMM' : 'd MMM yyyy'
+    return `${format(parseISO(from), isSameMonth ? 'd' : longPattern)} – ${formatDate(to)}`
+  }
+
+  /** 9:41 */
+  function formatTime(instant) {
+    const { hour, minute } = toLocalTime(instant)
+    return `${hour}:${String(minute).padStart(2, '0')}`
+  }
+
+  /** 28 Feb, 9:41 */
+  const formatDateTime = (instant) =>
+    `${formatDate(toLocalTime(instant).date)}, ${formatTime(instant)}`
+
+  return {
+    toLocalTime,
+    getToday,
+    formatDate,
+    formatDay,
+    formatDateRange,
+    formatTime,
+    formatDateTime,
+  }
+}
