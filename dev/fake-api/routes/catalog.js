@@ -1,0 +1,59 @@
+import catalog from '../fixtures/catalog.json'
+import stockLevels from '../fixtures/stockLevels.json'
+import stockMovements from '../fixtures/stockMovements.json'
+import { buildPage, defineResource } from '../resources'
+
+const { products, taxRates, priceOverrides, contacts } = catalog.reply
+const NO_BALANCE = { balance: '0.00', posBalances: [] }
+const deletionReply = { outcome: 'deleted' }
+const productDefaults = {
+  sku: null,
+  barcode: null,
+  category: null,
+  unit: null,
+  kind: 'good',
+  cost: '0.00',
+  taxRateId: null,
+  reorderLevel: null,
+  active: true,
+}
+const contactDefaults = {
+  phone: null,
+  email: null,
+  taxNumber: null,
+  agentId: null,
+  active: true,
+  ...NO_BALANCE,
+}
+
+export const initialState = {
+  products,
+  taxRates,
+  priceOverrides,
+  contacts: contacts.map((contact) => ({ ...contact, ...NO_BALANCE })),
+  stockLevels: stockLevels.reply.items,
+  stockMovements: stockMovements.reply.items,
+  stockQuantities: Object.fromEntries(products.map((product) => [product.id, '100.000'])),
+}
+
+export const handlers = {
+  ...defineResource('/products', 'products', { defaults: productDefaults, deletionReply }),
+  ...defineResource('/contacts', 'contacts', { defaults: contactDefaults, deletionReply }),
+  ...defineResource('/tax-rates', 'taxRates', { defaults: { active: true } }),
+  ...defineResource('/price-overrides', 'priceOverrides', {}),
+  'GET /catalog/changes': ({ state }) => ({
+    products: state.products,
+    taxRates: state.taxRates,
+    priceOverrides: state.priceOverrides,
+    contacts: state.contacts,
+    removedIds: state.removedIds,
+    revision: state.revision,
+    hasMore: false,
+  }),
+  'GET /stock-levels': ({ state, query }) => buildPage(state.stockLevels, query),
+  'GET /stock-levels/quantities': ({ state }) => ({
+    quantities: state.stockQuantities,
+    revision: 1,
+  }),
+  'GET /stock-movements': ({ state, query }) => buildPage(state.stockMovements, query),
+}

@@ -1,0 +1,3 @@
+export const initialState = {}
+
+export const handlers = {}

@@ -1,0 +1,101 @@
+"""The demo's payments, expenses and bank deposits."""
+
+from datetime import date
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from seed.demo import Demo, Store, post_new_document
+from seed.sales import LAPSED_CUSTOMER
+from tillstead.accounting.models import Account
+from tillstead.balances.contact_balances import get_pos_balances
+
+# (account code, monthly amount for each daily sale of the store)
+MONTHLY_EXPENSES = (("6200", 150), ("6300", 28))
+
+
+def post_cash_adjustment(
+    session: Session, store: Store, method: str, amount: int, **fields: object
+) -> None:
+    tenders = [{"method": method, "amount": amount}]
+    post_new_document(
+        session, store.manager, type="cash_adjustment", pos_id=store.id, tenders=tenders, **fields
+    )
+
+
+def post_opening_balances(session: Session, demo: Demo) -> None:
+    for store in demo.stores:
+        post_cash_adjustment(session, store, "cash", 400, reason="opening", direction="in")
+        post_cash_adjustment(
+            session, store, "bank_transfer", 15_000, reason="owner", direction="in"
+        )
+    post_new_document(
+        session,
+        demo.admin,
+        type="balance_adjustment",
+        pos_id=demo.stores[0].id,
+        contact_id=demo.customer_ids[LAPSED_CUSTOMER],
+        reason="opening",
+        amount=240,
+    )
+
+
+def settle_balances(session: Session, demo: Demo, contact_ids: list[UUID], direction: str) -> None:
+    balances_by_contact_id = get_pos_balances(session, demo.admin, contact_ids)
+    for contact_id in contact_ids:
+        for pos_balance in balances_by_contact_id[contact_id]:
+            amount = int(pos_balance.balance * Decimal("0.8"))
+            if amount >= 50:
+                post_new_document(
+                    session,
+                    demo.admin,
+                    type="payment",
+                    pos_id=pos_balance.pos_id,
+                    contact_id=contact_id,
+                    direction=direction,
+                    tenders=[{"method": "bank_transfer", "amount": amount}],
+                )
+
+
+def pay_monthly_expenses(session: Session, store: Store) -> None:
+    for code, rate in MONTHLY_EXPENSES:
+        account_id = session.scalar(select(Account.id).where(Account.code == code))
+        amount = round(rate * store.daily_sale_count)
+        post_cash_adjustment(
+            session,
+            store,
+            "bank_transfer",
+            amount,
+            reason="expense",
+            direction="out",
+            account_id=account_id,
+        )
+
+
+def seed_money_day(session: Session, demo: Demo, day: date, day_index: int) -> None:
+    demo.set_time(day, 16)
+    if day_index == 0:
+        post_opening_balances(session, demo)
+    paying_ids = [
+        contact_id for name, contact_id in demo.customer_ids.items() if name != LAPSED_CUSTOMER
+    ]
+    settle_balances(session, demo, [paying_ids[day_index % len(paying_ids)]], "in")
+    if day_index % 5 == 3:
+        supplier_ids = list(dict.fromkeys(demo.supplier_ids_by_category.values()))
+        settle_balances(session, demo, [supplier_ids[day_index // 5 % len(supplier_ids)]], "out")
+    for store in demo.stores:
+        if day.day == 1:
+            pay_monthly_expenses(session, store)
+        if day_index % 14 == 13:
+            deposit = round(store.daily_sale_count * 240)
+            post_cash_adjustment(
+                session,
+                store,
+                "cash",
+                deposit,
+                reason="transfer",
+                direction="out",
+                destination_method="bank_transfer",
+            )

@@ -1,0 +1,126 @@
+"""The demo's sales, with a weekly rhythm and slow growth."""
+
+from collections import defaultdict
+from datetime import date
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy.orm import Session
+
+from seed.demo import CLOSING_HOUR, OPENING_HOUR, Demo, Store, build_line, post_new_document
+from seed.records import CUSTOMERS_BY_AGENT
+from seed.stock import load_quantities
+from tillstead.balances.models import TenderMethod
+from tillstead.catalog.models import ProductKind
+from tillstead.documents.drafts import create_draft
+from tillstead.documents.models import Document, Tender
+from tillstead.documents.posting import cancel_document, post_document
+from tillstead.documents.schemas import DocumentCreate
+
+# Monday first.
+WEEKDAY_FACTORS = (0.7, 0.75, 0.85, 1.0, 1.35, 1.55, 0.8)
+AGENT_LOGINS = ("agent", "amara")
+# This customer stops buying, and paying, after LAPSE_DAY_INDEX.
+LAPSED_CUSTOMER = "Anchor Inn"
+LAPSE_DAY_INDEX = 28
+
+
+def choose_lines(
+    demo: Demo, quantities: defaultdict[UUID, Decimal], pack_size: int
+) -> list[dict[str, object]]:
+    """Fill a basket by popularity, and deduct it from `quantities`."""
+    weights = list(demo.popularity_by_name.values())
+    names = demo.random.choices(list(demo.products), weights, k=demo.random.randint(3, 7))
+    lines = []
+    for name in dict.fromkeys(names):
+        product = demo.products[name]
+        quantity = Decimal(demo.random.randint(1, 3) * pack_size)
+        if product.unit:
+            quantity *= Decimal("0.35")
+        if product.kind is ProductKind.SERVICE:
+            lines.append(build_line(product, 1))
+        elif quantity <= quantities[product.id]:
+            quantities[product.id] -= quantity
+            lines.append(build_line(product, quantity))
+    return lines
+
+
+def post_counter_sale(
+    session: Session, demo: Demo, store: Store, lines: list[dict[str, object]]
+) -> Document:
+    if demo.random.random() < 0.25:
+        lines[0]["discount_percent"] = demo.random.choice([10, 15, 25])
+    customer = demo.random.choice(CUSTOMERS_BY_AGENT[None]) if demo.random.random() < 0.25 else None
+    body = DocumentCreate(
+        type="sale", pos_id=store.id, contact_id=demo.customer_ids.get(customer), lines=lines
+    )
+    draft = create_draft(session, store.manager, body)
+    # The tender needs the resolved total. Adding it here avoids saving the draft a second time.
+    method = demo.random.choices([TenderMethod.CASH, TenderMethod.CARD], [2, 3])[0]
+    draft.tenders.append(Tender(position=0, method=method, amount=draft.total))
+    session.flush()
+    return post_document(session, store.manager, draft.id)
+
+
+def undo_occasional_sale(session: Session, demo: Demo, store: Store, sale: Document) -> None:
+    draw = demo.random.random()
+    if draw < 0.012:
+        cancel_document(session, store.manager, sale.id, "Rung up twice")
+    elif draw < 0.045:
+        line = {"original_line_id": sale.lines[0].id, "quantity": sale.lines[0].quantity}
+        post_new_document(
+            session,
+            store.manager,
+            type="sale_return",
+            pos_id=store.id,
+            original_document_id=sale.id,
+            lines=[line],
+            tenders=[{"method": sale.tenders[0].method, "amount": sale.lines[0].total}],
+        )
+
+
+def seed_sales_day(session: Session, demo: Demo, day: date, day_index: int) -> None:
+    factor = WEEKDAY_FACTORS[day.weekday()] * (0.85 + day_index / 280)
+    for store in demo.stores:
+        quantities = load_quantities(session, store)
+        sale_count = round(store.daily_sale_count * factor)
+        hours = [
+            demo.random.triangular(OPENING_HOUR, CLOSING_HOUR - 1, 12.5) for _ in range(sale_count)
+        ]
+        for hour in sorted(hours):
+            demo.set_time(day, hour)
+            if lines := choose_lines(demo, quantities, pack_size=1):
+                sale = post_counter_sale(session, demo, store, lines)
+                undo_occasional_sale(session, demo, store, sale)
+
+    for login, store in zip(AGENT_LOGINS, demo.stores, strict=False):
+        names = [
+            name
+            for name in CUSTOMERS_BY_AGENT[login]
+            if name != LAPSED_CUSTOMER or day_index <= LAPSE_DAY_INDEX
+        ]
+        demo.set_time(day, demo.random.uniform(10, 15))
+        if lines := choose_lines(demo, load_quantities(session, store), round(4 * factor)):
+            contact_id = demo.customer_ids[demo.random.choice(names)]
+            post_new_document(
+                session,
+                demo.members[login],
+                type="sale",
+                pos_id=store.id,
+                contact_id=contact_id,
+                lines=lines,
+            )
+
+
+def seed_drafts(session: Session, demo: Demo) -> None:
+    lines = [
+        build_line(demo.products[name], 2) for name in ("Fig jam", "Baguette", "Earl Grey 100 g")
+    ]
+    for login, customer in (("manager", None), ("agent", "Hotel Meridian")):
+        body = DocumentCreate(
+            type="sale",
+            pos_id=demo.stores[0].id,
+            contact_id=demo.customer_ids.get(customer),
+            lines=lines,
+        )
+        create_draft(session, demo.members[login], body)

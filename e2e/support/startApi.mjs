@@ -1,0 +1,18 @@
+// Starts the API on a new, empty database.
+import { environment, runPython } from '../../dev/environment.mjs'
+
+const [apiUrl, previewUrl] = process.argv.slice(2)
+const databaseUrl = new URL(environment.DATABASE_URL)
+databaseUrl.pathname = 'tillstead_e2e'
+
+const env = {
+  ...environment,
+  DATABASE_URL: databaseUrl.href,
+  CORS_ORIGINS: JSON.stringify([previewUrl]),
+  PASSWORD_HASH_ROUNDS: '4',
+}
+runPython(['../dev/prepare_database.py', '--recreate'], { env })
+runPython(
+  ['-m', 'uvicorn', 'tillstead.main:app', '--port', new URL(apiUrl).port, '--log-level', 'warning'],
+  { env },
+)
