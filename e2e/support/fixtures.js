@@ -29,6 +29,7 @@ export function createAppDriver(page) {
 
 /** `admin` is the API client of a new business. A test fails on any uncaught error in the page. */
 export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
   admin: async ({}, provide) => provide(await registerBusiness()),
   app: async ({ page }, provide) => {
     const errors = []
