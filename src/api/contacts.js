@@ -1,0 +1,19 @@
+import { useApiList, useApiMutation, useApiQuery } from './queries'
+
+// A contact's balance changes with each document that is posted or cancelled.
+const entities = ['contact', 'document']
+
+/** @returns {import('./types').ApiList<'ContactResponse'>} */
+export function useContacts(filters, options) {
+  return useApiList('/contacts', { query: filters, entities, ...options })
+}
+
+/** @returns {import('./types').ApiQuery<'ContactResponse'>} */
+export function useContact(id, options) {
+  return useApiQuery('/contacts/{id}', { path: { id }, entities, ...options })
+}
+
+export function useUpdateContact(id) {
+  const updateContact = (api, body) => api.patch('/contacts/{id}', { path: { id }, body })
+  return useApiMutation(updateContact, ['contact'])
+}
