@@ -1,3 +1,14 @@
 export function createFakePrinting() {
-  return {}
+  const printedPages = []
+  return {
+    printedPages,
+    async printHtml(html) {
+      printedPages.push(html)
+    },
+    createPdf: async ({ title }) => ({
+      uri: `file:///cache/${title}.pdf`,
+      name: `${title}.pdf`,
+      mimeType: 'application/pdf',
+    }),
+  }
 }

@@ -41,6 +41,16 @@ function extractTax(grossAmount, total, taxPercent) {
   return { subtotal, discount: subtotal.plus(tax).minus(total), tax, total }
 }
 
+export function calculateGrossAmount({ quantity, unitPrice }) {
+  return roundMoney(Big(quantity).times(unitPrice))
+}
+
+/** The line's amount after its own percent discount. */
+export function calculateDiscountedAmount(line) {
+  const grossAmount = calculateGrossAmount(line)
+  return grossAmount.minus(prorateAmount(grossAmount, line.discountPercent ?? 0, 100))
+}
+
 const formatAmounts = (getAmount) =>
   Object.fromEntries(AMOUNT_NAMES.map((name) => [name, getAmount(name).toFixed(2)]))
 
@@ -51,10 +61,8 @@ const formatAmounts = (getAmount) =>
  * @param {{ quantity: string, unitPrice: string, discountPercent?: string, taxPercent?: string }[]} lines
  */
 export function calculateTotals(lines, { fixedDiscount, pricesIncludeTax } = {}) {
-  const grossAmounts = lines.map((line) => roundMoney(Big(line.quantity).times(line.unitPrice)))
-  const discountedAmounts = grossAmounts.map((amount, index) =>
-    amount.minus(prorateAmount(amount, lines[index].discountPercent ?? 0, 100)),
-  )
+  const grossAmounts = lines.map(calculateGrossAmount)
+  const discountedAmounts = lines.map(calculateDiscountedAmount)
   const maxFixedDiscount = sumDecimals(discountedAmounts)
   const appliedDiscount = maxFixedDiscount.lt(fixedDiscount ?? 0)
     ? maxFixedDiscount
