@@ -254,6 +254,57 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "attendance_records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("pos_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("clock_in", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("clock_out", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("hours", sa.Numeric(precision=5, scale=2), nullable=True),
+        sa.Column("flags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("latitude", sa.Double(), nullable=True),
+        sa.Column("longitude", sa.Double(), nullable=True),
+        sa.Column("clock_out_id", sa.Uuid(), nullable=True),
+        sa.Column("hourly_rate", sa.Numeric(precision=20, scale=2), nullable=True),
+        sa.Column("correction_reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("clock_out >= clock_in", name=op.f("ck_attendance_records_time_order")),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_attendance_records_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_attendance_records_member_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["pos_id"], ["pos_units.id"], name=op.f("fk_attendance_records_pos_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attendance_records")),
+        sa.UniqueConstraint(
+            "member_id", "clock_out_id", name=op.f("uq_attendance_records_member_id_clock_out_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_attendance_records_business_id_date_clock_in"),
+        "attendance_records",
+        ["business_id", "date", "clock_in"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_attendance_records_member_id"),
+        "attendance_records",
+        ["member_id"],
+        unique=True,
+        postgresql_where=sa.text("clock_out IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_attendance_records_member_id_clock_in"),
+        "attendance_records",
+        ["member_id", "clock_in"],
+        unique=False,
+    )
+    op.create_table(
         "audit_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -452,6 +503,26 @@ def upgrade() -> None:
     op.create_index("uq_products_barcode", "products", ["business_id", "barcode"], unique=True)
     op.create_index(
         "uq_products_sku", "products", ["business_id", sa.literal_column("lower(sku)")], unique=True
+    )
+    op.create_table(
+        "salary_periods",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("monthly_rate", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("pay_start_date", sa.Date(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_salary_periods_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_salary_periods_member_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_salary_periods")),
+    )
+    op.create_index(
+        op.f("ix_salary_periods_member_id"), "salary_periods", ["member_id"], unique=False
     )
     op.create_table(
         "sales_totals",
@@ -675,6 +746,41 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "location_pings",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("pos_id", sa.Uuid(), nullable=False),
+        sa.Column("attendance_record_id", sa.Uuid(), nullable=False),
+        sa.Column("latitude", sa.Double(), nullable=False),
+        sa.Column("longitude", sa.Double(), nullable=False),
+        sa.Column("accuracy", sa.Double(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["attendance_record_id"],
+            ["attendance_records.id"],
+            name=op.f("fk_location_pings_attendance_record_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_location_pings_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_location_pings_member_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["pos_id"], ["pos_units.id"], name=op.f("fk_location_pings_pos_id")
+        ),
+        sa.PrimaryKeyConstraint("member_id", "recorded_at", name=op.f("pk_location_pings")),
+    )
+    op.create_index(
+        op.f("ix_location_pings_attendance_record_id_recorded_at"),
+        "location_pings",
+        ["attendance_record_id", "recorded_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_location_pings_recorded_at"), "location_pings", ["recorded_at"], unique=False
+    )
+    op.create_table(
         "price_overrides",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -863,8 +969,16 @@ def upgrade() -> None:
         ),
         sa.Column("note", sa.Text(), nullable=True),
         sa.Column("source_document_id", sa.Uuid(), nullable=True),
+        sa.Column("attendance_record_id", sa.Uuid(), nullable=True),
+        sa.Column("salary_end_date", sa.Date(), nullable=True),
+        sa.Column("reversed_entry_id", sa.Uuid(), nullable=True),
         sa.Column("created_by", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["attendance_record_id"],
+            ["attendance_records.id"],
+            name=op.f("fk_compensation_entries_attendance_record_id"),
+        ),
         sa.ForeignKeyConstraint(
             ["business_id"], ["businesses.id"], name=op.f("fk_compensation_entries_business_id")
         ),
@@ -878,11 +992,30 @@ def upgrade() -> None:
             ["pos_id"], ["pos_units.id"], name=op.f("fk_compensation_entries_pos_id")
         ),
         sa.ForeignKeyConstraint(
+            ["reversed_entry_id"],
+            ["compensation_entries.id"],
+            name=op.f("fk_compensation_entries_reversed_entry_id"),
+        ),
+        sa.ForeignKeyConstraint(
             ["source_document_id"],
             ["documents.id"],
             name=op.f("fk_compensation_entries_source_document_id"),
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_compensation_entries")),
+        sa.UniqueConstraint(
+            "member_id",
+            "salary_end_date",
+            name=op.f("uq_compensation_entries_member_id_salary_end_date"),
+        ),
+        sa.UniqueConstraint(
+            "reversed_entry_id", name=op.f("uq_compensation_entries_reversed_entry_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_compensation_entries_attendance_record_id"),
+        "compensation_entries",
+        ["attendance_record_id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_compensation_entries_business_id_date"),
