@@ -5,7 +5,8 @@ export const REQUEST_TIMEOUT_MS = 15_000
 
 /**
  * Returns `{ get, post, put, patch, delete }`. Each takes a route of the OpenAPI file and
- * `{ path, query, body }`, and resolves to the reply's body or rejects with an `ApiError`.
+ * `{ path, query, body, timeoutMs }`, and resolves to the reply's body or rejects with an
+ * `ApiError`. A `FormData` body is sent as multipart, and any other as JSON.
  */
 export function createApiClient({ apiUrl, fetch, token, onUnauthorized }) {
   /** @type {import('openapi-fetch').Client<import('./schema').paths>} */
@@ -15,9 +16,10 @@ export function createApiClient({ apiUrl, fetch, token, onUnauthorized }) {
     headers: token ? { Authorization: `Bearer ${token}` } : {},
   })
 
-  async function sendWithTimeout(method, route, { path, query, body } = {}) {
+  async function sendWithTimeout(method, route, options = {}) {
+    const { path, query, body, timeoutMs = REQUEST_TIMEOUT_MS } = options
     const controller = new AbortController()
-    const timeoutId = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS)
+    const timeoutId = setTimeout(() => controller.abort(), timeoutMs)
     const { signal } = controller
     try {
       return await client.request(method, route, { params: { path, query }, body, signal })
