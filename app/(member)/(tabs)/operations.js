@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/src/components/navigation/MoreScreen'
+export { OperationsScreen as default } from '@/src/components/documents/operations/OperationsScreen'
