@@ -4,11 +4,13 @@ import tillstead.accounting.models
 import tillstead.audit.models
 import tillstead.auth.models
 import tillstead.balances.models
+import tillstead.balances.totals_models
 import tillstead.business.models
 import tillstead.catalog.models
 import tillstead.contacts.models
 import tillstead.core.models
 import tillstead.documents.models
+import tillstead.documents.totals_models
 import tillstead.events.models
 import tillstead.imports.models
 import tillstead.inventory.models

@@ -129,6 +129,34 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "customer_totals",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("pos_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_id", sa.Uuid(), nullable=True),
+        sa.Column("net_revenue", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("sale_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "period",
+            sa.Enum("day", "month", name="period", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_customer_totals_business_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_customer_totals")),
+        sa.UniqueConstraint(
+            "business_id",
+            "period",
+            "date",
+            "pos_id",
+            "contact_id",
+            name="uq_customer_totals",
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+    op.create_table(
         "members",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -163,6 +191,33 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_members_business_id"), "members", ["business_id"], unique=False)
     op.create_table(
+        "movement_totals",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("pos_id", sa.Uuid(), nullable=False),
+        sa.Column("stock_value", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("cash_in", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("cash_out", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column(
+            "period",
+            sa.Enum("day", "month", name="period", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_movement_totals_business_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_movement_totals")),
+        sa.UniqueConstraint(
+            "business_id",
+            "period",
+            "date",
+            "pos_id",
+            name="uq_movement_totals",
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+    op.create_table(
         "pos_units",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -179,6 +234,69 @@ def upgrade() -> None:
         sa.UniqueConstraint("business_id", "code", name=op.f("uq_pos_units_business_id_code")),
     )
     op.create_table(
+        "product_totals",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("pos_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("net_revenue", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("cogs", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("quantity", sa.Numeric(precision=18, scale=3), nullable=False),
+        sa.Column("line_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "period",
+            sa.Enum("day", "month", name="period", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_product_totals_business_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_product_totals")),
+        sa.UniqueConstraint(
+            "business_id",
+            "period",
+            "date",
+            "pos_id",
+            "product_id",
+            name="uq_product_totals",
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+    op.create_table(
+        "sales_totals",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("pos_id", sa.Uuid(), nullable=False),
+        sa.Column("agent_id", sa.Uuid(), nullable=True),
+        sa.Column("gross_revenue", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("discounts", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("returns", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("cogs", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("commission", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("sale_count", sa.Integer(), nullable=False),
+        sa.Column("quantity", sa.Numeric(precision=18, scale=3), nullable=False),
+        sa.Column(
+            "period",
+            sa.Enum("day", "month", name="period", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_sales_totals_business_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sales_totals")),
+        sa.UniqueConstraint(
+            "business_id",
+            "period",
+            "date",
+            "pos_id",
+            "agent_id",
+            name="uq_sales_totals",
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+    op.create_table(
         "tax_rates",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -192,6 +310,36 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_tax_rates")),
     )
     op.create_index(op.f("ix_tax_rates_business_id"), "tax_rates", ["business_id"], unique=False)
+    op.create_table(
+        "tax_totals",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("pos_id", sa.Uuid(), nullable=False),
+        sa.Column("tax_percent", sa.Numeric(precision=7, scale=4), nullable=False),
+        sa.Column("sales_tax", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("sales_amount", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("purchase_tax", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("purchase_amount", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column(
+            "period",
+            sa.Enum("day", "month", name="period", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_tax_totals_business_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tax_totals")),
+        sa.UniqueConstraint(
+            "business_id",
+            "period",
+            "date",
+            "pos_id",
+            "tax_percent",
+            name="uq_tax_totals",
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
     op.create_table(
         "account_totals",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -525,36 +673,6 @@ def upgrade() -> None:
         op.f("ix_salary_periods_member_id"), "salary_periods", ["member_id"], unique=False
     )
     op.create_table(
-        "sales_totals",
-        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
-        sa.Column("business_id", sa.Uuid(), nullable=False),
-        sa.Column("pos_id", sa.Uuid(), nullable=False),
-        sa.Column("sale_count", sa.Integer(), nullable=False),
-        sa.Column("gross_revenue", sa.Numeric(precision=20, scale=2), nullable=False),
-        sa.Column("discounts", sa.Numeric(precision=20, scale=2), nullable=False),
-        sa.Column("returns", sa.Numeric(precision=20, scale=2), nullable=False),
-        sa.Column("cogs", sa.Numeric(precision=20, scale=2), nullable=False),
-        sa.Column("quantity", sa.Numeric(precision=18, scale=3), nullable=False),
-        sa.Column(
-            "period",
-            sa.Enum("day", "month", name="period", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("date", sa.Date(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["business_id"], ["businesses.id"], name=op.f("fk_sales_totals_business_id")
-        ),
-        sa.ForeignKeyConstraint(["pos_id"], ["pos_units.id"], name=op.f("fk_sales_totals_pos_id")),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_sales_totals")),
-        sa.UniqueConstraint(
-            "business_id",
-            "period",
-            "date",
-            "pos_id",
-            name=op.f("uq_sales_totals_business_id_period_date_pos_id"),
-        ),
-    )
-    op.create_table(
         "warehouses",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -874,7 +992,12 @@ def upgrade() -> None:
         sa.Column(
             "receipt_value", sa.Numeric(precision=20, scale=2), server_default="0", nullable=False
         ),
-        sa.Column("transaction_id", sa.BigInteger(), server_default="0", nullable=False),
+        sa.Column(
+            "transaction_id",
+            sa.BigInteger(),
+            server_default=sa.text("pg_current_xact_id()::text::bigint"),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(
             ["business_id"], ["businesses.id"], name=op.f("fk_stock_levels_business_id")
         ),

@@ -20,7 +20,7 @@ from tillstead.accounting.models import (
     JournalLine,
 )
 from tillstead.audit.log import Actor
-from tillstead.core.database import insert_rows
+from tillstead.core.bulk import insert_rows
 from tillstead.core.money import ZERO
 from tillstead.core.totals import increment_totals
 

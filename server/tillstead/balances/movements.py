@@ -1,5 +1,5 @@
 import datetime as dt
-from collections.abc import Iterable
+from collections.abc import Sequence
 from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
@@ -8,8 +8,11 @@ from sqlalchemy.orm import Session
 
 from tillstead.accounting.models import AccountKey
 from tillstead.balances.models import BalanceMovement, CashMovement, TenderMethod
+from tillstead.balances.totals_models import MovementTotal
 from tillstead.contacts.models import Contact
-from tillstead.core.database import insert_rows
+from tillstead.core.bulk import insert_rows
+from tillstead.core.money import sum_amounts
+from tillstead.core.totals import increment_totals
 
 
 class CashChange(NamedTuple):
@@ -24,7 +27,7 @@ def get_cash_account_key(method: TenderMethod) -> AccountKey:
 
 def write_cash_movements(
     session: Session,
-    changes: Iterable[CashChange],
+    changes: Sequence[CashChange],
     *,
     business_id: UUID,
     date: dt.date,
@@ -48,6 +51,16 @@ def write_cash_movements(
         if change.amount
     ]
     insert_rows(session, CashMovement, rows)
+
+    increments = []
+    for pos_id in {change.pos_id for change in changes}:
+        net_amount = sum_amounts(change.amount for change in changes if change.pos_id == pos_id)
+        column_name = "cash_in" if net_amount > 0 else "cash_out"
+        amount = -abs(net_amount) if is_reversal else abs(net_amount)
+        increments.append(
+            {"business_id": business_id, "pos_id": pos_id, "date": date, column_name: amount}
+        )
+    increment_totals(session, MovementTotal, increments)
 
 
 def write_balance_movement(

@@ -1,4 +1,4 @@
-from collections.abc import AsyncIterator, Iterable, Iterator, Mapping, Sequence
+from collections.abc import AsyncIterator, Iterable, Iterator
 from contextlib import contextmanager
 from functools import cache
 from typing import Annotated, Any
@@ -16,14 +16,12 @@ from sqlalchemy import (
     Uuid,
     any_,
     create_engine,
-    insert,
     literal,
     make_url,
     text,
 )
 from sqlalchemy.orm import Session
 
-from tillstead.core.models import Base
 from tillstead.core.settings import get_settings
 
 EXCLUSIVE_LOCK = text("SELECT pg_advisory_xact_lock(hashtextextended(:key, 0))")
@@ -91,11 +89,3 @@ def acquire_advisory_lock(session: Session, key: str, *, is_shared: bool = False
 def build_id_filter(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
     """Return `column = ANY(ids)`: one parameter and one prepared statement for any id count."""
     return column == any_(literal(list(ids), ARRAY(Uuid)))
-
-
-def insert_rows(session: Session, model: type[Base], rows: Sequence[Mapping[str, Any]]) -> None:
-    """Insert `rows` in one round trip. Keys that name no column of `model` are ignored."""
-    if rows:
-        names = rows[0].keys() & model.__table__.columns.keys()
-        values = [{name: row[name] for name in names} for row in rows]
-        session.connection().execute(insert(model), values)

@@ -6,11 +6,14 @@ from enum import StrEnum
 from functools import cache
 from typing import Any, ClassVar
 
-from sqlalchemy import ColumnElement, and_, or_
-from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy import ColumnElement, UniqueConstraint, and_, or_
+from sqlalchemy.dialects.postgresql import Insert
 from sqlalchemy.orm import Mapped, Session
 
+from tillstead.core.bulk import build_insert, execute_with_rows
 from tillstead.core.models import BusinessRow, SequenceKey
+
+PERIOD_KEY_COLUMNS = ("business_id", "period", "date")
 
 
 class Period(StrEnum):
@@ -35,36 +38,41 @@ class PeriodTotal(BusinessRow):
     date: Mapped[dt.date]
 
 
+def define_total_key(table_name: str, key_columns: tuple[str, ...]) -> UniqueConstraint:
+    return UniqueConstraint(
+        *PERIOD_KEY_COLUMNS,
+        *key_columns,
+        name=f"uq_{table_name}",
+        postgresql_nulls_not_distinct=True,
+    )
+
+
 @cache
 def build_increment_statement(model: type[PeriodTotal]) -> Insert:
-    statement = insert(model)
-    return statement.on_conflict_do_update(
-        index_elements=["business_id", "period", "date", *model.key_columns],
-        set_={
-            name: getattr(model, name) + statement.excluded[name] for name in model.amount_columns
-        },
-    )
+    key_names = (*PERIOD_KEY_COLUMNS, *model.key_columns)
+    statement = build_insert(model, (*key_names, *model.amount_columns))
+    sums = {name: getattr(model, name) + statement.excluded[name] for name in model.amount_columns}
+    return statement.on_conflict_do_update(index_elements=key_names, set_=sums)
 
 
 def increment_totals(
     session: Session, model: type[PeriodTotal], increments: Iterable[Mapping[str, Any]]
 ) -> None:
     """Add each increment (business_id, date, key and amount columns) to its day and month."""
-    key_names = ("business_id", *model.key_columns)
-    rows = [
-        {"period": period, "date": date}
-        | {name: increment[name] for name in key_names}
-        | {name: increment.get(name, 0) for name in model.amount_columns}
-        for increment in increments
-        for period, date in (
-            (Period.DAY, increment["date"]),
-            (Period.MONTH, increment["date"].replace(day=1)),
-        )
-    ]
-    # Lock rows in key order to prevent deadlocks.
-    rows.sort(key=lambda row: [str(row[name]) for name in ("period", "date", *model.key_columns)])
-    if rows:
-        session.connection().execute(build_increment_statement(model), rows)
+    amounts_by_key: dict[tuple[Any, ...], dict[str, Any]] = {}
+    for increment in increments:
+        date, key_values = increment["date"], [increment[name] for name in model.key_columns]
+        for period, start_date in ((Period.DAY, date), (Period.MONTH, date.replace(day=1))):
+            key = (increment["business_id"], period, start_date, *key_values)
+            amounts = amounts_by_key.setdefault(key, dict.fromkeys(model.amount_columns, 0))
+            for name in amounts:
+                amounts[name] += increment.get(name, 0)
+
+    key_names = (*PERIOD_KEY_COLUMNS, *model.key_columns)
+    # Lock rows in key order, NULL first, to prevent deadlocks.
+    keys = sorted(amounts_by_key, key=lambda key: [(value is not None, value) for value in key])
+    rows = [dict(zip(key_names, key, strict=True)) | amounts_by_key[key] for key in keys]
+    execute_with_rows(session, build_increment_statement(model), rows)
 
 
 def build_period_filter(

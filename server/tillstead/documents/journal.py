@@ -1,6 +1,8 @@
 """Chooses the journal entries that posting or cancelling a document writes."""
 
+from collections import defaultdict
 from collections.abc import Sequence
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session, aliased, selectinload
@@ -9,14 +11,19 @@ from tillstead.accounting.automatic_entries import (
     apply_financial_mode,
     build_cancellation_corrections,
 )
-from tillstead.accounting.entries import PendingEntry, build_reversal, credit_account, debit_account
+from tillstead.accounting.entries import (
+    PendingEntry,
+    PendingLine,
+    build_reversal,
+    credit_account,
+    debit_account,
+)
 from tillstead.accounting.models import AccountKey, EntrySource, JournalEntry
 from tillstead.business.models import Business
 from tillstead.business.periods import clamp_to_open_period
 from tillstead.documents.commission import build_commission_entries
 from tillstead.documents.enums import DocumentStatus
 from tillstead.documents.models import Document
-from tillstead.documents.movements import sum_revaluations
 from tillstead.documents.rules.base import build_entry
 from tillstead.documents.rules.registry import RULES_BY_TYPE
 from tillstead.inventory.movements import LockedLevels
@@ -32,14 +39,14 @@ def build_document_entries(document: Document) -> list[PendingEntry]:
 
 
 def build_revaluation_entries(document: Document, levels: LockedLevels) -> list[PendingEntry]:
+    lines_by_pos_id: defaultdict[UUID, list[PendingLine]] = defaultdict(list)
+    for level in levels.values():
+        lines = lines_by_pos_id[level.warehouse.pos_id]
+        lines.append(debit_account(AccountKey.INVENTORY, level.revaluation))
+        lines.append(credit_account(AccountKey.COGS, level.revaluation))
     return [
-        build_entry(
-            document,
-            EntrySource.REVALUATION,
-            [debit_account(AccountKey.INVENTORY, value), credit_account(AccountKey.COGS, value)],
-            pos_id,
-        )
-        for pos_id, value in sum_revaluations(levels).items()
+        build_entry(document, EntrySource.REVALUATION, lines, pos_id)
+        for pos_id, lines in lines_by_pos_id.items()
     ]
 
 

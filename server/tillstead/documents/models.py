@@ -12,7 +12,6 @@ from tillstead.catalog.models import Product, ProductKind
 from tillstead.contacts.models import Contact
 from tillstead.core.models import Base, MoneyColumn, PercentColumn, QuantityColumn, Record, UuidKey
 from tillstead.core.money import ZERO, sum_amounts
-from tillstead.core.totals import PeriodTotal
 from tillstead.documents.enums import Direction, DocumentStatus, DocumentType, PriceSource, Reason
 from tillstead.members.models import Member
 from tillstead.pos.models import Pos, Warehouse
@@ -175,21 +174,3 @@ class DocumentCounter(Base):
     pos_id: Mapped[UUID] = mapped_column(ForeignKey("pos_units.id"), primary_key=True)
     type: Mapped[DocumentType] = mapped_column(primary_key=True)
     last_number: Mapped[int]
-
-
-class SalesTotal(PeriodTotal):
-    """Sums of posted sales and sale returns. `cogs` includes revaluations."""
-
-    __tablename__ = "sales_totals"
-    key_columns = ("pos_id",)
-    amount_columns = ("sale_count", "gross_revenue", "discounts", "returns", "cogs", "quantity")
-    __table_args__ = (UniqueConstraint("business_id", "period", "date", *key_columns),)
-
-    pos_id: Mapped[UUID] = mapped_column(ForeignKey("pos_units.id"))
-    sale_count: Mapped[int]
-    gross_revenue: Mapped[MoneyColumn]
-    discounts: Mapped[MoneyColumn]
-    returns: Mapped[MoneyColumn]
-    cogs: Mapped[MoneyColumn]
-    # Sold less returned.
-    quantity: Mapped[QuantityColumn]

@@ -1,32 +1,17 @@
 """The stock and money steps that posting and cancelling share."""
 
-from collections import defaultdict
-from decimal import Decimal
-from uuid import UUID
-
 from sqlalchemy.orm import Session
 
 from tillstead.balances.movements import write_balance_movement, write_cash_movements
 from tillstead.documents.commission import build_commission_entries
 from tillstead.documents.models import Document
 from tillstead.documents.rules.registry import RULES_BY_TYPE
-from tillstead.inventory.models import MovementKind
 from tillstead.inventory.movements import LockedLevels, lock_stock_levels
 
 
 def lock_document_stock(session: Session, document: Document) -> LockedLevels:
     product_ids = {line.product_id for line in document.stock_lines}
     return lock_stock_levels(session, document.warehouses, product_ids)
-
-
-def sum_revaluations(levels: LockedLevels) -> dict[UUID, Decimal]:
-    """Return the change in stock value that revaluations made, per POS."""
-    values: defaultdict[UUID, Decimal] = defaultdict(Decimal)
-    for level in levels.values():
-        for movement in level.movements:
-            if movement.kind is MovementKind.REVALUATION:
-                values[level.warehouse.pos_id] += movement.value
-    return values
 
 
 def write_money_movements(session: Session, document: Document, *, is_reversal: bool) -> None:

@@ -1,7 +1,7 @@
 """Posts and cancels documents.
 
 Both take their locks in one order, which prevents deadlocks: the business, the document, its
-original, stock levels, the number counter, sales totals, account totals.
+original, stock levels, the number counter, movement totals, document totals, account totals.
 """
 
 from decimal import Decimal
@@ -28,7 +28,7 @@ from tillstead.documents.numbering import assign_document_number
 from tillstead.documents.resolution import assign_document_totals, resolve_document
 from tillstead.documents.returns import load_posted_returns, lock_original_document
 from tillstead.documents.rules.registry import RULES_BY_TYPE
-from tillstead.documents.sales_totals import update_sales_totals
+from tillstead.documents.stored_totals import update_stored_totals
 from tillstead.inventory.movements import write_stock_movements
 from tillstead.inventory.reversals import load_receipt_costs, reverse_stock_movements
 from tillstead.inventory.stock_check import require_sufficient_stock
@@ -57,15 +57,15 @@ def post_document(
     rules.move_stock(document, levels)
     require_sufficient_stock(principal, levels)
     assign_document_totals(document)
-    write_stock_movements(session, levels, document_id=document.id, date=document.date)
 
     assign_document_number(session, document)
     document.status = DocumentStatus.POSTED
     document.posted_by = principal.member_id
     document.posted_at = document.recorded_at = get_now()
 
+    write_stock_movements(session, levels, document_id=document.id, date=document.date)
     write_money_movements(session, document, is_reversal=False)
-    update_sales_totals(session, document, levels, is_reversal=False)
+    update_stored_totals(session, document, levels, is_reversal=False)
     write_entries(session, principal, build_posting_entries(business, document, levels))
     record_document_change(session, principal, "post", document, before)
     session.flush()
@@ -88,15 +88,15 @@ def cancel_document(
     levels = lock_document_stock(session, document)
     reverse_stock_movements(session, levels, document.id)
     require_sufficient_stock(principal, levels)
-    write_stock_movements(session, levels, document_id=document.id, date=document.date)
 
     document.status = DocumentStatus.CANCELLED
     document.cancelled_by = principal.member_id
     document.cancelled_at = get_now()
     document.cancellation_note = note
 
+    write_stock_movements(session, levels, document_id=document.id, date=document.date)
     write_money_movements(session, document, is_reversal=True)
-    update_sales_totals(session, document, levels, is_reversal=True)
+    update_stored_totals(session, document, levels, is_reversal=True)
     entries = build_cancellation_entries(session, business, document, levels)
     write_entries(session, principal, entries)
     record_document_change(session, principal, "cancel", document, before)

@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from decimal import Decimal
 from typing import NamedTuple
 
-from tillstead.core.money import ZERO, prorate_amount
+from tillstead.core.money import ZERO, prorate_amount, sum_amounts
 from tillstead.inventory.models import MovementKind
 
 
@@ -45,6 +45,15 @@ class CostedLevel:
     @property
     def current_cost(self) -> UnitCost:
         return UnitCost(self.value, self.quantity) if self.quantity > 0 else self.fallback_cost
+
+    @property
+    def revaluation(self) -> Decimal:
+        """The change in value that the revaluations among `movements` made."""
+        return sum_amounts(
+            movement.value
+            for movement in self.movements
+            if movement.kind is MovementKind.REVALUATION
+        )
 
     def issue_stock(self, quantity: Decimal) -> Decimal:
         """Take `quantity` out at the moving average and return its value."""

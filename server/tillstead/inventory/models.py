@@ -42,9 +42,7 @@ class StockLevel(BusinessRow):
     receipt_quantity: Mapped[QuantityColumn] = mapped_column(server_default="0")
     receipt_value: Mapped[MoneyColumn] = mapped_column(server_default="0")
     # The last transaction that changed the row, so that phones can fetch only what changed.
-    transaction_id: Mapped[int] = mapped_column(
-        BigInteger, server_default="0", onupdate=CURRENT_TRANSACTION_ID
-    )
+    transaction_id: Mapped[int] = mapped_column(BigInteger, server_default=CURRENT_TRANSACTION_ID)
 
 
 class StockMovement(BusinessRow):

@@ -5,25 +5,32 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, false, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import false, select
 from sqlalchemy.orm import Session
 
+from tillstead.balances.totals_models import MovementTotal
 from tillstead.catalog.models import Product
-from tillstead.core.database import build_id_filter, insert_rows
+from tillstead.core.bulk import build_insert, execute_with_rows, insert_rows
+from tillstead.core.database import build_id_filter
 from tillstead.core.errors import InactiveRecordError
+from tillstead.core.money import require_amounts_in_range
+from tillstead.core.totals import increment_totals
 from tillstead.inventory.costing import CostedLevel, UnitCost
 from tillstead.inventory.models import StockLevel, StockMovement
 from tillstead.pos.models import Warehouse
 
+LEVEL_KEY_COLUMNS = ("business_id", "pos_id", "warehouse_id", "product_id")
+LEVEL_STATE_COLUMNS = ("quantity", "value", "receipt_quantity", "receipt_value")
+
 # DO UPDATE locks an existing row even when its WHERE clause is false, so one statement creates
 # the missing levels and locks all of them in the order given.
-LOCK_LEVEL = insert(StockLevel).on_conflict_do_update(
-    index_elements=["warehouse_id", "product_id"], set_={"quantity": 0}, where=false()
+LOCK_LEVELS = build_insert(StockLevel, LEVEL_KEY_COLUMNS).on_conflict_do_update(
+    "pk_stock_levels", set_={"quantity": StockLevel.quantity}, where=false()
 )
-UPDATE_LEVEL = update(StockLevel).where(
-    StockLevel.warehouse_id == bindparam("level_warehouse_id"),
-    StockLevel.product_id == bindparam("level_product_id"),
+INSERT_LEVELS = build_insert(StockLevel, (*LEVEL_KEY_COLUMNS, *LEVEL_STATE_COLUMNS))
+STORE_LEVELS = INSERT_LEVELS.on_conflict_do_update(
+    "pk_stock_levels",
+    set_={name: INSERT_LEVELS.excluded[name] for name in (*LEVEL_STATE_COLUMNS, "transaction_id")},
 )
 
 
@@ -38,6 +45,11 @@ class LockedLevel(CostedLevel):
 LockedLevels = dict[tuple[UUID | None, UUID], LockedLevel]
 
 
+def build_level_key(warehouse: Warehouse, product_id: UUID) -> dict[str, UUID]:
+    values = (warehouse.business_id, warehouse.pos_id, warehouse.id, product_id)
+    return dict(zip(LEVEL_KEY_COLUMNS, values, strict=True))
+
+
 def lock_stock_levels(
     session: Session, warehouses: Collection[Warehouse], product_ids: Collection[UUID]
 ) -> LockedLevels:
@@ -49,18 +61,12 @@ def lock_stock_levels(
     warehouses_by_id = {warehouse.id: warehouse for warehouse in warehouses}
     # Lock rows in (warehouse_id, product_id) order to prevent deadlocks.
     key_rows = [
-        {
-            "business_id": warehouse.business_id,
-            "pos_id": warehouse.pos_id,
-            "warehouse_id": warehouse_id,
-            "product_id": product_id,
-        }
-        for warehouse_id, warehouse in sorted(warehouses_by_id.items())
+        build_level_key(warehouse, product_id)
+        for _, warehouse in sorted(warehouses_by_id.items())
         for product_id in sorted(product_ids)
     ]
-    connection = session.connection()
-    connection.execute(LOCK_LEVEL, key_rows)
-    rows = connection.execute(
+    execute_with_rows(session, LOCK_LEVELS, key_rows)
+    rows = session.connection().execute(
         select(StockLevel.__table__, Product.name, Product.cost)
         .join(Product, Product.id == StockLevel.product_id)
         .where(
@@ -93,12 +99,9 @@ def require_active_warehouse(warehouse: Warehouse, field: str | None = None) -> 
 def write_stock_movements(
     session: Session, levels: LockedLevels, *, document_id: UUID, date: dt.date
 ) -> None:
-    if not levels:
-        return
     level_rows = [
         {
-            "level_warehouse_id": level.warehouse.id,
-            "level_product_id": level.product_id,
+            **build_level_key(level.warehouse, level.product_id),
             "quantity": level.quantity,
             "value": level.value,
             "receipt_quantity": level.latest_receipt.quantity if level.latest_receipt else 0,
@@ -108,16 +111,18 @@ def write_stock_movements(
     ]
     movement_rows = [
         {
-            "business_id": level.warehouse.business_id,
-            "pos_id": level.warehouse.pos_id,
-            "warehouse_id": level.warehouse.id,
-            "product_id": level.product_id,
+            **build_level_key(level.warehouse, level.product_id),
+            **movement._asdict(),
             "document_id": document_id,
             "date": date,
-            **movement._asdict(),
+            "stock_value": movement.value,
         }
         for level in levels.values()
         for movement in level.movements
     ]
-    session.connection().execute(UPDATE_LEVEL, level_rows)
+    require_amounts_in_range(
+        movement.value for level in levels.values() for movement in level.movements
+    )
+    execute_with_rows(session, STORE_LEVELS, level_rows)
     insert_rows(session, StockMovement, movement_rows)
+    increment_totals(session, MovementTotal, movement_rows)

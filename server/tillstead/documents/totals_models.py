@@ -1,0 +1,72 @@
+"""Sums of posted documents, net of returns. A cancellation can leave a row of zeros."""
+
+from uuid import UUID
+
+from sqlalchemy.orm import Mapped
+
+from tillstead.core.models import MoneyColumn, PercentColumn, QuantityColumn
+from tillstead.core.totals import PeriodTotal, define_total_key
+
+
+class SalesTotal(PeriodTotal):
+    __tablename__ = "sales_totals"
+    key_columns = ("pos_id", "agent_id")
+    amount_columns = (
+        *("gross_revenue", "discounts", "returns", "cogs", "commission"),
+        *("sale_count", "quantity"),
+    )
+    __table_args__ = (define_total_key(__tablename__, key_columns),)
+
+    pos_id: Mapped[UUID]
+    agent_id: Mapped[UUID | None]
+    gross_revenue: Mapped[MoneyColumn]
+    discounts: Mapped[MoneyColumn]
+    returns: Mapped[MoneyColumn]
+    # Includes revaluations, which belong to no agent.
+    cogs: Mapped[MoneyColumn]
+    commission: Mapped[MoneyColumn]
+    sale_count: Mapped[int]
+    quantity: Mapped[QuantityColumn]
+
+
+class ProductTotal(PeriodTotal):
+    __tablename__ = "product_totals"
+    key_columns = ("pos_id", "product_id")
+    amount_columns = ("net_revenue", "cogs", "quantity", "line_count")
+    __table_args__ = (define_total_key(__tablename__, key_columns),)
+
+    pos_id: Mapped[UUID]
+    product_id: Mapped[UUID]
+    net_revenue: Mapped[MoneyColumn]
+    # Includes revaluations.
+    cogs: Mapped[MoneyColumn]
+    quantity: Mapped[QuantityColumn]
+    # Of sales only.
+    line_count: Mapped[int]
+
+
+class CustomerTotal(PeriodTotal):
+    __tablename__ = "customer_totals"
+    key_columns = ("pos_id", "contact_id")
+    amount_columns = ("net_revenue", "sale_count")
+    __table_args__ = (define_total_key(__tablename__, key_columns),)
+
+    pos_id: Mapped[UUID]
+    # NULL for walk-in sales.
+    contact_id: Mapped[UUID | None]
+    net_revenue: Mapped[MoneyColumn]
+    sale_count: Mapped[int]
+
+
+class TaxTotal(PeriodTotal):
+    __tablename__ = "tax_totals"
+    key_columns = ("pos_id", "tax_percent")
+    amount_columns = ("sales_tax", "sales_amount", "purchase_tax", "purchase_amount")
+    __table_args__ = (define_total_key(__tablename__, key_columns),)
+
+    pos_id: Mapped[UUID]
+    tax_percent: Mapped[PercentColumn]
+    sales_tax: Mapped[MoneyColumn]
+    sales_amount: Mapped[MoneyColumn]
+    purchase_tax: Mapped[MoneyColumn]
+    purchase_amount: Mapped[MoneyColumn]
