@@ -1,3 +1,4 @@
+import { sumDecimals } from '@/src/utils/money'
 import catalog from '../fixtures/catalog.json'
 import stockLevels from '../fixtures/stockLevels.json'
 import stockMovements from '../fixtures/stockMovements.json'
@@ -26,11 +27,14 @@ const contactDefaults = {
   ...NO_BALANCE,
 }
 
+const hasOpenBalance = (contact) => contact.balance !== NO_BALANCE.balance
+
 export const initialState = {
   products,
   taxRates,
   priceOverrides,
   contacts: contacts.map((contact) => ({ ...contact, ...NO_BALANCE })),
+  statementLines: [],
   stockLevels: stockLevels.reply.items,
   stockMovements: stockMovements.reply.items,
   stockQuantities: Object.fromEntries(products.map((product) => [product.id, '100.000'])),
@@ -50,7 +54,23 @@ export const handlers = {
     revision: state.revision,
     hasMore: false,
   }),
-  'GET /stock-levels': ({ state, query }) => buildPage(state.stockLevels, query),
+  'GET /contacts': ({ state: { contacts: records }, query }) =>
+    buildPage(query.hasBalance === 'true' ? records.filter(hasOpenBalance) : records, query),
+  'GET /contacts/{id}/statement': ({ state, query }) => buildPage(state.statementLines, query),
+  'GET /balances/summary'({ state, query }) {
+    const { items } = buildPage(state.contacts.filter(hasOpenBalance), query)
+    const balance = sumDecimals(items.map((contact) => contact.balance)).toFixed(2)
+    return { balance, contactCount: items.length }
+  },
+  'GET /stock-levels': ({ state, query: { isLow, ...filters } }) =>
+    buildPage(state.stockLevels, isLow === 'true' ? { ...filters, isLow } : filters),
+  'GET /stock-levels/summary'({ state, query }) {
+    const { items } = buildPage(state.stockLevels, query)
+    return {
+      value: sumDecimals(items.map((level) => level.value)).toFixed(2),
+      lowStockCount: items.filter((level) => level.isLow).length,
+    }
+  },
   'GET /stock-levels/quantities': ({ state }) => ({
     quantities: state.stockQuantities,
     revision: 1,

@@ -7,12 +7,13 @@ from sqlalchemy import Text, func, select
 from sqlalchemy.orm import Session
 
 from tillstead.auth.dependencies import SellerPrincipal
-from tillstead.balances.contact_balances import get_pos_balances
+from tillstead.balances.contact_balances import build_open_balance_filter, get_pos_balances
 from tillstead.business.locking import lock_business
 from tillstead.catalog.price_overrides import list_customer_override_ids
 from tillstead.contacts import editing, visibility
 from tillstead.contacts.models import Contact
 from tillstead.contacts.schemas import ContactCreate, ContactQuery, ContactResponse, ContactUpdate
+from tillstead.core.accents import strip_accents
 from tillstead.core.database import RequestSession
 from tillstead.core.money import sum_amounts
 from tillstead.core.pagination import Page, build_search_filter, fetch_page
@@ -23,6 +24,8 @@ from tillstead.documents.usage import is_contact_in_use
 from tillstead.events.models import CatalogEntity
 from tillstead.events.publishing import publish_catalog_changes
 from tillstead.members.visibility import get_member
+
+SEARCH_COLUMNS = (Contact.name, Contact.phone, Contact.email, strip_accents(Contact.name))
 
 router = APIRouter(prefix="/contacts", tags=["contacts"])
 
@@ -45,12 +48,14 @@ def list_contacts(
     query = select(Contact).where(
         build_scope_filter(principal, Contact),
         visibility.build_contact_filter(principal),
-        build_search_filter(filters.search, Contact.name, Contact.phone, Contact.email),
+        build_search_filter(filters.search, *SEARCH_COLUMNS),
     )
     if filters.type:
         query = query.where(Contact.type == filters.type)
     if filters.active is not None:
         query = query.where(Contact.active == filters.active)
+    if filters.has_balance:
+        query = query.where(build_open_balance_filter(principal))
     if filters.agent_id:
         agent = get_member(session, principal, filters.agent_id, "agentId")
         query = query.where(Contact.agent_id == agent.id)

@@ -32,6 +32,7 @@ class ContactQuery(SearchQuery):
     type: ContactType | None = None
     agent_id: UUID | None = None
     active: bool | None = None
+    has_balance: bool = Field(False, description="Only contacts whose balance is not zero.")
 
 
 class ContactProfile(ResponseModel):

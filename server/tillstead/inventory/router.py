@@ -1,11 +1,12 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Query
-from sqlalchemy import ColumnElement, Text, func, select
+from sqlalchemy import ColumnElement, Text, func, select, tuple_
 from sqlalchemy.orm import Session
 
 from tillstead.auth.dependencies import ManagerPrincipal, SellerPrincipal
 from tillstead.catalog.models import Product
+from tillstead.catalog.products import PRODUCT_SEARCH_COLUMNS
 from tillstead.core.database import RequestSession
 from tillstead.core.pagination import AnySelect, Page, build_search_filter, fetch_page
 from tillstead.core.principal import Principal
@@ -15,8 +16,10 @@ from tillstead.documents.models import Document
 from tillstead.inventory.levels import IS_LOW_STOCK, RECEIPT_UNIT_COST, list_changed_quantities
 from tillstead.inventory.models import StockLevel, StockMovement
 from tillstead.inventory.schemas import (
+    StockFilters,
     StockLevelQuery,
     StockLevelResponse,
+    StockLevelSummary,
     StockMovementResponse,
     StockQuantities,
     StockQuantityQuery,
@@ -31,7 +34,7 @@ def build_stock_filters(
     session: Session,
     principal: Principal,
     model: type[StockLevel] | type[StockMovement],
-    filters: StockQuery,
+    filters: StockFilters,
 ) -> list[ColumnElement[bool]]:
     conditions = [build_scope_filter(principal, model, filters.pos_id)]
     if filters.warehouse_id:
@@ -49,6 +52,7 @@ def list_stock_levels(
     principal: SellerPrincipal,
     filters: Annotated[StockLevelQuery, Query()],
 ) -> Page[StockLevelResponse]:
+    """Return levels by product name. An inactive product's empty levels need `productId`."""
     query: AnySelect = (
         select(StockLevel.pos_id, StockLevel.warehouse_id, StockLevel.product_id)
         .add_columns(Product.name.label("product_name"), Product.sku, Product.unit)
@@ -57,17 +61,35 @@ def list_stock_levels(
         .where(
             *build_stock_filters(session, principal, StockLevel, filters),
             build_scope_filter(principal, Product),
-            build_search_filter(filters.search, Product.name, Product.sku, Product.barcode),
+            build_search_filter(filters.search, *PRODUCT_SEARCH_COLUMNS),
         )
     )
     if principal.can_read_costs:
         query = query.add_columns(StockLevel.value, RECEIPT_UNIT_COST.label("receipt_unit_cost"))
+    if not filters.product_id:
+        query = query.where(Product.active | (StockLevel.quantity != 0))
     if filters.is_low:
         query = query.where(IS_LOW_STOCK)
     sort_keys = (func.lower(Product.name, type_=Text), Product.id, StockLevel.warehouse_id)
     rows, next_cursor = fetch_page(session, query, filters, sort_keys)
     items = [StockLevelResponse.model_validate(row) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
+
+
+@router.get("/stock-levels/summary")
+def get_stock_level_summary(
+    session: RequestSession, principal: ManagerPrincipal, filters: Annotated[StockFilters, Query()]
+) -> StockLevelSummary:
+    pos_product = tuple_(StockLevel.pos_id, StockLevel.product_id)
+    query = (
+        select(
+            func.coalesce(func.sum(StockLevel.value), 0).label("value"),
+            func.count(pos_product.distinct()).filter(IS_LOW_STOCK).label("low_stock_count"),
+        )
+        .join(Product, Product.id == StockLevel.product_id)
+        .where(*build_stock_filters(session, principal, StockLevel, filters))
+    )
+    return StockLevelSummary.model_validate(session.execute(query).one())
 
 
 @router.get("/stock-levels/quantities")

@@ -10,10 +10,14 @@ from tillstead.core.schemas import RequestModel, ResponseModel
 from tillstead.inventory.models import MovementKind
 
 
-class StockQuery(PageQuery):
+class StockFilters(RequestModel):
     pos_id: UUID | None = None
     warehouse_id: UUID | None = None
     product_id: UUID | None = None
+
+
+class StockQuery(StockFilters, PageQuery):
+    pass
 
 
 class StockLevelQuery(StockQuery):
@@ -34,6 +38,11 @@ class StockLevelResponse(ResponseModel):
     receipt_unit_cost: Money | None = Field(
         None, description="Of the latest stock receipt. Null without one, and for an agent."
     )
+
+
+class StockLevelSummary(ResponseModel):
+    value: Money
+    low_stock_count: int = Field(description="A product counts once for each POS where it is low.")
 
 
 class StockMovementResponse(ResponseModel):

@@ -8,6 +8,7 @@ from tillstead.auth.dependencies import AdminPrincipal, SellerPrincipal
 from tillstead.business.locking import lock_business
 from tillstead.catalog import price_overrides
 from tillstead.catalog.models import PriceOverride, Product
+from tillstead.catalog.products import PRODUCT_SEARCH_COLUMNS
 from tillstead.catalog.schemas import (
     PriceOverrideCreate,
     PriceOverrideQuery,
@@ -35,7 +36,7 @@ def list_price_overrides(
         .where(
             build_scope_filter(principal, PriceOverride),
             price_overrides.build_override_filter(principal),
-            build_search_filter(filters.search, Product.name, Product.sku),
+            build_search_filter(filters.search, *PRODUCT_SEARCH_COLUMNS),
         )
     )
     if filters.product_id:

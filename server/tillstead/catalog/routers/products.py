@@ -27,7 +27,7 @@ def list_products(
 ) -> Page[ProductResponse]:
     query = select(Product).where(
         build_scope_filter(principal, Product),
-        build_search_filter(filters.search, Product.name, Product.sku, Product.barcode),
+        build_search_filter(filters.search, *products.PRODUCT_SEARCH_COLUMNS),
     )
     if filters.category:
         query = query.where(Product.category == filters.category)
