@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
 import { useApi } from '@/src/context/AuthContext'
-import { useApiList } from './queries'
+import { useApiList, useApiQuery } from './queries'
 
 const entities = ['stock', 'product']
 const selectQuantities = (data) => data.quantities
@@ -8,6 +8,11 @@ const selectQuantities = (data) => data.quantities
 /** @returns {import('./types').ApiList<'StockLevelResponse'>} */
 export function useStockLevels(filters, options) {
   return useApiList('/stock-levels', { query: filters, entities, ...options })
+}
+
+/** @returns {import('./types').ApiQuery<'StockLevelSummary'>} */
+export function useStockSummary(filters) {
+  return useApiQuery('/stock-levels/summary', { query: filters, entities })
 }
 
 /** @returns {import('./types').ApiList<'StockMovementResponse'>} */

@@ -12,7 +12,7 @@ export function Chip({ label, icon, isSelected, style, ...props }) {
     <Touchable aria-selected={isSelected} style={[styles.touchArea, style]} {...props}>
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="captionStrong" color={color} numberOfLines={1}>
+        <Text variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -59,6 +59,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  label: { flexShrink: 1 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   bar: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 }))

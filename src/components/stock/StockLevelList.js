@@ -1,0 +1,146 @@
+import { keepPreviousData } from '@tanstack/react-query'
+import { router } from 'expo-router'
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useStockLevels, useStockSummary } from '@/src/api/stock'
+import {
+  Chip,
+  EmptyState,
+  NoMatchesState,
+  PagedList,
+  ProductAvatar,
+  Row,
+  SearchField,
+} from '@/src/components/common'
+import { useDebouncedValue } from '@/src/hooks/useDebouncedValue'
+import { useDisclosure } from '@/src/hooks/useDisclosure'
+import { useIsOnline } from '@/src/hooks/useIsOnline'
+import { findById } from '@/src/utils/records'
+import { StockLevelRow } from './StockLevelRow'
+import { StockSummary } from './StockSummary'
+import { useWarehouses } from './useWarehouses'
+import { WarehousePickerSheet } from './WarehousePicker'
+
+const NO_FILTERS = { search: '', warehouseId: undefined, isLow: false }
+const SHRINKING = { flexShrink: 1 }
+
+const getLevelKey = (level) => `${level.warehouseId}:${level.productId}`
+
+/** The stock levels of one POS, or of the whole scope, under `header` and the list's filters. */
+export function StockLevelList({ posId, header, initialFilters }) {
+  const warehouses = useWarehouses(posId)
+  const [filters, setFilters] = useState({ ...NO_FILTERS, ...initialFilters })
+  // A warehouse that was chosen in another POS no longer applies.
+  const warehouseId = findById(warehouses, filters.warehouseId)?.id
+  const search = useDebouncedValue(filters.search)
+  const { isLow } = filters
+  const placeholderData = useIsOnline() ? keepPreviousData : undefined
+  const levels = useStockLevels({ posId, warehouseId, search, isLow }, { placeholderData })
+  const summary = useStockSummary({ posId, warehouseId })
+  const showsWarehouse = !warehouseId && warehouses.length > 1
+
+  return (
+    <PagedList
+      query={levels}
+      getKey={getLevelKey}
+      onRefresh={() => Promise.all([levels.refetch(), summary.refetch()])}
+      header={
+        <>
+          {header}
+          <StockSummary summary={summary.data} />
+          <StockFilters
+            warehouses={warehouses}
+            filters={{ ...filters, warehouseId }}
+            onChange={(changes) => setFilters({ ...filters, ...changes })}
+          />
+        </>
+      }
+      renderRow={(level) => (
+        <StockLevelRow
+          level={level}
+          leading={<ProductAvatar name={level.productName} />}
+          title={level.productName}
+          subtitle={showsWarehouse ? findById(warehouses, level.warehouseId)?.label : level.sku}
+        />
+      )}
+      emptyState={
+        <EmptyStockState
+          filters={{ posId, warehouseId, search, isLow }}
+          onClear={() => setFilters(NO_FILTERS)}
+        />
+      }
+    />
+  )
+}
+
+function StockFilters({ warehouses, filters: { search, warehouseId, isLow }, onChange }) {
+  const { t } = useTranslation('stock')
+  const picker = useDisclosure()
+  return (
+    <>
+      <SearchField
+        value={search}
+        onChange={(text) => onChange({ search: text })}
+        placeholder={t('common:productPicker.search')}
+      />
+      <Row gap="sm">
+        {warehouses.length > 1 && (
+          <Chip
+            icon="cube-outline"
+            label={findById(warehouses, warehouseId)?.label ?? t('allWarehouses')}
+            isSelected={Boolean(warehouseId)}
+            onPress={picker.open}
+            style={SHRINKING}
+          />
+        )}
+        <Chip
+          icon="alert-circle-outline"
+          label={t('levels.low')}
+          isSelected={isLow}
+          onPress={() => onChange({ isLow: !isLow })}
+        />
+        {picker.isOpen && (
+          <WarehousePickerSheet
+            warehouses={warehouses}
+            value={warehouseId}
+            allowsAll
+            onSelect={(id) => onChange({ warehouseId: id })}
+            onClose={picker.close}
+          />
+        )}
+      </Row>
+    </>
+  )
+}
+
+function EmptyStockState({ filters: { search, isLow, ...params }, onClear }) {
+  const { t } = useTranslation('stock')
+  if (search) return <NoMatchesState onClear={onClear} />
+  if (isLow) {
+    return (
+      <EmptyState
+        icon="checkmark-circle-outline"
+        tone="success"
+        title={t('levels.noneLowTitle')}
+        message={t('levels.noneLowMessage')}
+        action={{ label: t('common:clearFilters'), variant: 'secondary', onPress: onClear }}
+      />
+    )
+  }
+  return (
+    <EmptyState
+      icon="cube-outline"
+      title={t('levels.emptyTitle')}
+      message={t('levels.emptyMessage')}
+      secondaryAction={{
+        label: t('buy'),
+        onPress: () =>
+          router.push({ pathname: '/documents/edit', params: { type: 'purchase', ...params } }),
+      }}
+      action={{
+        label: t('count.start'),
+        onPress: () => router.push({ pathname: '/stock/count', params }),
+      }}
+    />
+  )
+}
