@@ -35,24 +35,19 @@ export function useSaveDraft() {
   }, [])
 }
 
-/**
- * Saves and posts `{ draft, expectedTotal }`, and resolves to the posted document. Besides the
- * server's codes, it rejects with `posting_offline` (the draft is in the outbox),
- * `outcome_unknown` (calling it again is safe) and `document_not_draft` (an earlier attempt or
- * another phone posted other content).
- */
-export function usePostDraft() {
+function useSaveBeforePosting() {
   const outbox = useOutbox()
   const storage = useMemberStorage()
   const enqueueDraft = useEnqueueDraft()
 
-  async function saveBeforePosting(api, draft) {
+  return async function saveBeforePosting(api, draft) {
     try {
       if (!onlineManager.isOnline()) throw new ApiError({ code: 'network_error' })
       // The draft may name a customer who is still in the outbox.
       await outbox.flush()
-      await sendDraft({ api, storage }, draft)
+      const document = await sendDraft({ api, storage }, draft)
       outbox.discard(draft.id)
+      return document
     } catch (error) {
       if (!error.isTransient) throw error
       enqueueDraft(draft)
@@ -60,6 +55,25 @@ export function usePostDraft() {
       throw new ApiError({ code: wasPostSent ? 'outcome_unknown' : 'posting_offline' })
     }
   }
+}
+
+/**
+ * Saves a draft that is about to be posted, and resolves to it with the server's amounts. It
+ * rejects like `usePostDraft`.
+ */
+export function usePriceDraft() {
+  return useApiMutation(useSaveBeforePosting(), ['document'])
+}
+
+/**
+ * Saves and posts `{ draft, expectedTotal }`, and resolves to the posted document. Besides the
+ * server's codes, it rejects with `posting_offline` (the draft is in the outbox),
+ * `outcome_unknown` (calling it again is safe) and `document_not_draft` (an earlier attempt or
+ * another phone posted other content).
+ */
+export function usePostDraft() {
+  const storage = useMemberStorage()
+  const saveBeforePosting = useSaveBeforePosting()
 
   async function postDraft(api, { draft, expectedTotal }) {
     await saveBeforePosting(api, draft)

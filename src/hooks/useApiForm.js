@@ -8,7 +8,8 @@ import { getErrorMessage } from '@/src/utils/errorMessages'
 /**
  * Returns `{ form, submit }`: a react-hook-form instance validated by the joi `schema`, and a
  * function that calls `onSubmit(values)`. A refusal appears beside the form field that its
- * `details.field` names, or else in the form's banner.
+ * `details.field` names, or else in the form's banner. A form with several actions calls
+ * `submitWith(handler)` instead.
  */
 export function useApiForm({ schema, defaultValues, onSubmit }) {
   const { t } = useTranslation()
@@ -16,9 +17,9 @@ export function useApiForm({ schema, defaultValues, onSubmit }) {
   const messages = t('validation:messages', { returnObjects: true, keySeparator: '/' })
   const form = useForm({ defaultValues, resolver: joiResolver(schema, { messages }) })
 
-  async function submitValues(values) {
+  async function submitValues(handler, values) {
     try {
-      await onSubmit(values)
+      await handler(values)
     } catch (error) {
       if (!(error instanceof ApiError)) throw error
       const { field } = error.details
@@ -30,5 +31,8 @@ export function useApiForm({ schema, defaultValues, onSubmit }) {
     }
   }
 
-  return { form, submit: () => form.handleSubmit(submitValues, haptics.signalError)() }
+  const submitWith = (handler) =>
+    form.handleSubmit((values) => submitValues(handler, values), haptics.signalError)()
+
+  return { form, submit: () => submitWith(onSubmit), submitWith }
 }

@@ -13,6 +13,7 @@ const NO_POSITION_MAINTENANCE = { disabled: true }
 
 /** A virtualized list drawn as a card, or as one card per `getSectionTitle(item)`. */
 export function CardList({
+  ref,
   items,
   renderRow,
   getKey = getId,
@@ -45,6 +46,7 @@ export function CardList({
 
   return (
     <FlashList
+      ref={ref}
       data={items}
       renderItem={renderItem}
       keyExtractor={getKey}
