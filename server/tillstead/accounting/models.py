@@ -1,12 +1,17 @@
 import datetime as dt
+from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from tillstead.audit.models import NOT_AUDITED
 from tillstead.core.models import BusinessRow, MoneyColumn, Record, SequenceKey
+from tillstead.core.money import sum_amounts
 from tillstead.core.totals import PeriodTotal
+from tillstead.members.models import Member
+from tillstead.pos.models import Pos
 
 
 class AccountClass(StrEnum):
@@ -98,6 +103,11 @@ class Account(Record):
     def is_control(self) -> bool:
         return self.key in CONTROL_ACCOUNT_KEYS
 
+    @property
+    def normal_sign(self) -> int:
+        """1 if a debit increases the account's balance, -1 if a credit does."""
+        return 1 if self.account_class in (AccountClass.ASSET, AccountClass.EXPENSE) else -1
+
 
 class JournalEntry(Record):
     __tablename__ = "journal_entries"
@@ -107,7 +117,7 @@ class JournalEntry(Record):
         Index(None, "pos_id", "date", "sequence"),
     )
 
-    sequence: Mapped[int] = mapped_column(BigInteger, Identity())
+    sequence: Mapped[int] = mapped_column(BigInteger, Identity(), info=NOT_AUDITED)
     # NULL for a head-office entry.
     pos_id: Mapped[UUID | None] = mapped_column(ForeignKey("pos_units.id"))
     date: Mapped[dt.date]
@@ -120,6 +130,13 @@ class JournalEntry(Record):
     created_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))
 
     lines: Mapped[list["JournalLine"]] = relationship(order_by="JournalLine.id", viewonly=True)
+    reversal: Mapped["JournalEntry | None"] = relationship(viewonly=True)
+    pos: Mapped[Pos | None] = relationship(viewonly=True)
+    creator: Mapped[Member | None] = relationship(viewonly=True)
+
+    @property
+    def total(self) -> Decimal:
+        return sum_amounts(line.debit for line in self.lines)
 
 
 class JournalLine(BusinessRow):

@@ -1,0 +1,49 @@
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import Session, selectinload
+
+from tillstead.accounting.models import Account, JournalEntry, JournalLine
+from tillstead.accounting.schemas import JournalEntryResponse, JournalQuery
+from tillstead.core.pagination import Page, build_search_filter, fetch_page
+from tillstead.core.principal import Principal
+from tillstead.core.records import get_record
+from tillstead.core.scope import build_scope_filter
+
+
+def build_journal_filters(
+    session: Session, principal: Principal, filters: JournalQuery
+) -> list[ColumnElement[bool]]:
+    conditions = [
+        build_scope_filter(principal, JournalEntry, filters.pos_id),
+        build_search_filter(filters.search, JournalEntry.memo),
+    ]
+    if filters.source:
+        conditions.append(JournalEntry.source.in_(filters.source))
+    if filters.source_document_id:
+        conditions.append(JournalEntry.source_document_id == filters.source_document_id)
+    if filters.start_date:
+        conditions.append(JournalEntry.date >= filters.start_date)
+    if filters.end_date:
+        conditions.append(JournalEntry.date <= filters.end_date)
+    if filters.account_id:
+        account = get_record(session, principal, Account, filters.account_id, field="accountId")
+        conditions.append(JournalEntry.lines.any(JournalLine.account_id == account.id))
+    return conditions
+
+
+def list_entries(
+    session: Session, principal: Principal, filters: JournalQuery
+) -> Page[JournalEntryResponse]:
+    query = (
+        select(JournalEntry)
+        .where(*build_journal_filters(session, principal, filters))
+        .options(
+            selectinload(JournalEntry.lines).selectinload(JournalLine.account),
+            selectinload(JournalEntry.reversal),
+            selectinload(JournalEntry.pos),
+            selectinload(JournalEntry.creator),
+        )
+    )
+    sort_keys = (JournalEntry.date, JournalEntry.sequence)
+    rows, next_cursor = fetch_page(session, query, filters, sort_keys, is_descending=True)
+    items = [JournalEntryResponse.model_validate(row.JournalEntry) for row in rows]
+    return Page(items=items, next_cursor=next_cursor)

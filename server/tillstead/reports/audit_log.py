@@ -1,0 +1,92 @@
+"""Reads audit events with the names of the records that they refer to."""
+
+import datetime as dt
+import re
+from collections.abc import Collection
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import ColumnElement, select, union_all
+from sqlalchemy.orm import Session
+
+from tillstead.accounting.models import Account, JournalEntry
+from tillstead.audit.models import AuditEvent
+from tillstead.audit.schemas import AuditEventResponse, AuditQuery
+from tillstead.catalog.models import Product, TaxRate
+from tillstead.contacts.models import Contact
+from tillstead.core.database import build_id_filter
+from tillstead.core.pagination import Page, fetch_page
+from tillstead.core.principal import Principal
+from tillstead.core.scope import build_scope_filter
+from tillstead.documents.models import Document
+from tillstead.members.models import Member
+from tillstead.members.visibility import get_member
+from tillstead.pos.models import Pos, Warehouse
+
+UUID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
+
+NAME_COLUMNS = (
+    (Account, Account.name),
+    (Contact, Contact.name),
+    (Document, Document.number),
+    (JournalEntry, JournalEntry.memo),
+    (Member, Member.display_name),
+    (Pos, Pos.name),
+    (Product, Product.name),
+    (TaxRate, TaxRate.name),
+    (Warehouse, Warehouse.name),
+)
+
+
+def list_audit_events(
+    session: Session, principal: Principal, filters: AuditQuery
+) -> Page[AuditEventResponse]:
+    query = select(AuditEvent).where(*build_audit_filters(session, principal, filters))
+    sort_keys = (AuditEvent.created_at, AuditEvent.sequence)
+    rows, next_cursor = fetch_page(session, query, filters, sort_keys, is_descending=True)
+    events = [AuditEventResponse.model_validate(row.AuditEvent) for row in rows]
+    id_sets = [extract_record_ids(event) for event in events]
+    names = load_record_names(session, principal, set().union(*id_sets))
+    for event, record_ids in zip(events, id_sets, strict=True):
+        event.names = {str(record_id): names[record_id] for record_id in record_ids & names.keys()}
+    return Page(items=events, next_cursor=next_cursor)
+
+
+def build_audit_filters(
+    session: Session, principal: Principal, filters: AuditQuery
+) -> list[ColumnElement[bool]]:
+    def get_day_start(date: dt.date) -> dt.datetime:
+        return dt.datetime.combine(date, dt.time(), ZoneInfo(principal.time_zone))
+
+    conditions = [build_scope_filter(principal, AuditEvent)]
+    if filters.member_id:
+        member = get_member(session, principal, filters.member_id, "memberId")
+        conditions.append(AuditEvent.member_id == member.id)
+    if filters.entity:
+        conditions.append(AuditEvent.entity == filters.entity)
+    # An unknown entity_id is not a 404, because the log outlives deleted records.
+    if filters.entity_id:
+        conditions.append(AuditEvent.entity_id == filters.entity_id)
+    if filters.start_date:
+        conditions.append(AuditEvent.created_at >= get_day_start(filters.start_date))
+    if filters.end_date:
+        next_day = filters.end_date + dt.timedelta(days=1)
+        conditions.append(AuditEvent.created_at < get_day_start(next_day))
+    return conditions
+
+
+def extract_record_ids(event: AuditEventResponse) -> set[UUID]:
+    """Return every UUID in the event, at any depth of its snapshots."""
+    return {UUID(match) for match in UUID_PATTERN.findall(event.model_dump_json())}
+
+
+def load_record_names(
+    session: Session, principal: Principal, record_ids: Collection[UUID]
+) -> dict[UUID, str]:
+    queries = [
+        select(model.id, name_column.label("name")).where(
+            build_scope_filter(principal, model), build_id_filter(model.id, record_ids)
+        )
+        for model, name_column in NAME_COLUMNS
+    ]
+    return {row.id: row.name for row in session.execute(union_all(*queries)) if row.name}

@@ -1,0 +1,18 @@
+from typing import Annotated, Literal
+
+from pydantic import Field
+
+from tillstead.core.fields import MIN_DATE, DateInput
+from tillstead.reports.filters import TableQuery
+
+
+class StatementQuery(TableQuery):
+    """A statement is never paged. It accepts `cursor` and `limit` like every other table."""
+
+    group_by: Literal["pos"] | None = None
+
+
+class BalanceQuery(StatementQuery):
+    """For a statement of the balances as of `to`. `from` is optional and has no effect."""
+
+    start_date: Annotated[DateInput, Field(alias="from")] = MIN_DATE
