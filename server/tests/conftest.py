@@ -37,3 +37,8 @@ def anonymous(http):
 @pytest.fixture
 def admin(http):
     return register_business(http)
+
+
+@pytest.fixture
+def other_admin(http):
+    return register_business(http)

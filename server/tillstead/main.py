@@ -17,6 +17,7 @@ from tillstead.core.settings import get_settings
 from tillstead.dashboards import router as dashboards
 from tillstead.documents import router as documents
 from tillstead.events import router as events
+from tillstead.events.listener import run_event_listener
 from tillstead.exports import router as exports
 from tillstead.imports import router as imports
 from tillstead.inventory import router as inventory
@@ -37,6 +38,7 @@ ROUTER_MODULES = (
 app = FastAPI(
     title="Tillstead",
     version=version("tillstead"),
+    lifespan=run_event_listener,
     responses={"4XX": {"model": ErrorResponse}},
     generate_unique_id_function=lambda route: route.name,
     # The interactive pages load scripts from third-party hosts. /openapi.json stays available.
