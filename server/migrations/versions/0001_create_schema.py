@@ -94,6 +94,34 @@ def upgrade() -> None:
         sa.UniqueConstraint("business_id", "key", name=op.f("uq_accounts_business_id_key")),
     )
     op.create_table(
+        "business_product_totals",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("net_revenue", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("cogs", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("quantity", sa.Numeric(precision=18, scale=3), nullable=False),
+        sa.Column("line_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "period",
+            sa.Enum("day", "month", name="period", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_business_product_totals_business_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_business_product_totals")),
+        sa.UniqueConstraint(
+            "business_id",
+            "period",
+            "date",
+            "product_id",
+            name="uq_business_product_totals",
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+    op.create_table(
         "catalog_changes",
         sa.Column("business_id", sa.Uuid(), nullable=False),
         sa.Column("revision", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -262,6 +290,12 @@ def upgrade() -> None:
             name="uq_product_totals",
             postgresql_nulls_not_distinct=True,
         ),
+    )
+    op.create_index(
+        op.f("ix_product_totals_pos_id_period_date"),
+        "product_totals",
+        ["pos_id", "period", "date"],
+        unique=False,
     )
     op.create_table(
         "sales_totals",
@@ -992,6 +1026,7 @@ def upgrade() -> None:
         sa.Column(
             "receipt_value", sa.Numeric(precision=20, scale=2), server_default="0", nullable=False
         ),
+        sa.Column("last_movement_date", sa.Date(), nullable=True),
         sa.Column(
             "transaction_id",
             sa.BigInteger(),
@@ -1357,6 +1392,12 @@ def upgrade() -> None:
             name=op.f("fk_stock_movements_warehouse_id_product_id"),
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_movements")),
+    )
+    op.create_index(
+        op.f("ix_stock_movements_business_id_date"),
+        "stock_movements",
+        ["business_id", "date"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_stock_movements_business_id_id"),

@@ -10,13 +10,19 @@ from tillstead.core.money import sum_amounts
 from tillstead.core.totals import PeriodTotal, increment_totals
 from tillstead.documents.enums import DocumentType
 from tillstead.documents.models import Document
-from tillstead.documents.totals_models import CustomerTotal, ProductTotal, SalesTotal, TaxTotal
+from tillstead.documents.totals_models import (
+    BusinessProductTotal,
+    CustomerTotal,
+    ProductTotal,
+    SalesTotal,
+    TaxTotal,
+)
 from tillstead.inventory.movements import LockedLevels
 
 Increments = Iterator[tuple[type[PeriodTotal], dict[str, Any]]]
 
 # In locking order.
-TOTAL_MODELS = (SalesTotal, ProductTotal, CustomerTotal, TaxTotal)
+TOTAL_MODELS = (SalesTotal, ProductTotal, CustomerTotal, TaxTotal, BusinessProductTotal)
 SALE_SIGNS = {DocumentType.SALE: 1, DocumentType.SALE_RETURN: -1}
 PURCHASE_SIGNS = {DocumentType.PURCHASE: 1, DocumentType.PURCHASE_RETURN: -1}
 
@@ -75,5 +81,6 @@ def update_stored_totals(
     increments_by_model = defaultdict(list)
     for model, increment in generate_increments(document, levels, -1 if is_reversal else 1):
         increments_by_model[model].append(key | increment)
+    increments_by_model[BusinessProductTotal] = increments_by_model[ProductTotal]
     for model in TOTAL_MODELS:
         increment_totals(session, model, increments_by_model[model])

@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from sqlalchemy import Index
 from sqlalchemy.orm import Mapped
 
 from tillstead.core.models import MoneyColumn, PercentColumn, QuantityColumn
@@ -29,13 +30,10 @@ class SalesTotal(PeriodTotal):
     quantity: Mapped[QuantityColumn]
 
 
-class ProductTotal(PeriodTotal):
-    __tablename__ = "product_totals"
-    key_columns = ("pos_id", "product_id")
+class ProductAmounts(PeriodTotal):
+    __abstract__ = True
     amount_columns = ("net_revenue", "cogs", "quantity", "line_count")
-    __table_args__ = (define_total_key(__tablename__, key_columns),)
 
-    pos_id: Mapped[UUID]
     product_id: Mapped[UUID]
     net_revenue: Mapped[MoneyColumn]
     # Includes revaluations.
@@ -43,6 +41,25 @@ class ProductTotal(PeriodTotal):
     quantity: Mapped[QuantityColumn]
     # Of sales only.
     line_count: Mapped[int]
+
+
+class ProductTotal(ProductAmounts):
+    __tablename__ = "product_totals"
+    key_columns = ("pos_id", "product_id")
+    __table_args__ = (
+        define_total_key(__tablename__, key_columns),
+        Index(None, "pos_id", "period", "date"),
+    )
+
+    pos_id: Mapped[UUID]
+
+
+class BusinessProductTotal(ProductAmounts):
+    """`ProductTotal` over all POS units. It has no scope, so only an admin's query may read it."""
+
+    __tablename__ = "business_product_totals"
+    key_columns = ("product_id",)
+    __table_args__ = (define_total_key(__tablename__, key_columns),)
 
 
 class CustomerTotal(PeriodTotal):

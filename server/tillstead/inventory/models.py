@@ -41,6 +41,7 @@ class StockLevel(BusinessRow):
     # The latest uncancelled stock receipt, which sets the fallback cost. 0 when there is none.
     receipt_quantity: Mapped[QuantityColumn] = mapped_column(server_default="0")
     receipt_value: Mapped[MoneyColumn] = mapped_column(server_default="0")
+    last_movement_date: Mapped[dt.date | None]
     # The last transaction that changed the row, so that phones can fetch only what changed.
     transaction_id: Mapped[int] = mapped_column(BigInteger, server_default=CURRENT_TRANSACTION_ID)
 
@@ -54,6 +55,7 @@ class StockMovement(BusinessRow):
             ["warehouse_id", "product_id"], ["stock_levels.warehouse_id", "stock_levels.product_id"]
         ),
         Index(None, "business_id", "id"),
+        Index(None, "business_id", "date"),
         Index(None, "pos_id", "id"),
         Index(None, "product_id", "id"),
         Index(

@@ -5,7 +5,7 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import false, select
+from sqlalchemy import false, func, select
 from sqlalchemy.orm import Session
 
 from tillstead.balances.totals_models import MovementTotal
@@ -27,10 +27,18 @@ LEVEL_STATE_COLUMNS = ("quantity", "value", "receipt_quantity", "receipt_value")
 LOCK_LEVELS = build_insert(StockLevel, LEVEL_KEY_COLUMNS).on_conflict_do_update(
     "pk_stock_levels", set_={"quantity": StockLevel.quantity}, where=false()
 )
-INSERT_LEVELS = build_insert(StockLevel, (*LEVEL_KEY_COLUMNS, *LEVEL_STATE_COLUMNS))
+INSERT_LEVELS = build_insert(
+    StockLevel, (*LEVEL_KEY_COLUMNS, *LEVEL_STATE_COLUMNS, "last_movement_date")
+)
+NEW_LEVEL = INSERT_LEVELS.excluded
 STORE_LEVELS = INSERT_LEVELS.on_conflict_do_update(
     "pk_stock_levels",
-    set_={name: INSERT_LEVELS.excluded[name] for name in (*LEVEL_STATE_COLUMNS, "transaction_id")},
+    set_={
+        **{name: NEW_LEVEL[name] for name in (*LEVEL_STATE_COLUMNS, "transaction_id")},
+        "last_movement_date": func.greatest(
+            StockLevel.last_movement_date, NEW_LEVEL.last_movement_date
+        ),
+    },
 )
 
 
@@ -104,6 +112,7 @@ def write_stock_movements(
             **build_level_key(level.warehouse, level.product_id),
             "quantity": level.quantity,
             "value": level.value,
+            "last_movement_date": date,
             "receipt_quantity": level.latest_receipt.quantity if level.latest_receipt else 0,
             "receipt_value": level.latest_receipt.value if level.latest_receipt else 0,
         }
