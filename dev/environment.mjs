@@ -11,6 +11,9 @@ if (existsSync(envFile)) process.loadEnvFile(envFile)
 export const environment = {
   DATABASE_URL: 'postgresql://postgres@127.0.0.1:5432/tillstead',
   SECRET_KEY: 'development-only-4f1c9a7be2d84c06b35e71d0',
+  // The end-to-end tests register many businesses from one address.
+  RATE_LIMIT_PER_ADDRESS: '1000000',
+  RATE_LIMIT_PER_ACCOUNT: '1000000',
   API_PORT: '8000',
   METRO_PORT: '8081',
   PREVIEW_PORT: '8082',

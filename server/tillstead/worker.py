@@ -1,4 +1,4 @@
-"""Background jobs: `celery -A tillstead.worker worker --beat`.
+"""Background jobs: `celery -A tillstead.worker worker --beat --pool solo`.
 
 Each job is an idempotent sweep over database state, so a lost or repeated run is harmless.
 """
@@ -6,14 +6,28 @@ Each job is an idempotent sweep over database state, so a lost or repeated run i
 from collections.abc import Callable
 
 from celery import Celery
+from sqlalchemy import text
 
 import tillstead.models  # noqa: F401  (resolves the foreign keys between features)
-from tillstead.auth.sessions import purge_expired_sessions
-from tillstead.core.database import get_database_url
+from tillstead.auth.expiry import purge_expired_auth_rows
+from tillstead.core.database import begin_transaction, get_database_url
 from tillstead.core.settings import get_settings
+from tillstead.mail.delivery import send_queued_mail
+from tillstead.mail.outbox import purge_expired_mail
+
+
+def purge_delivered_broker_messages() -> None:
+    """Delete the rows that Celery's PostgreSQL broker only marks as delivered."""
+    if get_settings().celery_broker_url is None:
+        with begin_transaction() as session:
+            session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
+
 
 JOB_INTERVAL_SECONDS: dict[Callable[[], None], int] = {
-    purge_expired_sessions: 3600,
+    send_queued_mail: 5,
+    purge_expired_mail: 300,
+    purge_expired_auth_rows: 900,
+    purge_delivered_broker_messages: 900,
 }
 
 

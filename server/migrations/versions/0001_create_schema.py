@@ -23,6 +23,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_businesses")),
     )
     op.create_table(
+        "mail_outbox",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_mail_outbox")),
+    )
+    op.create_index(op.f("ix_mail_outbox_source_id"), "mail_outbox", ["source_id"], unique=False)
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
         "accounts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
@@ -605,6 +624,31 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("pos_id", "type", name=op.f("pk_document_counters")),
     )
     op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "admin", "manager", "agent", "employee", name="role", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("pos_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("issued_by", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_invites_business_id")
+        ),
+        sa.ForeignKeyConstraint(["issued_by"], ["members.id"], name=op.f("fk_invites_issued_by")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_invites_code_hash")),
+    )
+    op.create_index(op.f("ix_invites_business_id"), "invites", ["business_id"], unique=False)
+    op.create_table(
         "ledger_offsets",
         sa.Column("business_id", sa.Uuid(), nullable=False),
         sa.Column("pos_id", sa.Uuid(), nullable=False),
@@ -645,6 +689,17 @@ def upgrade() -> None:
             ["pos_id"], ["pos_units.id"], name=op.f("fk_ledger_offsets_pos_id")
         ),
         sa.PrimaryKeyConstraint("pos_id", "account_key", name=op.f("pk_ledger_offsets")),
+    )
+    op.create_table(
+        "password_resets",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_password_resets_member_id")
+        ),
+        sa.PrimaryKeyConstraint("member_id", name=op.f("pk_password_resets")),
     )
     op.create_table(
         "products",

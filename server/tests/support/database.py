@@ -17,6 +17,13 @@ def configure_test_environment():
     os.environ["DATABASE_URL"] = url.render_as_string(hide_password=False)
     os.environ["SECRET_KEY"] = secrets.token_hex(32)
     os.environ["PASSWORD_HASH_ROUNDS"] = "4"
+    # All tests share one client address.
+    os.environ["RATE_LIMIT_PER_ADDRESS"] = "1000000"
+    os.environ["RATE_LIMIT_PER_ACCOUNT"] = "1000000"
+    # A developer's .env must not connect the tests to a real mail server or broker.
+    for name in list(os.environ):
+        if name.startswith(("SMTP_", "CELERY_")):
+            del os.environ[name]
 
 
 @contextmanager

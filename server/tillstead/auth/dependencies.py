@@ -4,7 +4,7 @@ from collections.abc import Callable
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from tillstead.auth.principals import load_session_principal
@@ -23,6 +23,14 @@ async def get_auth_session_id(credentials: Credentials) -> UUID:
 
 
 AuthSessionId = Annotated[UUID, Depends(get_auth_session_id)]
+
+
+async def get_client_address(request: Request) -> str:
+    """Behind a proxy in FORWARDED_ALLOW_IPS, uvicorn takes the client from X-Forwarded-For."""
+    return request.client.host if request.client else "unknown"
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]
 
 
 def require_roles(*roles: Role) -> Callable[..., Principal]:

@@ -1,12 +1,15 @@
+from datetime import datetime
 from typing import Annotated
+from uuid import UUID, uuid4
 
 from pydantic import AfterValidator, Field
 
 from tillstead.auth.passwords import MAX_PASSWORD_BYTES
 from tillstead.business.schemas import BusinessResponse
-from tillstead.core.fields import Email, Name
-from tillstead.core.schemas import RequestModel, ResponseModel
-from tillstead.members.schemas import MemberProfile
+from tillstead.core.fields import Email, Name, ShortText
+from tillstead.core.principal import Role
+from tillstead.core.schemas import UNSET, RequestModel, ResponseModel
+from tillstead.members.schemas import MemberProfile, PosIds
 from tillstead.pos.schemas import PosResponse
 
 
@@ -39,3 +42,67 @@ class SessionResponse(ResponseModel):
 
 class LoginResponse(SessionResponse):
     token: str
+
+
+class AccountUpdate(RequestModel):
+    display_name: Name = UNSET
+
+
+class AccountDeletion(RequestModel):
+    password: Password
+
+
+class PasswordChange(RequestModel):
+    current_password: Password
+    new_password: NewPassword
+
+
+class ResetRequest(RequestModel):
+    email: Email
+
+
+class ResetResponse(ResponseModel):
+    is_mail_configured: bool
+
+
+class ResetConfirmation(RequestModel):
+    email: Email
+    code: ShortText
+    password: NewPassword
+
+
+class InviteCreate(RequestModel):
+    id: UUID = Field(default_factory=uuid4)
+    role: Role
+    pos_ids: PosIds = Field(default_factory=list)
+    email: Email | None = None
+
+
+class InviteResponse(ResponseModel):
+    id: UUID
+    role: Role
+    pos_ids: list[UUID]
+    email: str | None
+    created_at: datetime
+    expires_at: datetime
+
+
+class IssuedInvite(InviteResponse):
+    code: str
+    is_mail_queued: bool
+
+
+class InviteLookup(RequestModel):
+    code: ShortText
+
+
+class InvitePreview(ResponseModel):
+    business_name: str
+    issuer_name: str
+    role: Role
+    pos_names: list[str]
+    email: str | None
+
+
+class InviteAcceptance(AccountCreate):
+    code: ShortText

@@ -9,8 +9,6 @@ from tillstead.auth.principals import load_member_principal
 from tillstead.auth.schemas import LoginRequest, LoginResponse, SessionResponse
 from tillstead.auth.tokens import issue_token
 from tillstead.business.models import Business
-from tillstead.core.clock import get_now
-from tillstead.core.database import begin_transaction
 from tillstead.core.errors import UnauthorizedError
 from tillstead.core.principal import Principal
 from tillstead.members.models import Member
@@ -44,8 +42,3 @@ def start_session(session: Session, member: Member) -> LoginResponse:
 
 def revoke_session(session: Session, auth_session_id: UUID) -> None:
     session.execute(delete(AuthSession).where(AuthSession.id == auth_session_id))
-
-
-def purge_expired_sessions() -> None:
-    with begin_transaction() as session:
-        session.execute(delete(AuthSession).where(AuthSession.expires_at < get_now()))

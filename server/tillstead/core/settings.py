@@ -1,14 +1,14 @@
 from functools import cache
-from typing import Annotated
+from typing import Annotated, Literal, Self
 
-from pydantic import Field, PostgresDsn, SecretStr
+from pydantic import EmailStr, Field, PostgresDsn, SecretStr, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
 class Settings(BaseSettings):
     """Process configuration. Each field is read from the environment variable of its name."""
 
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
     database_url: PostgresDsn
     secret_key: Annotated[SecretStr, Field(min_length=32)]
@@ -19,6 +19,29 @@ class Settings(BaseSettings):
     session_lifetime_days: Annotated[int, Field(ge=1)] = 90
     # Without it, the worker uses PostgreSQL as its broker.
     celery_broker_url: SecretStr | None = None
+
+    # The attempts that each rate-limited action allows in one window.
+    rate_limit_per_address: Annotated[int, Field(ge=1)] = 100
+    rate_limit_per_account: Annotated[int, Field(ge=1)] = 10
+    rate_limit_window_seconds: Annotated[int, Field(ge=1)] = 900
+
+    # Without smtp_host, no mail is queued or sent.
+    smtp_host: str | None = None
+    smtp_port: Annotated[int, Field(ge=1, le=65535)] = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str = ""
+    smtp_password: SecretStr = SecretStr("")
+    smtp_from: EmailStr | None = None
+
+    @property
+    def is_mail_configured(self) -> bool:
+        return self.smtp_host is not None
+
+    @model_validator(mode="after")
+    def require_mail_sender(self) -> Self:
+        if self.is_mail_configured and self.smtp_from is None:
+            raise ValueError("SMTP_FROM is required when SMTP_HOST is set")
+        return self
 
 
 @cache

@@ -1,12 +1,12 @@
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
 from tillstead.audit.log import audit_changes
 from tillstead.business.locking import lock_business
 from tillstead.core.clock import get_today
-from tillstead.core.errors import ConflictError
+from tillstead.core.errors import ConflictError, InvalidRequestError
 from tillstead.core.principal import Principal, Role
 from tillstead.core.records import get_record, reject_duplicates
 from tillstead.core.schemas import assign_fields
@@ -14,6 +14,7 @@ from tillstead.core.scope import require_pos_in_scope
 from tillstead.events.publishing import LiveEvent, publish_events
 from tillstead.members.models import Member, PayType
 from tillstead.members.schemas import MemberUpdate
+from tillstead.pos.units import list_pos_units
 
 
 def create_member(
@@ -43,16 +44,35 @@ def create_member(
     return member
 
 
+def resolve_pos_ids(
+    session: Session, principal: Principal, role: Role, pos_ids: list[UUID]
+) -> list[UUID]:
+    """Validate the POS units for a member of `role`. Every member needs one as their default.
+
+    An admin's scope doesn't depend on the list, so an empty one becomes the first active POS.
+    """
+    for pos_id in pos_ids:
+        require_pos_in_scope(principal, pos_id, "posIds")
+    if pos_ids:
+        return pos_ids
+    if role is not Role.ADMIN:
+        message = f"posIds must not be empty for role={role}"
+        raise InvalidRequestError("member_pos_required", message, field="posIds")
+    return [next(pos.id for pos in list_pos_units(session, principal) if pos.active)]
+
+
 def update_member(
     session: Session, principal: Principal, member_id: UUID, body: MemberUpdate
 ) -> Member:
     # The exclusive lock prevents two admins from demoting each other concurrently.
     lock_business(session, principal.business_id, is_shared=False)
     member = get_record(session, principal, Member, member_id, for_update=True)
-    for pos_id in body.pos_ids or []:
-        require_pos_in_scope(principal, pos_id, "posIds")
+    if body.active and member.email is None:
+        message = f"member_id={member.id} has deleted the account and cannot be reactivated"
+        raise ConflictError("account_deleted", message, field="active")
     with audit_changes(session, principal, member):
         assign_fields(member, body)
+        member.pos_ids = resolve_pos_ids(session, principal, member.role, member.pos_ids)
         if member.pay_type is not PayType.NONE and member.pay_start_date is None:
             member.pay_start_date = get_today(principal.time_zone)
     require_active_admin(session, principal.business_id)
@@ -60,11 +80,15 @@ def update_member(
     return member
 
 
+def has_active_member(
+    session: Session, business_id: UUID, *conditions: ColumnElement[bool]
+) -> bool:
+    query = select(Member.id).where(Member.business_id == business_id, Member.active, *conditions)
+    return session.scalar(query.limit(1)) is not None
+
+
 def require_active_admin(session: Session, business_id: UUID) -> None:
-    active_admins = select(Member.id).where(
-        Member.business_id == business_id, Member.role == Role.ADMIN, Member.active
-    )
-    if session.scalar(active_admins) is None:
+    if not has_active_member(session, business_id, Member.role == Role.ADMIN):
         raise ConflictError("last_admin", f"business_id={business_id} needs one active admin")
 
 

@@ -1,7 +1,8 @@
 from fastapi import APIRouter
 
 from tillstead.auth import sessions
-from tillstead.auth.dependencies import AnyPrincipal, AuthSessionId
+from tillstead.auth.dependencies import AnyPrincipal, AuthSessionId, ClientAddress
+from tillstead.auth.rate_limits import LimitedAction, clear_account_attempts, enforce_rate_limit
 from tillstead.auth.schemas import LoginRequest, LoginResponse, SessionResponse
 from tillstead.core.database import RequestSession
 
@@ -9,8 +10,11 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 
 @router.post("/login")
-def log_in(session: RequestSession, body: LoginRequest) -> LoginResponse:
-    return sessions.start_session(session, sessions.authenticate_member(session, body))
+def log_in(session: RequestSession, address: ClientAddress, body: LoginRequest) -> LoginResponse:
+    enforce_rate_limit(LimitedAction.LOGIN, address, body.email)
+    member = sessions.authenticate_member(session, body)
+    clear_account_attempts(session, LimitedAction.LOGIN, body.email)
+    return sessions.start_session(session, member)
 
 
 @router.post("/logout", status_code=204)
