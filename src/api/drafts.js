@@ -1,60 +1,39 @@
 /**
- * Saves and posts drafts. A draft is `{ id, version, content }`: `id` is generated on the phone,
- * `version` is the one that was read from the server (none for a new draft), and `content` is the
- * rest of the request body.
+ * Saves, posts and discards drafts. A draft is `{ id, version, content }`: `id` is generated on the
+ * phone, `version` is the one that was read from the server (none for a new draft), and `content`
+ * is the rest of the request body.
  */
-import { onlineManager } from '@tanstack/react-query'
-import { useOutbox } from '@/src/context/OutboxContext'
+import { onlineManager, useQueryClient } from '@tanstack/react-query'
+import { useOutbox, useOutboxItems } from '@/src/context/OutboxContext'
 import { useServices } from '@/src/context/ServicesContext'
 import { useMemberStorage } from '@/src/hooks/useStoredState'
-import { sendDraft } from '@/src/offline/draftSync'
-import { ApiError } from './ApiError'
+import { enqueueDraft, postDraft, saveBeforePosting } from '@/src/offline/draftPosting'
 import { useApiMutation } from './queries'
-
-const POST_ATTEMPT_COUNT = 2
-
-function useEnqueueDraft() {
-  const outbox = useOutbox()
-  const { generateId } = useServices()
-  return (draft) =>
-    outbox.enqueue({
-      kind: 'draft',
-      id: draft.id,
-      dependsOn: draft.content.contactId,
-      payload: { ...draft, copyId: generateId() },
-    })
-}
 
 /** Resolves to `{ isSynced }`, which is false while the draft waits in the outbox. */
 export function useSaveDraft() {
   const outbox = useOutbox()
-  const enqueueDraft = useEnqueueDraft()
-  return useApiMutation((_, draft) => {
-    enqueueDraft(draft)
-    return outbox.sendNow(draft.id)
-  }, [])
-}
+  const { generateId } = useServices()
 
-function useSaveBeforePosting() {
-  const outbox = useOutbox()
-  const storage = useMemberStorage()
-  const enqueueDraft = useEnqueueDraft()
-
-  return async function saveBeforePosting(api, draft) {
+  async function saveDraft(_, draft) {
+    const previousItem = outbox.findItem(draft.id)
+    enqueueDraft({ outbox, generateId }, draft)
     try {
-      if (!onlineManager.isOnline()) throw new ApiError({ code: 'network_error' })
-      // The draft may name a customer who is still in the outbox.
-      await outbox.flush()
-      const document = await sendDraft({ api, storage }, draft)
-      outbox.discard(draft.id)
-      return document
+      return await outbox.sendNow(draft.id)
     } catch (error) {
-      if (!error.isTransient) throw error
-      enqueueDraft(draft)
-      const wasPostSent = storage.read('unconfirmedPostId') === draft.id
-      throw new ApiError({ code: wasPostSent ? 'outcome_unknown' : 'posting_offline' })
+      // The user may now leave the form, and the version that was queued exists nowhere else.
+      if (previousItem) outbox.enqueue(previousItem)
+      throw error
     }
   }
+  return useApiMutation(saveDraft, [])
+}
+
+function useCreatePostingContext() {
+  const outbox = useOutbox()
+  const storage = useMemberStorage()
+  const { generateId } = useServices()
+  return (api) => ({ api, storage, outbox, generateId, isOnline: onlineManager.isOnline() })
 }
 
 /**
@@ -62,41 +41,39 @@ function useSaveBeforePosting() {
  * rejects like `usePostDraft`.
  */
 export function usePriceDraft() {
-  return useApiMutation(useSaveBeforePosting(), ['document'])
+  const createContext = useCreatePostingContext()
+  return useApiMutation((api, draft) => saveBeforePosting(createContext(api), draft), ['document'])
 }
 
-/**
- * Saves and posts `{ draft, expectedTotal }`, and resolves to the posted document. Besides the
- * server's codes, it rejects with `posting_offline` (the draft is in the outbox),
- * `outcome_unknown` (calling it again is safe) and `document_not_draft` (an earlier attempt or
- * another phone posted other content).
- */
+/** Takes `{ draft, expectedTotal }`. See `postDraft` for its results. */
 export function usePostDraft() {
-  const storage = useMemberStorage()
-  const saveBeforePosting = useSaveBeforePosting()
+  const queryClient = useQueryClient()
+  const createContext = useCreatePostingContext()
 
-  async function postDraft(api, { draft, expectedTotal }) {
-    await saveBeforePosting(api, draft)
-    storage.write('unconfirmedPostId', draft.id)
-    try {
-      return await postUntilAnswered(api, draft.id, expectedTotal)
-    } catch (error) {
-      if (!error.isTransient) storage.write('unconfirmedPostId', null)
-      throw error
-    }
+  async function postAndCacheDraft(api, request) {
+    const document = await postDraft(createContext(api), request)
+    // The receipt then opens at once, also if the connection drops now.
+    queryClient.setQueryData(['/documents/{id}', { path: { id: document.id } }], document)
+    return document
   }
-
-  return useApiMutation(postDraft, ['document', 'stock'])
+  return useApiMutation(postAndCacheDraft, ['document', 'stock'])
 }
 
-// Posting is idempotent, so repeating the request reveals the outcome of a lost reply.
-async function postUntilAnswered(api, id, expectedTotal) {
-  for (let attempt = 0; attempt < POST_ATTEMPT_COUNT; attempt += 1) {
-    try {
-      return await api.post('/documents/{id}/post', { path: { id }, body: { expectedTotal } })
-    } catch (error) {
-      if (!error.isTransient) throw error
-    }
-  }
-  throw new ApiError({ code: 'outcome_unknown' })
+/** Takes a draft's id, and removes it from the outbox and the server. It also works offline. */
+export function useDiscardDraft() {
+  const outbox = useOutbox()
+  const { generateId } = useServices()
+  return useApiMutation((_, id) => {
+    const itemId = generateId()
+    outbox.discard(id)
+    outbox.enqueue({ kind: 'draftDeletion', id: itemId, payload: { id } })
+    return outbox.sendNow(itemId)
+  }, [])
+}
+
+/** The ids of discarded drafts that the server still lists. */
+export function useDiscardedDraftIds() {
+  return useOutboxItems()
+    .filter((item) => item.kind === 'draftDeletion' && !item.error)
+    .map((item) => item.payload.id)
 }

@@ -1,17 +1,55 @@
-const VERSIONS_KEY = 'draftVersions'
-const MAX_STORED_VERSION_COUNT = 100
+const SYNC_STATES_KEY = 'draftSyncStates'
+const MAX_SYNC_STATE_COUNT = 100
+
+/**
+ * Returns what this phone knows about a draft on the server:
+ *
+ * - `version`: the last one that it saved, so that its own earlier save is not a conflict.
+ * - `unconfirmedSave`: a save that was sent and got no reply.
+ * - `isPostUnconfirmed`: the same for a post.
+ */
+export function readSyncState(storage, id) {
+  return storage.read(SYNC_STATES_KEY)?.[id] ?? {}
+}
+
+export function updateSyncState(storage, id, changes) {
+  const { [id]: state, ...otherStates } = storage.read(SYNC_STATES_KEY) ?? {}
+  const entries = [...Object.entries(otherStates), [id, { ...state, ...changes }]]
+  storage.write(SYNC_STATES_KEY, Object.fromEntries(entries.slice(-MAX_SYNC_STATE_COUNT)))
+}
+
+/** True for a 404 about the draft itself, as opposed to a record that it names. */
+export function isDraftMissing({ code, details }) {
+  return code === 'not_found' && !details.field
+}
+
+function ignoreRefusal(error) {
+  if (error.isTransient) throw error
+}
+
+async function saveDraft({ api, storage }, { id, version, content }) {
+  const knownVersion = Math.max(version ?? 0, readSyncState(storage, id).version ?? 0)
+  updateSyncState(storage, id, { unconfirmedSave: { id, version, content } })
+  try {
+    const document = await (knownVersion
+      ? api.put('/documents/{id}', { path: { id }, body: { ...content, version: knownVersion } })
+      : api.post('/documents', { body: { ...content, id } }))
+    updateSyncState(storage, id, { version: document.version, unconfirmedSave: undefined })
+    return document
+  } catch (error) {
+    const isRefused = !error.isTransient && error.status !== 401
+    if (isRefused) updateSyncState(storage, id, { unconfirmedSave: undefined })
+    throw error
+  }
+}
 
 /** Creates or updates a draft on the server, and returns the saved document. */
-export async function sendDraft({ api, storage }, { id, version, content }) {
-  // The phone remembers the versions that it saved, so its own earlier save is not a conflict.
-  const savedVersions = storage.read(VERSIONS_KEY) ?? {}
-  const knownVersion = Math.max(version ?? 0, savedVersions[id] ?? 0)
-  const document = await (knownVersion
-    ? updateDraft(api, id, knownVersion, content)
-    : createDraft(api, id, content))
-  const entries = Object.entries({ ...savedVersions, [id]: document.version })
-  storage.write(VERSIONS_KEY, Object.fromEntries(entries.slice(-MAX_STORED_VERSION_COUNT)))
-  return document
+export async function sendDraft(context, draft) {
+  // A save whose reply was lost may have raised the version. Repeating it reveals that version.
+  const { unconfirmedSave } = readSyncState(context.storage, draft.id)
+  const isEdited = JSON.stringify(unconfirmedSave?.content) !== JSON.stringify(draft.content)
+  if (unconfirmedSave && isEdited) await saveDraft(context, unconfirmedSave).catch(ignoreRefusal)
+  return saveDraft(context, draft)
 }
 
 /** Keeps both versions when another phone has changed or deleted the draft. */
@@ -19,22 +57,16 @@ export async function sendDraftOrCopy(context, draft) {
   try {
     return await sendDraft(context, draft)
   } catch (error) {
-    const isDeleted = error.code === 'not_found' && !error.details.field
-    if (error.code !== 'version_conflict' && !isDeleted) throw error
+    if (error.code !== 'version_conflict' && !isDraftMissing(error)) throw error
     return sendDraft(context, { id: draft.copyId, content: draft.content })
   }
 }
 
-function updateDraft(api, id, version, content) {
-  return api.put('/documents/{id}', { path: { id }, body: { ...content, version } })
-}
-
-async function createDraft(api, id, content) {
+/** Succeeds too for a draft that never reached the server. */
+export async function deleteDraft({ api }, { id }) {
   try {
-    return await api.post('/documents', { body: { ...content, id } })
+    await api.delete('/documents/{id}', { path: { id } })
   } catch (error) {
-    if (error.code !== 'version_conflict') throw error
-    // An earlier create with other content was applied, but its reply was lost.
-    return updateDraft(api, id, 1, content)
+    if (!isDraftMissing(error)) throw error
   }
 }

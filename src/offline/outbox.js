@@ -3,12 +3,34 @@ import { OUTBOX_KINDS } from './outboxKinds'
 
 export const OUTBOX_KEY = 'outbox'
 
+const MAX_WAIT_MS = 5000
+// An outage gives no reply or 502 to 504. An item that keeps getting 500 would block the queue.
+const MAX_SERVER_ERROR_COUNT = 3
+
+/** Waits for `promise`, but for at most `MAX_WAIT_MS`. */
+function waitWithTimeout(promise) {
+  let timeoutId
+  const timeout = new Promise((resolve) => {
+    timeoutId = setTimeout(resolve, MAX_WAIT_MS)
+  })
+  return Promise.race([promise, timeout]).finally(() => clearTimeout(timeoutId))
+}
+
+function recordFailure(item, { status, code, details, isTransient }) {
+  const serverErrorCount = (item.serverErrorCount ?? 0) + Number(status === 500)
+  const isRetried = (isTransient || status === 401) && serverErrorCount < MAX_SERVER_ERROR_COUNT
+  return isRetried
+    ? { ...item, isDelayed: true, serverErrorCount }
+    : { ...item, error: { status, code, details } }
+}
+
 /**
  * A member's durable queue of unsent requests.
  *
- * An item is `{ id, kind, payload, dependsOn?, createdAt, error? }`. It is stored before it is
- * sent and removed once the server confirms it. A refused item keeps its `error` and holds back
- * only the items whose `dependsOn` is its id.
+ * An item is `{ id, kind, payload, dependsOn?, createdAt, isDelayed?, error? }`. It is stored
+ * before it is sent and removed once the server confirms it. It `isDelayed` after an attempt that
+ * got no answer. A refused item keeps its `error` and holds back only the items whose `dependsOn`
+ * is its id.
  */
 export function createOutbox({ api, storage, onSynced }) {
   let lastFlush = Promise.resolve()
@@ -24,7 +46,7 @@ export function createOutbox({ api, storage, onSynced }) {
 
   /** Adds an item, or replaces the one with the same id in its position. */
   function enqueue(fields) {
-    const item = { ...fields, createdAt: new Date().toISOString() }
+    const item = { createdAt: new Date().toISOString(), ...fields }
     const existingItem = findItem(item.id)
     if (existingItem) replaceItem(existingItem, [item])
     else storage.write(OUTBOX_KEY, [...listItems(), item])
@@ -45,12 +67,14 @@ export function createOutbox({ api, storage, onSynced }) {
         await send({ api, storage }, item.payload)
       } catch (error) {
         if (!(error instanceof ApiError)) throw error
-        if (error.isTransient || error.status === 401) return
-        const { status, code, details } = error
-        replaceItem(item, [{ ...item, error: { status, code, details } }])
-        continue
+        const failedItem = recordFailure(item, error)
+        replaceItem(item, [failedItem])
+        if (failedItem.error) continue
+        return
       }
-      await onSynced?.(entities)
+      // Screens show the item until the refetched data includes it. A refetch pauses for as long as
+      // the phone is offline, so the wait needs a timeout.
+      await waitWithTimeout(onSynced?.(entities))
       replaceItem(item, [])
     }
   }
@@ -62,11 +86,12 @@ export function createOutbox({ api, storage, onSynced }) {
   }
 
   /**
-   * Flushes for a user who still has the item's form open, and resolves to `{ isSynced }`. A
-   * refusal is thrown for the form to show, and leaves the outbox.
+   * Flushes for a user who still has the item's form open, and resolves to `{ isSynced }`. On a
+   * slow network it resolves early and the item stays queued. A refusal is thrown for the form to
+   * show, and leaves the outbox.
    */
   async function sendNow(id) {
-    await flush()
+    await waitWithTimeout(flush())
     const item = findItem(id)
     if (!item?.error) return { isSynced: !item }
     discard(id)
@@ -79,5 +104,5 @@ export function createOutbox({ api, storage, onSynced }) {
     return flush()
   }
 
-  return { listItems, enqueue, discard, flush, sendNow, retry }
+  return { listItems, findItem, enqueue, discard, flush, sendNow, retry }
 }

@@ -9,7 +9,7 @@ import { Icon } from './Icon'
 import { Text } from './Text'
 import { Touchable } from './Touchable'
 
-/** Shows that the phone is offline or that the server refused queued work, and opens Sync. */
+/** Shows that the phone is offline or that queued work is delayed or refused, and opens Sync. */
 export function SyncBanner() {
   const { t } = useTranslation()
   const isOnline = useIsOnline()
@@ -25,14 +25,15 @@ export function SyncBanner() {
       />
     )
   }
-  if (refusedCount === 0) return null
-  return (
-    <SlimBanner
-      tone="danger"
-      icon="alert-circle-outline"
-      text={t('syncBanner.refused', { count: refusedCount })}
-    />
-  )
+  if (refusedCount > 0) {
+    const text = t('syncBanner.refused', { count: refusedCount })
+    return <SlimBanner tone="danger" icon="alert-circle-outline" text={text} />
+  }
+  if (items.some((item) => item.isDelayed)) {
+    const text = t('sync:waitingCount', { count: items.length })
+    return <SlimBanner tone="warning" icon="cloud-upload-outline" text={text} />
+  }
+  return null
 }
 
 function SlimBanner({ tone, icon, text }) {

@@ -1,0 +1,69 @@
+import { ApiError } from '@/src/api/ApiError'
+import { readSyncState, sendDraft, updateSyncState } from './draftSync'
+
+const POST_ATTEMPT_COUNT = 2
+
+export function enqueueDraft({ outbox, generateId }, draft) {
+  outbox.enqueue({
+    kind: 'draft',
+    id: draft.id,
+    dependsOn: draft.content.contactId,
+    payload: { ...draft, copyId: generateId() },
+  })
+}
+
+/** Sends the draft's new customer, and any older version that would overwrite this one later. */
+async function flushPrerequisites(outbox, { id, content }) {
+  function isPrerequisiteWaiting() {
+    const item = outbox.findItem(content.contactId) ?? outbox.findItem(id)
+    return Boolean(item) && !item.error && !outbox.findItem(item.dependsOn)?.error
+  }
+  if (isPrerequisiteWaiting()) await outbox.flush()
+  if (isPrerequisiteWaiting()) throw new ApiError({ code: 'network_error' })
+}
+
+/** Resolves to the saved document, and rejects like `postDraft`. */
+export async function saveBeforePosting(context, draft) {
+  const { outbox, storage, isOnline } = context
+  try {
+    if (!isOnline) throw new ApiError({ code: 'network_error' })
+    await flushPrerequisites(outbox, draft)
+    const document = await sendDraft(context, draft)
+    outbox.discard(draft.id)
+    return document
+  } catch (error) {
+    if (!error.isTransient) throw error
+    enqueueDraft(context, draft)
+    const { isPostUnconfirmed } = readSyncState(storage, draft.id)
+    throw new ApiError({ code: isPostUnconfirmed ? 'outcome_unknown' : 'posting_offline' })
+  }
+}
+
+// Posting is idempotent, so repeating the request reveals the outcome of a lost reply.
+async function postUntilAnswered(api, id, expectedTotal) {
+  for (let attempt = 0; attempt < POST_ATTEMPT_COUNT; attempt += 1) {
+    try {
+      return await api.post('/documents/{id}/post', { path: { id }, body: { expectedTotal } })
+    } catch (error) {
+      if (!error.isTransient) throw error
+    }
+  }
+  throw new ApiError({ code: 'outcome_unknown' })
+}
+
+/**
+ * Saves and posts `draft`, and resolves to the posted document. Besides the server's codes, it
+ * rejects with `posting_offline` (the draft is in the outbox), `outcome_unknown` (calling it again
+ * is safe) and `document_not_draft` (an earlier attempt or another phone posted other content).
+ */
+export async function postDraft(context, { draft, expectedTotal }) {
+  const { api, storage } = context
+  await saveBeforePosting(context, draft)
+  updateSyncState(storage, draft.id, { isPostUnconfirmed: true })
+  try {
+    return await postUntilAnswered(api, draft.id, expectedTotal)
+  } catch (error) {
+    if (!error.isTransient) updateSyncState(storage, draft.id, { isPostUnconfirmed: false })
+    throw error
+  }
+}
