@@ -16,6 +16,7 @@ from tillstead.members import administration, visibility
 from tillstead.members.models import Member
 from tillstead.members.schemas import MemberQuery, MemberResponse, MemberUpdate
 from tillstead.staff.compensation import get_compensation_balances
+from tillstead.staff.member_changes import apply_member_change
 
 router = APIRouter(prefix="/members", tags=["members"])
 
@@ -61,6 +62,7 @@ def update_member(
     session: RequestSession, principal: AdminPrincipal, id: UUID, body: MemberUpdate
 ) -> MemberResponse:
     member = administration.update_member(session, principal, id, body)
+    apply_member_change(session, member)
     return serialize_members(session, principal, [member])[0]
 
 

@@ -1,17 +1,26 @@
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import case, func, select
 from sqlalchemy.orm import Session
 
-from tillstead.accounting.entries import PendingEntry, credit_account, debit_account
+from tillstead.accounting.automatic_entries import apply_financial_mode
+from tillstead.accounting.entries import PendingEntry, credit_account, debit_account, write_entries
 from tillstead.accounting.models import AccountKey, EntrySource
-from tillstead.balances.movements import get_cash_account_key
+from tillstead.audit.log import Actor, insert_with_audit
+from tillstead.balances.movements import CashChange, get_cash_account_key, write_cash_movements
+from tillstead.business.models import Business
 from tillstead.core.database import build_id_filter
-from tillstead.core.principal import Principal
+from tillstead.core.errors import NotFoundError
+from tillstead.core.principal import Principal, Role
 from tillstead.core.scope import build_scope_filter
+from tillstead.members.models import Member
+from tillstead.members.visibility import get_member
+from tillstead.staff.access import build_staff_filter
+from tillstead.staff.events import publish_staff_event
 from tillstead.staff.models import PAYOUT_TYPES, CompensationEntry, CompensationType
+from tillstead.staff.schemas import CompensationBalanceResponse
 
 # An entry's effect on the member's balance.
 BALANCE_CHANGE = case(
@@ -36,6 +45,33 @@ def get_compensation_balances(
     return {row.member_id: row.balance for row in rows}
 
 
+def list_pos_balances(
+    session: Session, principal: Principal, member_id: UUID
+) -> list[CompensationBalanceResponse]:
+    """Return the member's non-zero balance in each POS, highest first."""
+    member = get_member(session, principal, member_id, "memberId")
+    balance = func.sum(BALANCE_CHANGE).label("balance")
+    rows = session.execute(
+        select(CompensationEntry.pos_id, balance)
+        .where(
+            build_staff_filter(principal, CompensationEntry),
+            CompensationEntry.member_id == member.id,
+        )
+        .group_by(CompensationEntry.pos_id)
+        .having(balance != 0)
+        .order_by(balance.desc(), CompensationEntry.pos_id)
+    )
+    return [CompensationBalanceResponse.model_validate(row) for row in rows]
+
+
+def get_visible_entry(session: Session, principal: Principal, entry_id: UUID) -> CompensationEntry:
+    query = select(CompensationEntry).where(build_staff_filter(principal, CompensationEntry))
+    entry = session.scalar(query.where(CompensationEntry.id == entry_id))
+    if entry is None:
+        raise NotFoundError("compensation_entry", entry_id)
+    return entry
+
+
 def build_compensation_journal_entry(entry: CompensationEntry, memo: str) -> PendingEntry:
     if entry.method:
         debit_key, credit_key = AccountKey.WAGES_PAYABLE, get_cash_account_key(entry.method)
@@ -51,3 +87,28 @@ def build_compensation_journal_entry(entry: CompensationEntry, memo: str) -> Pen
         source_document_id=entry.source_document_id,
         lines=[debit_account(debit_key, entry.amount), credit_account(credit_key, entry.amount)],
     )
+
+
+def write_compensation_entries(
+    session: Session,
+    actor: Actor,
+    business: Business,
+    member: Member,
+    entries: Sequence[CompensationEntry],
+) -> None:
+    """Insert one member's `entries` with their cash movements and journal entries."""
+    for entry in entries:
+        insert_with_audit(session, actor, entry)
+        if entry.method:
+            write_cash_movements(
+                session,
+                [CashChange(entry.pos_id, entry.method, -entry.amount)],
+                business_id=business.id,
+                date=entry.date,
+                compensation_entry_id=entry.id,
+            )
+        publish_staff_event(session, "compensation", entry)
+    # A manager reads the ledger of a POS, but may not read the pay of other managers or admins.
+    memo = member.display_name if member.role in (Role.AGENT, Role.EMPLOYEE) else ""
+    journal_entries = [build_compensation_journal_entry(entry, memo) for entry in entries]
+    write_entries(session, actor, apply_financial_mode(business, journal_entries))

@@ -13,6 +13,8 @@ from tillstead.core.models import BusinessRow, MoneyColumn, Record, SequenceKey
 
 # A record that stays open for longer is closed at this duration.
 MAX_OPEN_DURATION = dt.timedelta(hours=16)
+# A device's time may differ from the server's by this much before it counts as ahead or late.
+MAX_CLOCK_SKEW = dt.timedelta(minutes=5)
 
 
 class AttendanceFlag(StrEnum):
@@ -53,6 +55,16 @@ class AttendanceRecord(Record):
     @property
     def auto_close_time(self) -> dt.datetime:
         return self.clock_in + MAX_OPEN_DURATION
+
+    @property
+    def end_time(self) -> dt.datetime:
+        return self.clock_out or self.auto_close_time
+
+    def add_flag(self, flag: AttendanceFlag) -> None:
+        self.flags = sorted({*self.flags, flag.value})
+
+    def remove_flag(self, flag: AttendanceFlag) -> None:
+        self.flags = [other for other in self.flags if other != flag]
 
 
 class LocationPing(BusinessRow):
