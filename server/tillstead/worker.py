@@ -14,6 +14,7 @@ from tillstead.core.database import begin_transaction, get_database_url
 from tillstead.core.settings import get_settings
 from tillstead.mail.delivery import send_queued_mail
 from tillstead.mail.outbox import purge_expired_mail
+from tillstead.staff.jobs import accrue_salaries, close_overdue_attendance, purge_expired_locations
 
 
 def purge_delivered_broker_messages() -> None:
@@ -28,6 +29,9 @@ JOB_INTERVAL_SECONDS: dict[Callable[[], None], int] = {
     purge_expired_mail: 300,
     purge_expired_auth_rows: 900,
     purge_delivered_broker_messages: 900,
+    close_overdue_attendance: 60,
+    accrue_salaries: 900,
+    purge_expired_locations: 3600,
 }
 
 

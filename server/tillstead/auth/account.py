@@ -64,7 +64,7 @@ def set_password(
     publish_member_change(session, member)
 
 
-def delete_account(session: Session, principal: Principal) -> None:
+def delete_account(session: Session, principal: Principal) -> Member:
     """Remove the login. The member row stays, because the business's records refer to it."""
     # The exclusive lock prevents two admins from leaving concurrently.
     lock_business(session, principal.business_id, is_shared=False)
@@ -78,3 +78,4 @@ def delete_account(session: Session, principal: Principal) -> None:
         require_active_admin(session, principal.business_id)
     revoke_credentials(session, member.id, kept_session_id=None)
     publish_member_change(session, member)
+    return member

@@ -35,7 +35,10 @@ def is_event_visible(recipient: Recipient, event: LiveEvent) -> bool:
             return is_manager
         case "journal":
             return is_manager and is_in_scope
-        case "member" | "attendance" | "location" | "compensation":
+        case "member":
             return event.member_id in recipient.visible_member_ids
+        case "attendance" | "location" | "compensation":
+            is_supervised = is_in_scope and event.member_id in recipient.visible_member_ids
+            return is_supervised or event.member_id == principal.member_id
         case _:
             return False

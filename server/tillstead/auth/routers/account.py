@@ -16,6 +16,8 @@ from tillstead.auth.sessions import start_session
 from tillstead.core.database import RequestSession
 from tillstead.core.settings import get_settings
 from tillstead.members.schemas import MemberProfile
+from tillstead.staff.locations import delete_member_locations
+from tillstead.staff.member_changes import apply_member_change
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -33,7 +35,9 @@ def delete_own_account(
 ) -> None:
     """Delete the caller's login, sessions and locations. The business's records stay."""
     account.confirm_password(session, principal, body.password, address=address, field="password")
-    account.delete_account(session, principal)
+    member = account.delete_account(session, principal)
+    apply_member_change(session, member)
+    delete_member_locations(session, member.id)
 
 
 @router.post("/password", status_code=204)
