@@ -1,5 +1,5 @@
 import { Big } from 'big.js'
-import { format, parseISO } from 'date-fns'
+import { format, formatDuration, parseISO } from 'date-fns'
 import { createInstance } from 'i18next'
 import { initReactI18next } from 'react-i18next'
 import { en } from './en'
@@ -18,3 +18,6 @@ i18n.use(initReactI18next).init({
 // For values that the server sends in an error's details: {{lockDate, date}}.
 i18n.services.formatter.add('date', (value) => format(parseISO(value), 'd MMM yyyy'))
 i18n.services.formatter.add('quantity', (value) => Big(value).toFixed())
+i18n.services.formatter.add('minutes', (seconds) =>
+  formatDuration({ minutes: Math.ceil(seconds / 60) }),
+)

@@ -7,6 +7,7 @@ import codes from './codes.json'
 import columns from './columns.json'
 import common from './common.json'
 import contacts from './contacts.json'
+import currencies from './currencies.json'
 import dashboards from './dashboards.json'
 import documents from './documents.json'
 import errors from './errors.json'
@@ -55,6 +56,7 @@ function mergeNamespace(name, sharedEntries) {
 export const en = {
   ...areas,
   common,
+  currencies,
   validation,
   codes: mergeNamespace('codes', codes),
   columns: mergeNamespace('columns', columns),
