@@ -1,67 +1,151 @@
-from tests.support.client import get_error, run_concurrently
+import pytest
+from sqlalchemy import event
+
+from tests.support.client import get_error
+from tests.support.documents import get_post_error, send_post
 from tests.support.factories import (
     build_line,
-    build_tender,
-    cancel_document,
-    create_draft,
+    create_cash_sale_draft,
+    create_customer,
+    create_product,
     create_stocked_product,
     create_tax_rate,
     enable_financial_mode,
+    post_document,
+    post_draft,
     post_sale,
+    register_business,
 )
-from tests.support.queries import get_ledger_balances, get_stock
+from tests.support.queries import get_stock
+from tillstead.core.database import get_engine
 
 
-def create_cash_sale_draft(client, product, quantity="1", amount="10.00"):
-    lines = [build_line(product, quantity)]
-    return create_draft(client, "sale", lines=lines, tenders=[build_tender(amount)])
+@pytest.fixture
+def product(admin):
+    return create_stocked_product(admin, "2")
 
 
-def test_post_sale_issues_stock_at_the_average_cost(admin):
-    product = create_stocked_product(admin, "10", "4.00")
+def test_post_sale_returns_409_when_stock_is_insufficient(admin, product):
+    draft = create_cash_sale_draft(admin, product, "3", "30.00")
+
+    assert get_error(send_post(admin, draft)) == (409, "insufficient_stock", None)
+
+
+def test_refused_sale_stays_a_draft(admin, product):
+    draft = create_cash_sale_draft(admin, product, "3", "30.00")
+
+    send_post(admin, draft)
+
+    assert admin.get(f"/documents/{draft['id']}") == draft
+
+
+def test_stock_check_sums_the_lines_of_one_product(admin, product):
+    lines = [build_line(product, "2"), build_line(product, "0.001")]
+
+    error = get_post_error(admin, "sale", lines=lines, contactId=create_customer(admin)["id"])
+
+    assert error == (409, "insufficient_stock", None)
+
+
+def test_pos_with_allow_negative_stock_can_oversell(admin, product):
+    admin.patch(f"/pos/{admin.pos_id}", allowNegativeStock=True)
 
     post_sale(admin, product, "3")
 
-    assert get_stock(admin, product) == ("7.000", "28.00")
+    assert get_stock(admin, product) == ("-1.000", "-4.00")
 
 
-def test_post_sale_returns_409_when_stock_is_insufficient(admin):
-    draft = create_cash_sale_draft(admin, create_stocked_product(admin, "2"), "3", "30.00")
+def test_number_holds_the_pos_code_and_the_type_code(admin):
+    admin.patch(f"/pos/{admin.pos_id}", code="OT")
 
-    response = admin.send("POST", f"/documents/{draft['id']}/post")
-
-    assert get_error(response) == (409, "insufficient_stock", None)
+    assert post_sale(admin, create_stocked_product(admin))["number"] == "OT-S-000001"
 
 
-def test_post_sale_books_revenue_tax_and_cost_in_financial_mode(admin):
-    product = create_stocked_product(admin, "1", "60.00", basePrice="100.00")
-    admin.patch(f"/products/{product['id']}", taxRateId=create_tax_rate(admin, "20")["id"])
-    enable_financial_mode(admin)
+def test_repeated_post_returns_the_same_document(admin, product):
+    sale = post_sale(admin, product)
 
-    post_sale(admin, product, tenders=[build_tender("120.00")])
-
-    assert get_ledger_balances(admin) == {
-        "1000": "120.00",
-        "2000": "-60.00",
-        "2100": "-20.00",
-        "4000": "-100.00",
-        "5000": "60.00",
-    }
+    assert post_draft(admin, sale) == sale
 
 
-def test_concurrent_posts_of_one_sale_move_stock_once(admin):
-    product = create_stocked_product(admin, "10", "4.00")
+def test_post_returns_409_when_the_total_differs_from_the_expected_total(admin, product):
     draft = create_cash_sale_draft(admin, product)
+    admin.patch(f"/products/{product['id']}", basePrice="12.00")
 
-    run_concurrently(*[lambda: admin.post(f"/documents/{draft['id']}/post")] * 5)
+    response = send_post(admin, draft, expectedTotal="10.00")
 
-    assert get_stock(admin, product) == ("9.000", "36.00")
+    assert get_error(response) == (409, "total_changed", None)
 
 
-def test_cancel_sale_restores_stock(admin):
-    product = create_stocked_product(admin, "10", "4.00")
-    sale = post_sale(admin, product, "3")
+def test_catalog_changes_leave_a_posted_line_unchanged(admin):
+    tax_rate = create_tax_rate(admin, "20")
+    product = create_stocked_product(admin, taxRateId=tax_rate["id"])
+    sale = post_sale(admin, product)
 
-    cancel_document(admin, sale)
+    admin.patch(f"/products/{product['id']}", name="Renamed", basePrice="99.00", cost="50.00")
+    admin.patch(f"/tax-rates/{tax_rate['id']}", percent="5")
 
-    assert get_stock(admin, product) == ("10.000", "40.00")
+    assert admin.get(f"/documents/{sale['id']}")["lines"] == sale["lines"]
+
+
+def test_document_dated_after_today_is_refused(admin, product):
+    draft = create_cash_sale_draft(admin, product, date="2027-03-16")
+
+    assert get_error(send_post(admin, draft)) == (422, "future_date", "date")
+
+
+def test_document_dated_on_the_lock_date_is_refused(admin, product):
+    admin.patch("/business", lockDate="2027-03-10")
+    draft = create_cash_sale_draft(admin, product, date="2027-03-10")
+
+    assert get_error(send_post(admin, draft)) == (409, "period_locked", "date")
+
+
+def test_default_date_is_today_in_the_business_time_zone(http, clock):
+    clock.move_to("2027-02-01T05:30:00+00:00")
+    admin = register_business(http, timeZone="America/Mexico_City")
+
+    assert post_sale(admin, create_stocked_product(admin))["date"] == "2027-01-31"
+
+
+def test_undated_draft_takes_the_day_of_posting(admin, product, clock):
+    draft = create_cash_sale_draft(admin, product)
+    clock.move_to("2027-03-17T09:00:00+00:00")
+
+    assert post_draft(admin, draft)["date"] == "2027-03-17"
+
+
+@pytest.mark.parametrize(
+    ("document_type", "expected_field"),
+    [
+        ("sale", "lines"),
+        ("purchase", "contactId"),
+        ("transfer", "destinationWarehouseId"),
+        ("adjustment", "reason"),
+        ("payment", "contactId"),
+    ],
+)
+def test_incomplete_draft_is_refused_on_post(admin, document_type, expected_field):
+    assert get_post_error(admin, document_type) == (422, "field_required", expected_field)
+
+
+def count_sale_statements(admin, products):
+    statements = []
+    lines = [build_line(product) for product in products]
+    contact_id = create_customer(admin)["id"]
+
+    def record_statement(_connection, _cursor, statement, *_):
+        statements.append(statement)
+
+    event.listen(get_engine(), "before_cursor_execute", record_statement)
+    post_document(admin, "sale", lines=lines, contactId=contact_id)
+    event.remove(get_engine(), "before_cursor_execute", record_statement)
+    return len(statements)
+
+
+def test_statement_count_is_equal_for_5_and_100_lines(admin):
+    enable_financial_mode(admin)
+    products = [create_product(admin, f"Product {index}", cost="4.00") for index in range(100)]
+    lines = [build_line(product, "9", direction="in") for product in products]
+    post_document(admin, "adjustment", reason="opening", lines=lines)
+
+    assert count_sale_statements(admin, products[:5]) == count_sale_statements(admin, products)

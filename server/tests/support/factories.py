@@ -86,9 +86,17 @@ def create_draft(client, document_type, **fields):
     return client.post("/documents", **{"type": document_type, "posId": client.pos_id, **fields})
 
 
-def post_document(client, document_type, **fields):
-    draft = create_draft(client, document_type, **fields)
+def create_cash_sale_draft(client, product, quantity="1", amount="10.00", **fields):
+    lines = [build_line(product, quantity)]
+    return create_draft(client, "sale", lines=lines, tenders=[build_tender(amount)], **fields)
+
+
+def post_draft(client, draft):
     return client.post(f"/documents/{draft['id']}/post")
+
+
+def post_document(client, document_type, **fields):
+    return post_draft(client, create_draft(client, document_type, **fields))
 
 
 def cancel_document(client, document):

@@ -21,3 +21,11 @@ def get_ledger_balances(client, pos_id=None):
         query = query.where(JournalLine.pos_id == pos_id)
     with begin_transaction() as session:
         return {code: str(amount) for code, amount in session.execute(query)}
+
+
+def get_contact_balance(client, contact_id):
+    return client.get(f"/contacts/{contact_id}")["balance"]
+
+
+def get_pos_day(client, **query):
+    return client.get(f"/pos/{client.pos_id}/day", **query)

@@ -34,3 +34,6 @@ class ReturnRules(TradeRules):
     required_fields = ("original_document_id", "lines")
     optional_fields = ("warehouse_id", "tenders")
     required_line_fields = ("original_line_id",)
+
+    def calculate_balance_change(self, document: Document) -> Decimal:
+        return -document.unpaid_amount
