@@ -925,6 +925,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_documents_business_id_sequence_number"),
+        "documents",
+        ["business_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_documents_business_id_status_date"),
         "documents",
         ["business_id", "status", "date"],

@@ -1,13 +1,15 @@
+import re
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session, contains_eager, selectinload
 
 from tillstead.catalog.models import Product
 from tillstead.contacts.models import Contact
 from tillstead.contacts.visibility import get_contact
+from tillstead.core.accents import strip_accents
 from tillstead.core.database import build_id_filter
 from tillstead.core.pagination import Page, build_search_filter, fetch_page
 from tillstead.core.principal import Principal
@@ -28,14 +30,35 @@ NAMED_RELATIONSHIPS = (
 )
 
 
+def build_document_search_filter(
+    session: Session, principal: Principal, search: str
+) -> ColumnElement[bool]:
+    """Match a contact's name, or the end of a number: "42" and "S-000042" find OT-S-000042."""
+    # With the ids as values, PostgreSQL can tell a rare name from a common one and pick its index.
+    contact_ids = session.scalars(
+        select(Contact.id).where(
+            build_scope_filter(principal, Contact),
+            build_search_filter(search, Contact.name, strip_accents(Contact.name)),
+        )
+    )
+    condition = build_id_filter(Document.contact_id, contact_ids)
+    if digits := re.search(r"[0-9]{1,9}$", search):
+        condition |= and_(
+            Document.sequence_number == int(digits[0]),
+            Document.number.iendswith(search, autoescape=True),
+        )
+    return condition
+
+
 def build_list_filters(
     session: Session, principal: Principal, filters: DocumentQuery
 ) -> list[ColumnElement[bool]]:
     conditions = [
         build_scope_filter(principal, Document, filters.pos_id),
         build_document_filter(principal),
-        build_search_filter(filters.search, Document.number, Contact.name),
     ]
+    if filters.search:
+        conditions.append(build_document_search_filter(session, principal, filters.search))
     if filters.type:
         conditions.append(Document.type.in_(filters.type))
     if filters.status:

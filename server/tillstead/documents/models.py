@@ -77,6 +77,7 @@ class Document(Record):
         Index(None, "pos_id", "date", "recorded_at", "id"),
         Index(None, "business_id", "type", "date"),
         Index(None, "business_id", "status", "date", postgresql_where=text("status <> 'posted'")),
+        Index(None, "business_id", "sequence_number"),
         Index(None, "contact_id", "date"),
         Index(None, "agent_id", "date"),
         Index(None, "original_document_id"),

@@ -6,6 +6,7 @@ import { CacheProvider } from '@/src/context/CacheContext'
 import { OutboxProvider } from '@/src/context/OutboxContext'
 import { SessionProvider } from '@/src/context/SessionContext'
 import { getAccessKey } from '@/src/offline/storage'
+import { useLiveUpdates } from '@/src/realtime/useLiveUpdates'
 import { HomeRedirect } from './HomeRedirect'
 
 export function MemberLayout() {
@@ -31,5 +32,6 @@ export function MemberLayout() {
 /** Work that runs on every screen while the member is signed in. */
 function BackgroundSync() {
   useCatalog()
+  useLiveUpdates()
   return null
 }
