@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tillstead.audit.log import audit_changes, delete_with_audit, insert_with_audit
@@ -34,33 +34,44 @@ def require_active_tax_rate(session: Session, principal: Principal, tax_rate_id:
 def create_product(session: Session, principal: Principal, body: ProductCreate) -> Product:
     if existing_product := find_created_record(session, principal, Product, body.id):
         return existing_product
+    product = insert_product(session, principal, body)
+    publish_product_change(session, product)
+    return product
+
+
+def insert_product(session: Session, principal: Principal, body: ProductCreate) -> Product:
     if body.tax_rate_id:
         require_active_tax_rate(session, principal, body.tax_rate_id)
-    product = Product(business_id=principal.business_id, **body.model_dump())
+    fields = body.model_dump(exclude={"opening_stock"})
+    product = Product(business_id=principal.business_id, **fields)
     with reject_duplicates(UNIQUE_FIELDS):
         insert_with_audit(session, principal, product)
-    publish_catalog_changes(session, product.business_id, CatalogEntity.PRODUCT, [product.id])
     return product
 
 
 def update_product(
     session: Session, principal: Principal, product: Product, body: ProductUpdate
 ) -> None:
-    if body.tax_rate_id and body.tax_rate_id != product.tax_rate_id:
-        require_active_tax_rate(session, principal, body.tax_rate_id)
+    previous_tax_rate_id = product.tax_rate_id
     with reject_duplicates(UNIQUE_FIELDS), audit_changes(session, principal, product):
         assign_fields(product, body)
-    publish_catalog_changes(session, product.business_id, CatalogEntity.PRODUCT, [product.id])
+        # An inactive product may keep a rate that has been deactivated since.
+        if product.tax_rate_id and (product.active or product.tax_rate_id != previous_tax_rate_id):
+            require_active_tax_rate(session, principal, product.tax_rate_id)
+    publish_product_change(session, product)
 
 
 def delete_product(session: Session, principal: Principal, product: Product) -> None:
-    override_ids = session.scalars(
-        delete(PriceOverride)
-        .where(PriceOverride.product_id == product.id)
-        .returning(PriceOverride.id)
-    ).all()
-    delete_with_audit(session, principal, product)
-    publish_catalog_changes(session, product.business_id, CatalogEntity.PRODUCT, [product.id])
+    query = select(PriceOverride).where(PriceOverride.product_id == product.id)
+    overrides = session.scalars(query).all()
+    for record in (*overrides, product):
+        delete_with_audit(session, principal, record)
+    publish_product_change(session, product)
+    override_ids = [override.id for override in overrides]
     publish_catalog_changes(
         session, product.business_id, CatalogEntity.PRICE_OVERRIDE, override_ids
     )
+
+
+def publish_product_change(session: Session, product: Product) -> None:
+    publish_catalog_changes(session, product.business_id, CatalogEntity.PRODUCT, [product.id])

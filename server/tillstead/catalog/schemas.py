@@ -13,6 +13,7 @@ from tillstead.core.fields import (
     Name,
     Percent,
     PercentInput,
+    PositiveQuantityInput,
     Quantity,
     QuantityInput,
     ShortText,
@@ -41,6 +42,13 @@ class TaxRateResponse(ResponseModel):
     active: bool
 
 
+class OpeningStock(RequestModel):
+    """Posted as an `opening` adjustment, valued at the product's cost."""
+
+    warehouse_id: UUID
+    quantity: PositiveQuantityInput
+
+
 class ProductCreate(RequestModel):
     id: UUID = Field(default_factory=uuid4)
     name: Name
@@ -53,6 +61,7 @@ class ProductCreate(RequestModel):
     cost: MoneyInput = ZERO
     tax_rate_id: UUID | None = None
     reorder_level: QuantityInput | None = None
+    opening_stock: OpeningStock | None = None
 
 
 class ProductUpdate(RequestModel):

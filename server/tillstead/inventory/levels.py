@@ -1,8 +1,8 @@
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Text, cast, func, select
+from sqlalchemy import BigInteger, ColumnElement, Text, cast, func, select
 from sqlalchemy.orm import Session, aliased
 
 from tillstead.catalog.models import Product
@@ -39,16 +39,21 @@ def load_receipt_unit_costs(
     return dict(session.execute(query).all())
 
 
-def list_changed_quantities(session: Session, warehouse_id: UUID, since: int) -> StockQuantities:
+def list_changed_quantities(
+    session: Session, conditions: Sequence[ColumnElement[bool]], since: int
+) -> StockQuantities:
+    """Sum the levels that match `conditions`, for each product that has a changed one."""
     # Every transaction older than the snapshot's xmin has ended, so a request that passes it as
     # `since` misses no change. A later `since` comes from before a database restore.
     oldest_running_id = func.pg_snapshot_xmin(func.pg_current_snapshot())
     revision = session.scalars(select(cast(cast(oldest_running_id, Text), BigInteger))).one()
+    changed_product_ids = select(StockLevel.product_id).where(
+        *conditions, StockLevel.transaction_id >= (since if since <= revision else 0)
+    )
     rows = session.execute(
-        select(StockLevel.product_id, StockLevel.quantity).where(
-            StockLevel.warehouse_id == warehouse_id,
-            StockLevel.transaction_id >= (since if since <= revision else 0),
-        )
+        select(StockLevel.product_id, func.sum(StockLevel.quantity).label("quantity"))
+        .where(*conditions, StockLevel.product_id.in_(changed_product_ids.correlate(None)))
+        .group_by(StockLevel.product_id)
     )
     quantities = {row.product_id: row.quantity for row in rows}
     return StockQuantities(quantities=quantities, revision=revision)

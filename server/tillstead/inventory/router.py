@@ -12,10 +12,14 @@ from tillstead.core.pagination import AnySelect, Page, build_search_filter, fetc
 from tillstead.core.principal import Principal
 from tillstead.core.records import get_record
 from tillstead.core.scope import build_scope_filter
+from tillstead.documents import stock_counts
 from tillstead.documents.models import Document
 from tillstead.inventory.levels import IS_LOW_STOCK, RECEIPT_UNIT_COST, list_changed_quantities
 from tillstead.inventory.models import StockLevel, StockMovement
 from tillstead.inventory.schemas import (
+    StockCount,
+    StockCountPreview,
+    StockCountResult,
     StockFilters,
     StockLevelQuery,
     StockLevelResponse,
@@ -98,9 +102,10 @@ def list_stock_quantities(
     principal: SellerPrincipal,
     filters: Annotated[StockQuantityQuery, Query()],
 ) -> StockQuantities:
-    """Return one warehouse's quantities that changed at or after revision `since`."""
-    get_record(session, principal, Warehouse, filters.warehouse_id, field="warehouseId")
-    return list_changed_quantities(session, filters.warehouse_id, filters.since)
+    """Return the quantities that changed at or after revision `since`."""
+    stock_filters = StockFilters(warehouse_id=filters.warehouse_id)
+    conditions = build_stock_filters(session, principal, StockLevel, stock_filters)
+    return list_changed_quantities(session, conditions, filters.since)
 
 
 @router.get("/stock-movements")
@@ -118,3 +123,21 @@ def list_stock_movements(
     rows, next_cursor = fetch_page(session, query, filters, [StockMovement.id], is_descending=True)
     items = [StockMovementResponse.model_validate(row) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
+
+
+@router.post("/stock-counts/preview")
+def preview_stock_count(
+    session: RequestSession, principal: ManagerPrincipal, body: StockCount
+) -> StockCountPreview:
+    """Compare each quantity with the stock at the time it was counted. Nothing changes."""
+    warehouse = stock_counts.get_counted_warehouse(session, principal, body)
+    return StockCountPreview(lines=stock_counts.compare_stock_count(session, warehouse, body))
+
+
+@router.post("/stock-counts")
+def post_stock_count(
+    session: RequestSession, principal: ManagerPrincipal, body: StockCount
+) -> StockCountResult:
+    """Post the count's differences as an adjustment. A repeated request finds none."""
+    documents = stock_counts.post_stock_count(session, principal, body)
+    return StockCountResult(document_ids=[document.id for document in documents])

@@ -4,10 +4,13 @@ from uuid import UUID
 
 from pydantic import Field
 
-from tillstead.core.fields import Money, Quantity, SearchText
+from tillstead.core.fields import Money, MoneyInput, Quantity, QuantityInput, SearchText
 from tillstead.core.pagination import PageQuery
 from tillstead.core.schemas import RequestModel, ResponseModel
 from tillstead.inventory.models import MovementKind
+
+MAX_COUNT_LINE_COUNT = 10_000
+MAX_ELAPSED_MS = 10 * 365 * 24 * 60 * 60 * 1000
 
 
 class StockFilters(RequestModel):
@@ -64,10 +67,41 @@ class StockMovementResponse(ResponseModel):
 
 
 class StockQuantityQuery(RequestModel):
-    warehouse_id: UUID
+    warehouse_id: UUID | None = Field(None, description="Omit it for the sums over the scope.")
     since: Annotated[int, Field(ge=0, lt=2**53)] = 0
 
 
 class StockQuantities(ResponseModel):
     quantities: dict[UUID, Quantity] = Field(description="By product id.")
     revision: int = Field(description="The `since` of the next request.")
+
+
+class StockCountLine(RequestModel):
+    product_id: UUID
+    quantity: QuantityInput
+    elapsed_ms: int = Field(0, ge=0, le=MAX_ELAPSED_MS, description="The time since the count.")
+    unit_cost: MoneyInput | None = Field(None, description="Applies to opening stock only.")
+
+
+class StockCount(RequestModel):
+    warehouse_id: UUID
+    lines: list[StockCountLine] = Field(min_length=1, max_length=MAX_COUNT_LINE_COUNT)
+
+
+class StockCountComparison(ResponseModel):
+    product_id: UUID
+    quantity: Quantity
+    expected_quantity: Quantity = Field(description="The stock at the time of the count.")
+    moved_quantity: Quantity = Field(description="The net movement since the count.")
+    difference: Quantity = Field(description="`quantity` less `expectedQuantity`.")
+    is_opening: bool = Field(description="The difference is the warehouse's first stock receipt.")
+    unit_cost: Money
+    value: Money = Field(description="Of the difference.")
+
+
+class StockCountPreview(ResponseModel):
+    lines: list[StockCountComparison]
+
+
+class StockCountResult(ResponseModel):
+    document_ids: list[UUID] = Field(description="The adjustments. Empty without a difference.")

@@ -15,6 +15,7 @@ from tillstead.core.pagination import Page, build_search_filter, fetch_page
 from tillstead.core.records import get_record
 from tillstead.core.schemas import DeletionResponse
 from tillstead.core.scope import build_scope_filter
+from tillstead.documents.adjustments import create_stocked_product
 from tillstead.documents.usage import is_product_in_use
 from tillstead.inventory.levels import has_stock_history
 
@@ -45,7 +46,11 @@ def list_products(
 def create_product(
     session: RequestSession, principal: AdminPrincipal, body: ProductCreate
 ) -> ProductResponse:
-    return products.serialize_product(principal, products.create_product(session, principal, body))
+    if body.opening_stock:
+        product = create_stocked_product(session, principal, body, body.opening_stock)
+    else:
+        product = products.create_product(session, principal, body)
+    return products.serialize_product(principal, product)
 
 
 @router.get("/{id}")
