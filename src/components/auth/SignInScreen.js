@@ -6,9 +6,9 @@ import { View } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSignIn } from '@/src/api/auth'
+import { BrandPanel } from '@/src/components/account/BrandPanel'
 import {
   Banner,
-  BrandMark,
   Button,
   Card,
   Column,
@@ -22,6 +22,7 @@ import { useAuth } from '@/src/context/AuthContext'
 import { useApiForm } from '@/src/hooks/useApiForm'
 import { createStylesHook } from '@/src/hooks/useTheme'
 import { rules } from '@/src/utils/validation'
+import { getNextFieldProps } from './AccountFields'
 
 // Keeps the submit button above the keyboard while either field has the focus.
 const KEYBOARD_CLEARANCE = 190
@@ -40,15 +41,7 @@ export function SignInScreen() {
         keyboardShouldPersistTaps="handled"
         style={styles.page}
       >
-        <Column align="center" gap="xs" style={styles.brand}>
-          <BrandMark />
-          <Text variant="hero" color="onHeader" style={styles.name}>
-            {t('common:appName')}
-          </Text>
-          <Text color="onHeaderMuted" align="center">
-            {t('tagline')}
-          </Text>
-        </Column>
+        <BrandPanel style={styles.brand} />
         <Column gap="md" style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
           <SignInForm />
           <Button
@@ -78,6 +71,8 @@ function SignInForm() {
     defaultValues: { email: '', password: '' },
     onSubmit: useSignIn(),
   })
+  const openPasswordReset = () =>
+    router.push({ pathname: '/reset-password', params: { email: form.getValues('email') } })
   return (
     <FormProvider {...form}>
       <Card gap="md" style={styles.card}>
@@ -89,9 +84,7 @@ function SignInForm() {
           name="email"
           label={t('email')}
           placeholder={t('emailPlaceholder')}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('password')}
+          {...getNextFieldProps(form, 'password')}
         />
         <PasswordField
           name="password"
@@ -101,11 +94,7 @@ function SignInForm() {
           onSubmitEditing={submit}
         />
         <FormFooter label={t('signIn.title')} submit={submit} />
-        <Button
-          variant="link"
-          label={t('signIn.forgotPassword')}
-          onPress={() => router.push('/reset-password')}
-        />
+        <Button variant="link" label={t('signIn.forgotPassword')} onPress={openPasswordReset} />
       </Card>
     </FormProvider>
   )
@@ -114,13 +103,7 @@ function SignInForm() {
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.header },
   page: { backgroundColor: colors.background },
-  brand: {
-    paddingTop: 48,
-    paddingBottom: 96,
-    paddingHorizontal: spacing.lg,
-    backgroundColor: colors.header,
-  },
-  name: { marginTop: spacing.md },
+  brand: { paddingTop: 48, paddingBottom: 96 },
   content: { marginTop: -48, paddingHorizontal: 20 },
   card: { marginBottom: spacing.sm, padding: 20, paddingBottom: spacing.sm },
 }))

@@ -14,6 +14,7 @@ import errors from './errors.json'
 import exports from './exports.json'
 import finance from './finance.json'
 import imports from './imports.json'
+import members from './members.json'
 import people from './people.json'
 import pos from './pos.json'
 import reports from './reports.json'
@@ -37,6 +38,7 @@ const areas = {
   exports,
   finance,
   imports,
+  members,
   people,
   pos,
   reports,

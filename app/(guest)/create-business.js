@@ -1,0 +1,1 @@
+export { CreateBusinessScreen as default } from '@/src/components/auth/CreateBusinessScreen'
