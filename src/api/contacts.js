@@ -17,3 +17,17 @@ export function useUpdateContact(id) {
   const updateContact = (api, body) => api.patch('/contacts/{id}', { path: { id }, body })
   return useApiMutation(updateContact, ['contact'])
 }
+
+export function useDeleteContact(id) {
+  return useApiMutation((api) => api.delete('/contacts/{id}', { path: { id } }), ['contact'])
+}
+
+/** @returns {import('./types').ApiList<'ContactStatementLine'>} */
+export function useContactStatement(id) {
+  return useApiList('/contacts/{id}/statement', { path: { id }, entities })
+}
+
+/** @returns {import('./types').ApiQuery<'BalanceSummary'>} */
+export function useBalanceSummary(type) {
+  return useApiQuery('/balances/summary', { query: { type }, entities })
+}

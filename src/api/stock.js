@@ -1,5 +1,7 @@
 import { useQuery } from '@tanstack/react-query'
+import { Big } from 'big.js'
 import { useApi } from '@/src/context/AuthContext'
+import { sumDecimals } from '@/src/utils/money'
 import { useApiList, useApiQuery } from './queries'
 
 const entities = ['stock', 'product']
@@ -20,8 +22,38 @@ export function useStockMovements(filters) {
   return useApiList('/stock-movements', { query: filters, entities })
 }
 
+function summarizeLevels({ items: levels }) {
+  const sumField = (records, field) => sumDecimals(records.map((record) => record[field]))
+  const heldLevels = levels.filter((level) => Big(level.quantity).gt(0))
+  const averageCost =
+    heldLevels.length > 0
+      ? sumField(heldLevels, 'value').div(sumField(heldLevels, 'quantity')).toFixed(2)
+      : null
+  return {
+    levels,
+    quantity: sumField(levels, 'quantity').toFixed(),
+    value: sumField(levels, 'value').toFixed(2),
+    averageCost,
+  }
+}
+
+/** `data` is one product's `{ levels, quantity, value, averageCost }`. */
+export function useProductStock({ productId, warehouseId }) {
+  const query = { productId, warehouseId, limit: 500 }
+  return useApiQuery('/stock-levels', { query, entities, select: summarizeLevels })
+}
+
 /** `data` maps product ids to quantities in one warehouse. A refetch asks only for what changed. */
 export function useStockQuantities(warehouseId) {
+  return useQuantities({ warehouseId, enabled: Boolean(warehouseId) })
+}
+
+/** Like `useStockQuantities`, summed over the member's warehouses. */
+export function useTotalStockQuantities() {
+  return useQuantities({ enabled: true })
+}
+
+function useQuantities({ warehouseId, enabled }) {
   const api = useApi()
   return useQuery({
     queryKey: ['/stock-levels/quantities', { warehouseId }],
@@ -32,7 +64,7 @@ export function useStockQuantities(warehouseId) {
       return { quantities: { ...previous?.quantities, ...quantities }, revision }
     },
     select: selectQuantities,
-    enabled: Boolean(warehouseId),
+    enabled,
     structuralSharing: false,
     gcTime: Infinity,
     meta: { entities: ['stock'] },

@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '@/src/utils/search'
+import { compareSearchText, normalizeSearchText } from '@/src/utils/search'
 
 /** Products and contacts are sorted by `searchText`, which starts with the name. */
 export const EMPTY_CATALOG = {
@@ -12,10 +12,6 @@ export const EMPTY_CATALOG = {
 export function addSearchText(record) {
   const values = [record.name, record.sku, record.barcode, record.phone]
   return { ...record, searchText: normalizeSearchText(values.filter(Boolean).join('\n')) }
-}
-
-function compareSearchText(left, right) {
-  return Number(left.searchText > right.searchText) - Number(left.searchText < right.searchText)
 }
 
 function mergeRecords(records, changedRecords, removedIds) {

@@ -6,6 +6,10 @@ export function normalizeSearchText(text) {
     .toLowerCase()
 }
 
+export function compareSearchText(left, right) {
+  return Number(left.searchText > right.searchText) - Number(left.searchText < right.searchText)
+}
+
 /** Keeps the records whose normalized `searchText` contains every word of `search`. */
 export function filterBySearch(records, search) {
   const words = normalizeSearchText(search).split(/\s+/).filter(Boolean)

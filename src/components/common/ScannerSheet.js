@@ -14,7 +14,7 @@ import { Sheet } from './Sheet'
 const RESCAN_DELAY_MS = 1200
 
 /** Calls `onScan(product)` for each of `products` that the camera sees, until it is closed. */
-export function ScannerSheet({ products, onScan, onClose }) {
+export function ScannerSheet({ products, onScan, ...sheetProps }) {
   const { t } = useTranslation()
   const { haptics } = useServices()
   const [banner, setBanner] = useState()
@@ -31,11 +31,11 @@ export function ScannerSheet({ products, onScan, onClose }) {
     onScan(product)
   }
 
-  return <BarcodeSheet banner={banner} onScan={lookUpCode} onClose={onClose} />
+  return <BarcodeSheet banner={banner} onScan={lookUpCode} {...sheetProps} />
 }
 
-/** Calls `onScan(code)` for each barcode that the camera sees. */
-export function BarcodeSheet({ banner, onScan, onClose }) {
+/** Calls `onScan(code)` for each barcode that the camera sees. `children` go below the camera. */
+export function BarcodeSheet({ banner, onScan, onClose, children }) {
   const { t } = useTranslation()
   const styles = useStyles()
   const { scanner } = useServices()
@@ -73,6 +73,7 @@ export function BarcodeSheet({ banner, onScan, onClose }) {
             <View style={styles.frame} />
           </View>
           <Banner tone="info" message={t('scanner.hint')} {...banner} />
+          {children}
         </>
       )}
     </Sheet>

@@ -35,7 +35,17 @@ export function SegmentedControl({ options, value, onChange }) {
   )
 }
 
+/** A `SegmentedControl` with the page margins, for a fixed position above a list. */
+export function SegmentBar(props) {
+  return (
+    <View style={useStyles().bar}>
+      <SegmentedControl {...props} />
+    </View>
+  )
+}
+
 const useStyles = createStylesHook((colors) => ({
+  bar: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   track: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.border },
   touchArea: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
   segment: {
