@@ -11,6 +11,7 @@ from seed.demo import Demo, Store, build_line, post_new_document
 from tillstead.catalog.models import ProductKind
 from tillstead.core.money import round_money
 from tillstead.inventory.levels import list_changed_quantities
+from tillstead.inventory.models import StockLevel
 
 DELIVERY_INTERVAL_DAYS = 10
 BAKED_PRODUCT = "Sourdough loaf"
@@ -23,7 +24,8 @@ BACK_ROOM_PRODUCTS = (
 
 
 def load_quantities(session: Session, store: Store) -> defaultdict[UUID, Decimal]:
-    quantities = list_changed_quantities(session, store.warehouse_ids[0], since=0).quantities
+    is_on_shop_floor = StockLevel.warehouse_id == store.warehouse_ids[0]
+    quantities = list_changed_quantities(session, [is_on_shop_floor], since=0).quantities
     return defaultdict(Decimal, quantities)
 
 

@@ -25,14 +25,14 @@ from tillstead.members import router as members
 from tillstead.onboarding.routers import financial_mode, registration
 from tillstead.pos.routers import units, warehouses
 from tillstead.reports.routers import pos_summaries, reconciliation, statements
-from tillstead.staff.routers import attendance, compensation, locations
+from tillstead.staff.routers import agent_sales, attendance, compensation, locations
 
 ROUTER_MODULES = (
     *(health, registration, sessions, account, invites, business, financial_mode, members),
     *(pos_summaries, units, warehouses, contacts, balances),
     *(tax_rates, products, price_overrides, changes, inventory, documents),
     *(accounts, journals, statements, reconciliation, audit, dashboards),
-    *(attendance, locations, compensation, imports, exports, events),
+    *(attendance, locations, compensation, agent_sales, imports, exports, events),
 )
 
 app = FastAPI(

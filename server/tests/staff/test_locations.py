@@ -1,15 +1,13 @@
 from datetime import timedelta
-from uuid import UUID
 
 import pytest
 from sqlalchemy import select
 
 from tests.support.client import get_error
-from tests.support.factories import create_member, register_business
+from tests.support.factories import PASSWORD, create_member, register_business
 from tests.support.staff import POSITION, build_ping, record_shift
 from tillstead.audit.models import AuditEvent
 from tillstead.core.database import begin_transaction
-from tillstead.staff.locations import delete_member_locations
 
 
 @pytest.fixture
@@ -142,10 +140,16 @@ def test_audit_events_of_a_record_hold_no_coordinates(agent, open_record):
     assert [snapshot.keys() & POSITION.keys() for snapshot in snapshots] == [set(), set()]
 
 
-def test_delete_member_locations_removes_pings_and_clock_in_positions(agent, open_record):
+def test_account_deletion_removes_the_members_pings(admin, agent, open_record):
     upload_pings(agent, "2027-03-15T09:00:00Z")
 
-    with begin_transaction() as session:
-        delete_member_locations(session, UUID(agent.member_id))
+    agent.post("/auth/account/delete", password=PASSWORD)
 
-    assert agent.list_items("/locations/latest")[0]["position"] is None
+    assert admin.list_items("/locations", memberId=agent.member_id, date="2027-03-15") == []
+
+
+def test_account_deletion_closes_the_record_and_removes_its_position(admin, agent, open_record):
+    agent.post("/auth/account/delete", password=PASSWORD)
+
+    record = admin.get(f"/attendance/{open_record['id']}")
+    assert (record["hours"], record["latitude"]) == ("4.00", None)

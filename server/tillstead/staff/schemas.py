@@ -161,3 +161,12 @@ class CompensationBalanceQuery(RequestModel):
 class CompensationBalanceResponse(ResponseModel):
     pos_id: UUID
     balance: Money
+
+
+class AgentSalesQuery(RequestModel):
+    date: DateInput
+
+
+class AgentSalesResponse(ResponseModel):
+    net_revenue: Money
+    sale_count: int
