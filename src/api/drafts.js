@@ -29,6 +29,16 @@ export function useSaveDraft() {
   return useApiMutation(saveDraft, [])
 }
 
+/** Returns a function that saves a draft without waiting. A refused one stays in the outbox. */
+export function useQueueDraft() {
+  const outbox = useOutbox()
+  const { generateId } = useServices()
+  return function queueDraft(draft) {
+    enqueueDraft({ outbox, generateId }, draft)
+    outbox.flush()
+  }
+}
+
 function useCreatePostingContext() {
   const outbox = useOutbox()
   const storage = useMemberStorage()

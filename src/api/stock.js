@@ -5,6 +5,7 @@ import { sumDecimals } from '@/src/utils/money'
 import { useApiList, useApiQuery } from './queries'
 
 const entities = ['stock', 'product']
+const buildQuantitiesKey = (warehouseId) => ['/stock-levels/quantities', { warehouseId }]
 const selectQuantities = (data) => data.quantities
 
 /** @returns {import('./types').ApiList<'StockLevelResponse'>} */
@@ -56,7 +57,7 @@ export function useTotalStockQuantities() {
 function useQuantities({ warehouseId, enabled }) {
   const api = useApi()
   return useQuery({
-    queryKey: ['/stock-levels/quantities', { warehouseId }],
+    queryKey: buildQuantitiesKey(warehouseId),
     queryFn: async ({ client, queryKey }) => {
       const previous = client.getQueryData(queryKey)
       const query = { warehouseId, since: previous?.revision }
@@ -69,4 +70,15 @@ function useQuantities({ warehouseId, enabled }) {
     gcTime: Infinity,
     meta: { entities: ['stock'] },
   })
+}
+
+/** Applies the quantities in an `insufficient_stock` refusal, ahead of the next refetch. */
+export function cacheShortages(queryClient, shortages) {
+  for (const { warehouseId, productId, availableQuantity } of shortages) {
+    queryClient.setQueryData(
+      buildQuantitiesKey(warehouseId),
+      (data) =>
+        data && { ...data, quantities: { ...data.quantities, [productId]: availableQuantity } },
+    )
+  }
 }

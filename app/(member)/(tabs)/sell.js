@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/src/components/navigation/MoreScreen'
+export { SellTabScreen as default } from '@/src/components/sales/sell/SellScreen'

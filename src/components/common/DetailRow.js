@@ -3,12 +3,12 @@ import { Row } from './Layout'
 import { Text } from './Text'
 
 /** A label with its value on the right, as on a receipt. `isTotal` sets both in large type. */
-export function DetailRow({ label, value, valueColor, isTotal }) {
+export function DetailRow({ label, labelColor = 'textMuted', value, valueColor, isTotal }) {
   return (
     <Row align="flex-start" justify="space-between" accessible>
       <Text
         variant={isTotal ? 'title' : 'detail'}
-        color={isTotal ? 'text' : 'textMuted'}
+        color={isTotal ? 'text' : labelColor}
         style={styles.label}
       >
         {label}

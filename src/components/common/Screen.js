@@ -12,14 +12,14 @@ import { SyncBanner } from './SyncBanner'
 const KEYBOARD_CLEARANCE = 124
 
 /** The page: a `Header`, the offline banner, the content, and a `footer` above the keyboard. */
-export function Screen({ header, footer, children }) {
+export function Screen({ header, footer, showsSyncBanner = true, children }) {
   const styles = useStyles()
   const bottomInset = useBottomInset()
   const isSignedIn = Boolean(useSession())
   return (
     <View style={styles.screen}>
       {header}
-      {isSignedIn && <SyncBanner />}
+      {isSignedIn && showsSyncBanner && <SyncBanner />}
       <View style={styles.screen}>{children}</View>
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>

@@ -1,0 +1,1 @@
+export { SellScreen as default } from '@/src/components/sales/sell/SellScreen'

@@ -1,0 +1,1 @@
+export { PaymentScreen as default } from '@/src/components/sales/payment/PaymentScreen'

@@ -1,0 +1,54 @@
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { useQueueDraft } from '@/src/api/drafts'
+import { Button, FieldError, Row } from '@/src/components/common'
+import { useFeedback } from '@/src/context/FeedbackContext'
+import { useFormat } from '@/src/context/SessionContext'
+import { useIsOnline } from '@/src/hooks/useIsOnline'
+import { getErrorMessage } from '@/src/utils/errorMessages'
+import { ReceiptSection } from '../receipt/ReceiptCard'
+import { listTotalRows } from '../receipt/receiptRows'
+import { convertCartToDraft } from '../state/cartDrafts'
+import { isChargeable } from '../state/cartErrors'
+import { useCartActions } from '../state/useCart'
+import { useReturnToSell } from '../useSaleNavigation'
+
+export function CartFooter({ sale, error }) {
+  const { t } = useTranslation('sales')
+  const format = useFormat()
+  const isOnline = useIsOnline()
+  const { showSuccess } = useFeedback()
+  const { clearCart } = useCartActions()
+  const queueDraft = useQueueDraft()
+  const returnToSell = useReturnToSell()
+  const isDisabled = !isChargeable(sale)
+
+  // The next customer does not wait for the server. A refused draft stays on the Sync screen.
+  function saveDraft() {
+    queueDraft(convertCartToDraft(sale.cart))
+    returnToSell()
+    clearCart()
+    showSuccess(t(isOnline ? 'drafts.saved' : 'drafts.savedOffline'))
+  }
+
+  return (
+    <>
+      <ReceiptSection rows={listTotalRows(sale, format)} />
+      {error && <FieldError message={getErrorMessage(error)} />}
+      <Row gap="sm" align="stretch">
+        <Button
+          variant="secondary"
+          label={t('cart.saveDraft')}
+          isDisabled={isDisabled}
+          onPress={saveDraft}
+        />
+        <Button
+          isFlexible
+          label={t('cart.charge', { total: format.formatMoney(sale.total) })}
+          isDisabled={isDisabled}
+          onPress={() => router.navigate('/sale/payment')}
+        />
+      </Row>
+    </>
+  )
+}

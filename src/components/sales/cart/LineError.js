@@ -1,0 +1,95 @@
+import { Big } from 'big.js'
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { Button, Column, FieldError, MenuSheet, Row } from '@/src/components/common'
+import { buildEditorRoute } from '@/src/components/documents/documentRoutes'
+import { MIN_TOUCH_SIZE, spacing } from '@/src/config/theme'
+import { useFormat, useSession } from '@/src/context/SessionContext'
+import { useDisclosure } from '@/src/hooks/useDisclosure'
+import { getErrorMessage } from '@/src/utils/errorMessages'
+import { addQuantity } from '../state/cart'
+import { useCartActions } from '../state/useCart'
+import { useSaleLocation } from '../state/useSaleLocation'
+
+/** What is wrong with a line, and the action that corrects it. */
+export function LineError({ line, error }) {
+  const { t } = useTranslation('sales')
+  const { changeLine } = useCartActions()
+  const { key, productId, quantity } = line
+  if (error.code === 'insufficient_stock') return <Shortage line={line} {...error.details} />
+  const isPriceError = /unitPrice|discountPercent|taxRateId/.test(error.details?.field)
+  return (
+    <ErrorRow message={getErrorMessage(error)}>
+      <Button
+        variant="link"
+        label={t(isPriceError ? 'line.reset' : 'common:remove')}
+        onPress={() => changeLine({ key, productId, quantity: isPriceError ? quantity : '0' })}
+      />
+    </ErrorRow>
+  )
+}
+
+function ErrorRow({ message, children }) {
+  return (
+    <Row gap="xs" justify="flex-end" isWrapping style={styles.row}>
+      <Column style={styles.message}>
+        <FieldError message={message} />
+      </Column>
+      <Row gap="sm">{children}</Row>
+    </Row>
+  )
+}
+
+function Shortage({ line, availableQuantity, missingQuantity }) {
+  const { t } = useTranslation('sales')
+  const { formatQuantity } = useFormat()
+  const { can } = useSession()
+  const { pos, warehouse } = useSaleLocation()
+  const { changeLine } = useCartActions()
+  const stockMenu = useDisclosure()
+  const reducedLine = addQuantity(line.cartLine, missingQuantity.neg())
+  const reduceLabel = Big(reducedLine.quantity).gt(0)
+    ? t('shortage.reduce', { quantity: formatQuantity(reducedLine.quantity) })
+    : t('common:remove')
+  const message = t(availableQuantity.gt(0) ? 'shortage.some' : 'shortage.none', {
+    quantity: formatQuantity(availableQuantity, line.product.unit),
+    warehouse: warehouse.name,
+  })
+  return (
+    <>
+      <ErrorRow message={message}>
+        {can('manage') && (
+          <Button variant="link" label={t('shortage.addStock')} onPress={stockMenu.open} />
+        )}
+        <Button variant="link" label={reduceLabel} onPress={() => changeLine(reducedLine)} />
+      </ErrorRow>
+      {stockMenu.isOpen && (
+        <AddStockMenu productId={line.productId} posId={pos.id} onClose={stockMenu.close} />
+      )}
+    </>
+  )
+}
+
+function AddStockMenu({ productId, posId, onClose }) {
+  const { t } = useTranslation('sales')
+  const defineAction = (name, icon, route) => ({
+    icon,
+    tone: 'info',
+    title: t(`shortage.${name}.title`),
+    subtitle: t(`shortage.${name}.subtitle`),
+    onPress: () => router.push(route),
+  })
+  const buildRoute = (type) => buildEditorRoute({ type, productId, posId })
+  const actions = [
+    defineAction('purchase', 'bag-handle-outline', buildRoute('purchase')),
+    defineAction('transfer', 'swap-horizontal-outline', buildRoute('transfer')),
+    defineAction('count', 'clipboard-outline', `/stock/count?posId=${posId}`),
+  ]
+  return <MenuSheet title={t('shortage.addStock')} actions={actions} onClose={onClose} />
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: MIN_TOUCH_SIZE, marginBottom: -spacing.xs },
+  message: { flexGrow: 1, flexBasis: 90 },
+})

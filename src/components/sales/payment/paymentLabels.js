@@ -1,0 +1,17 @@
+export const APPEARANCE_BY_METHOD = {
+  cash: { icon: 'cash-outline', tone: 'success' },
+  card: { icon: 'card-outline', tone: 'info' },
+  bank_transfer: { icon: 'business-outline', tone: 'accent' },
+  later: { icon: 'hourglass-outline', tone: 'warning' },
+}
+
+/** What a settlement leaves over: `{ labelKey, amount, color }`. */
+export function describeRemainder({ change, unpaid }, hasCustomer) {
+  if (unpaid.lt(0)) return { labelKey: 'payment.excess', amount: unpaid.abs(), color: 'danger' }
+  if (unpaid.gt(0)) {
+    const labelKey = hasCustomer ? 'receipt.unpaid' : 'payment.missing'
+    return { labelKey, amount: unpaid, color: 'warning' }
+  }
+  const color = change.gt(0) ? 'success' : 'textMuted'
+  return { labelKey: 'receipt.change', amount: change, color }
+}

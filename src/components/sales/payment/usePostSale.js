@@ -1,0 +1,73 @@
+import { useQueryClient } from '@tanstack/react-query'
+import { router, useNavigation } from 'expo-router'
+import { usePreventRemove } from 'expo-router/react-navigation'
+import { useState } from 'react'
+import { usePostDraft } from '@/src/api/drafts'
+import { invalidateEntities } from '@/src/api/queries'
+import { cacheShortages } from '@/src/api/stock'
+import { useServices } from '@/src/context/ServicesContext'
+import { convertCartToDraft } from '../state/cartDrafts'
+import { useCartActions } from '../state/useCart'
+import { useCompleteSale, useReturnToSell } from '../useSaleNavigation'
+
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP']
+
+/** The cart must not be edited while its post is in flight. */
+function useBlockBackNavigation(isBlocked) {
+  const navigation = useNavigation()
+  usePreventRemove(isBlocked, ({ data: { action } }) => {
+    if (!BACK_ACTION_TYPES.includes(action.type)) navigation.dispatch(action)
+  })
+}
+
+/**
+ * `postSale(sale, tenders)` posts the cart and opens the screen for the outcome. `submittedSale` is
+ * set from then on, unless the phone is offline: the sale is then in the outbox and `isQueued`.
+ */
+export function usePostSale() {
+  const queryClient = useQueryClient()
+  const { haptics } = useServices()
+  const { changeCart } = useCartActions()
+  const postDraft = usePostDraft()
+  const returnToSell = useReturnToSell()
+  const completeSale = useCompleteSale()
+  const [submittedSale, setSubmittedSale] = useState(null)
+  useBlockBackNavigation(postDraft.isPending)
+
+  function handleSuccess(document) {
+    returnToSell()
+    completeSale(document)
+  }
+
+  function showRefusal({ code, details = {} }) {
+    cacheShortages(queryClient, details.shortages ?? [])
+    // The refusal may come from a change to the catalog or the session that the phone has missed.
+    invalidateEntities(queryClient, ['product', 'business'])
+    changeCart({ isPostUnconfirmed: false, refusal: { code, details } })
+    router.dismissTo('/sale/cart')
+  }
+
+  function handleError(error) {
+    haptics.signalError()
+    if (error.code === 'outcome_unknown') {
+      returnToSell()
+    } else if (error.code === 'posting_offline') {
+      changeCart({ isPostUnconfirmed: false })
+      setSubmittedSale(null)
+    } else {
+      showRefusal(error)
+    }
+  }
+
+  function postSale(sale, tenders) {
+    const { posId, warehouseId } = sale.cart
+    setSubmittedSale(sale)
+    changeCart({ posId, warehouseId, tenders, isSaved: true, isPostUnconfirmed: true })
+    postDraft.mutate(
+      { draft: convertCartToDraft({ ...sale.cart, tenders }), expectedTotal: sale.total },
+      { onSuccess: handleSuccess, onError: handleError },
+    )
+  }
+
+  return { postSale, submittedSale, isQueued: postDraft.error?.code === 'posting_offline' }
+}

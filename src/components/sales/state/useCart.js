@@ -1,0 +1,41 @@
+import { useMemo, useSyncExternalStore } from 'react'
+import { useServices } from '@/src/context/ServicesContext'
+import { useWorkingPos } from '@/src/hooks/usePosFilter'
+import { useMemberStorage } from '@/src/hooks/useStoredState'
+import { EMPTY_CART, isCartBlank, upsertLine } from './cart'
+
+const CART_KEY = 'cart'
+
+const readStoredCart = (storage) => storage.read(CART_KEY) ?? EMPTY_CART
+
+/** Re-renders only when `select(cart)` changes, so `select` must not build a new object. */
+export function useCartValue(select) {
+  const storage = useMemberStorage()
+  return useSyncExternalStore(storage.subscribe, () => select(readStoredCart(storage)))
+}
+
+/** Each action writes to the phone before it returns. Calling this does not subscribe to the cart. */
+export function useCartActions() {
+  const storage = useMemberStorage()
+  const { generateId } = useServices()
+  const { posId } = useWorkingPos()
+
+  return useMemo(() => {
+    const readCart = () => readStoredCart(storage)
+    const replaceCart = (cart) => storage.write(CART_KEY, cart)
+
+    function changeCart(changes) {
+      const cart = readCart().id ? readCart() : { ...EMPTY_CART, id: generateId(), posId }
+      const changedCart = { ...cart, refusal: null, ...changes }
+      replaceCart(isCartBlank(changedCart) ? EMPTY_CART : changedCart)
+    }
+
+    return {
+      readCart,
+      replaceCart,
+      changeCart,
+      changeLine: (line) => changeCart({ lines: upsertLine(readCart().lines, line) }),
+      clearCart: (postedId = null) => replaceCart({ ...EMPTY_CART, postedId }),
+    }
+  }, [generateId, posId, storage])
+}
