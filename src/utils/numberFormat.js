@@ -9,6 +9,8 @@ const COMPACT_UNITS = [
   { size: 1e3, suffix: 'k' },
 ]
 
+const getPlusSign = (value) => (Big(value).gt(0) ? '+' : '')
+
 function getCurrencySymbol(currency) {
   const formattedZero = new Intl.NumberFormat('en-US', { style: 'currency', currency }).format(0)
   return formattedZero.replace(/\s*0(\.0+)?/, '')
@@ -36,18 +38,23 @@ export function createNumberFormatters({ currency, decimalSeparator, groupSepara
     return formatDecimal(rounded.div(size), { prefix, suffix })
   }
 
+  /** $1,234.50 */
+  const formatMoney = (value) => formatDecimal(value, { decimalCount: 2, prefix: moneyPrefix })
+  /** 1,284 or, with a unit, 18.4 kg */
+  const formatQuantity = (value, unit) => formatDecimal(value, { suffix: unit ? ` ${unit}` : '' })
+
   return {
     currencySymbol,
     decimalSeparator,
-    /** $1,234.50 */
-    formatMoney: (value) => formatDecimal(value, { decimalCount: 2, prefix: moneyPrefix }),
+    formatMoney,
+    formatSignedMoney: (value) => getPlusSign(value) + formatMoney(value),
     /** 1,234.50 */
     formatAmount: (value) => formatDecimal(value, { decimalCount: 2 }),
     /** $86.4k */
     formatCompactMoney: (value) => formatCompact(value, moneyPrefix),
     formatCompactNumber: (value) => formatCompact(value),
-    /** 1,284 or, with a unit, 18.4 kg */
-    formatQuantity: (value, unit) => formatDecimal(value, { suffix: unit ? ` ${unit}` : '' }),
+    formatQuantity,
+    formatSignedQuantity: (value, unit) => getPlusSign(value) + formatQuantity(value, unit),
     formatPercent: (value, decimalCount) => formatDecimal(value, { decimalCount, suffix: '%' }),
   }
 }

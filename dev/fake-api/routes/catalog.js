@@ -1,8 +1,9 @@
+import { Big } from 'big.js'
 import { sumDecimals } from '@/src/utils/money'
 import catalog from '../fixtures/catalog.json'
 import stockLevels from '../fixtures/stockLevels.json'
 import stockMovements from '../fixtures/stockMovements.json'
-import { buildPage, defineResource } from '../resources'
+import { buildPage, defineResource, getRecord } from '../resources'
 
 const { products, taxRates, priceOverrides, contacts } = catalog.reply
 const NO_BALANCE = { balance: '0.00', posBalances: [] }
@@ -28,6 +29,23 @@ const contactDefaults = {
 }
 
 const hasOpenBalance = (contact) => contact.balance !== NO_BALANCE.balance
+
+/** A product that is missing from `state.stockQuantities` has never been in stock. */
+function compareCountLine(state, { productId, quantity, ...line }) {
+  const expectedQuantity = state.stockQuantities[productId] ?? '0.000'
+  const unitCost = line.unitCost ?? getRecord(state.products, productId).cost
+  const difference = Big(quantity).minus(expectedQuantity)
+  return {
+    productId,
+    quantity,
+    expectedQuantity,
+    movedQuantity: '0.000',
+    difference: difference.toFixed(3),
+    isOpening: !(productId in state.stockQuantities),
+    unitCost,
+    value: difference.times(unitCost).toFixed(2),
+  }
+}
 
 export const initialState = {
   products,
@@ -75,5 +93,9 @@ export const handlers = {
     quantities: state.stockQuantities,
     revision: 1,
   }),
+  'POST /stock-counts/preview': ({ state, body }) => ({
+    lines: body.lines.map((line) => compareCountLine(state, line)),
+  }),
+  'POST /stock-counts': ({ state }) => ({ documentIds: [state.documents[0].id] }),
   'GET /stock-movements': ({ state, query }) => buildPage(state.stockMovements, query),
 }

@@ -35,7 +35,7 @@ export function ScannerSheet({ products, onScan, ...sheetProps }) {
 }
 
 /** Calls `onScan(code)` for each barcode that the camera sees. `children` go below the camera. */
-export function BarcodeSheet({ banner, onScan, onClose, children }) {
+export function BarcodeSheet({ banner, isPaused, onScan, onClose, children }) {
   const { t } = useTranslation()
   const styles = useStyles()
   const { scanner } = useServices()
@@ -48,7 +48,7 @@ export function BarcodeSheet({ banner, onScan, onClose, children }) {
   function handleFrame(code) {
     const elapsedMs = Date.now() - (lastSeenTimes.current.get(code) ?? 0)
     lastSeenTimes.current.set(code, Date.now())
-    if (elapsedMs > RESCAN_DELAY_MS) onScan(code)
+    if (elapsedMs > RESCAN_DELAY_MS && !isPaused) onScan(code)
   }
 
   return (

@@ -12,6 +12,7 @@ export function useWarehouses(posId) {
     return matchingUnits.flatMap((pos) =>
       pos.warehouses.map((warehouse) => ({
         ...warehouse,
+        posName: pos.name,
         active: warehouse.active && pos.active,
         label: matchingUnits.length > 1 ? `${pos.name} · ${warehouse.name}` : warehouse.name,
       })),

@@ -1,0 +1,1 @@
+export { CountReviewScreen as default } from '@/src/components/stock/count/CountReviewScreen'

@@ -1,0 +1,1 @@
+export { StockMovementsScreen as default } from '@/src/components/stock/StockMovementsScreen'

@@ -1,0 +1,27 @@
+import { Big } from 'big.js'
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { Avatar, ListRow } from '@/src/components/common'
+import { useFormat } from '@/src/context/SessionContext'
+import { getBalanceStatus } from './balances'
+
+/** A stored contact has no `balance`. */
+export function ContactRow({ contact: { id, type, name, phone, email, active, balance = 0 } }) {
+  const { t } = useTranslation('contacts')
+  const { formatMoney } = useFormat()
+  const status = getBalanceStatus({ type, balance })
+  const balanceProps = status !== 'settled' && {
+    value: formatMoney(Big(balance).abs()),
+    caption: t(`balance.${status}`),
+  }
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={phone ?? email}
+      badge={active ? null : { label: t('common:inactive'), tone: 'neutral' }}
+      onPress={() => router.push(`/contacts/${id}`)}
+      {...balanceProps}
+    />
+  )
+}

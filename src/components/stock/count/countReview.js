@@ -1,0 +1,28 @@
+import { Big } from 'big.js'
+import { sumDecimals } from '@/src/utils/money'
+
+const SECTIONS = ['opening', 'different', 'matching']
+
+function getSection({ isOpening, difference }) {
+  if (isOpening) return 'opening'
+  return Big(difference).eq(0) ? 'matching' : 'different'
+}
+
+/**
+ * Orders the server's comparison lines by `section`. A line `needsCost` if it is opening stock and
+ * neither the catalog nor the user has given its unit cost.
+ */
+export function buildCountReview(comparisons, entriesByProductId) {
+  const lines = comparisons
+    .filter(({ productId }) => productId in entriesByProductId)
+    .map((line) => {
+      const hasCost = Big(line.unitCost).gt(0) || 'unitCost' in entriesByProductId[line.productId]
+      return { ...line, section: getSection(line), needsCost: line.isOpening && !hasCost }
+    })
+  return {
+    lines: SECTIONS.flatMap((section) => lines.filter((line) => line.section === section)),
+    uncostedLines: lines.filter((line) => line.needsCost),
+    differenceCount: lines.filter((line) => line.section !== 'matching').length,
+    value: sumDecimals(lines.map((line) => line.value)),
+  }
+}
