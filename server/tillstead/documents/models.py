@@ -145,6 +145,8 @@ class Document(Record):
         foreign_keys=destination_warehouse_id
     )
     creator: Mapped[Member] = relationship(foreign_keys=created_by)
+    posting_member: Mapped[Member | None] = relationship(foreign_keys=posted_by)
+    cancelling_member: Mapped[Member | None] = relationship(foreign_keys=cancelled_by)
 
     @property
     def net_amount(self) -> Decimal:

@@ -99,6 +99,7 @@ class LineResponse(ResponseModel):
     unit: str | None
     quantity: Quantity
     returned_quantity: Quantity = ZERO
+    returned_total: Money = ZERO
     direction: Direction | None
     original_line_id: UUID | None
     unit_price: Money
@@ -175,6 +176,8 @@ class DocumentResponse(DocumentHeader):
     note: str | None
     agent_name: str | None = None
     created_by_name: str = ""
+    posted_by_name: str | None = None
+    cancelled_by_name: str | None = None
     amount: Money | None
     fixed_discount: Money
     prices_include_tax: bool

@@ -7,7 +7,12 @@ from tillstead.core.principal import Principal
 from tillstead.documents.models import Document
 from tillstead.documents.returns import group_return_lines, load_posted_returns
 from tillstead.documents.schemas import DocumentHeader, DocumentReference, DocumentResponse
+from tillstead.members.models import Member
 from tillstead.pos.models import Warehouse
+
+
+def get_display_name(member: Member | None) -> str | None:
+    return member.display_name if member else None
 
 
 def describe_warehouse(
@@ -36,8 +41,10 @@ def serialize_document(
 ) -> DocumentResponse:
     response = DocumentResponse.model_validate(document)
     assign_names(response, principal, document)
-    response.agent_name = document.agent.display_name if document.agent else None
+    response.agent_name = get_display_name(document.agent)
     response.created_by_name = document.creator.display_name
+    response.posted_by_name = get_display_name(document.posting_member)
+    response.cancelled_by_name = get_display_name(document.cancelling_member)
 
     posted_returns = load_posted_returns(session, document)
     return_lines = group_return_lines(posted_returns)
@@ -45,6 +52,7 @@ def serialize_document(
         line.returned_quantity = sum_amounts(
             returned.quantity for returned in return_lines[line.id]
         )
+        line.returned_total = sum_amounts(returned.total for returned in return_lines[line.id])
     if principal.is_agent:
         response.total_cost = None
         for line in response.lines:
