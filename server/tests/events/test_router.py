@@ -76,9 +76,9 @@ def test_admin_receives_nothing_from_another_business(admin, other_admin):
 
 
 def test_scope_change_applies_to_an_open_connection(admin):
-    manager = create_member(admin, "manager")
+    manager, other_pos = create_member(admin, "manager"), create_pos(admin)
     with connect_socket(manager) as socket:
-        admin.patch(f"/members/{manager.member_id}", posIds=[])
+        admin.patch(f"/members/{manager.member_id}", posIds=[other_pos["id"]])
         create_draft(admin, "sale")
 
         assert [event["entity"] for event in receive_pending_events(admin, socket)] == ["member"]
