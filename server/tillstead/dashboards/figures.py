@@ -1,0 +1,51 @@
+from collections.abc import Callable, Sequence
+from dataclasses import dataclass, replace
+
+from tillstead.core.pagination import AnySelect
+from tillstead.dashboards.context import ReportContext
+from tillstead.dashboards.schemas import Interval
+from tillstead.dashboards.tables import Report, Values, load_report, load_totals
+
+CHART_ROW_COUNT = 6
+RANKING_ROW_COUNT = 5
+
+ReportBuilder = Callable[[ReportContext], Report]
+
+
+@dataclass
+class Figures:
+    """A dashboard before formatting. `totals` and `previous_totals` hold its KPIs."""
+
+    totals: Values
+    previous_totals: Values
+    chart_rows: Sequence[Values]
+    previous_rows: Sequence[Values] = ()
+    interval: Interval | None = None
+    ranking: Sequence[Values] = ()
+
+
+def load_period_figures(context: ReportContext, build_report: ReportBuilder) -> Figures:
+    current = load_report(context.session, build_report(context))
+    previous = load_report(context.session, build_report(context.previous))
+    return Figures(current.totals, previous.totals, current.rows, previous.rows, context.interval)
+
+
+def load_ranked_figures(context: ReportContext, build_report: ReportBuilder) -> Figures:
+    current = load_report(context.session, build_report(context), limit=CHART_ROW_COUNT)
+    previous_totals = load_totals(context.session, build_report(context.previous))
+    return Figures(current.totals, previous_totals, current.rows)
+
+
+def load_ranking(context: ReportContext, report: Report) -> list[Values]:
+    rows = load_report(context.session, report, limit=RANKING_ROW_COUNT).rows
+    return [row for row in rows if row[report.sort_key]]
+
+
+def load_ranked_period_figures(
+    context: ReportContext, build_report: ReportBuilder, periods: AnySelect
+) -> Figures:
+    """Chart the query `periods`, and take the KPIs and the ranking from the report."""
+    figures = load_ranked_figures(context, build_report)
+    chart = load_report(context.session, Report(periods, (), "id", is_descending=False))
+    ranking = figures.chart_rows[:RANKING_ROW_COUNT]
+    return replace(figures, chart_rows=chart.rows, interval=context.interval, ranking=ranking)

@@ -1,0 +1,151 @@
+"""Each rule is the report of its evidence. An insight summarizes that report, so they agree."""
+
+import datetime as dt
+from collections.abc import Callable
+
+from sqlalchemy import func, select
+
+from tillstead.catalog.models import Product, ProductKind
+from tillstead.contacts.models import Contact, ContactType
+from tillstead.core.pagination import AnySelect
+from tillstead.dashboards.attendance import match_attendance
+from tillstead.dashboards.columns import build_ratio, label_columns, label_sums
+from tillstead.dashboards.context import ReportContext
+from tillstead.dashboards.debts import select_aged_balances
+from tillstead.dashboards.queries import group_by_record
+from tillstead.dashboards.rankings import select_sales_by_customer, select_sales_by_product
+from tillstead.dashboards.sales import select_sales_by_pos
+from tillstead.dashboards.tables import Report
+from tillstead.documents.enums import DocumentStatus, DocumentType
+from tillstead.documents.models import Document
+from tillstead.inventory.models import StockLevel
+from tillstead.members.models import Member
+from tillstead.staff.attendance import build_review_filter
+from tillstead.staff.models import AttendanceRecord
+
+RECENT_DAY_COUNT = 30
+BEST_SELLER_COUNT = 20
+MIN_DAYS_OF_STOCK = 7
+IDLE_DAY_COUNT = 60
+REGULAR_DAY_COUNT = 90
+MIN_REGULAR_SALE_COUNT = 3
+
+
+def build_change_report(
+    context: ReportContext, select_sales: Callable[[ReportContext], AnySelect]
+) -> Report:
+    """The first row moved furthest in the direction of the total change."""
+    current, previous = select_sales(context).subquery(), select_sales(context.previous).subquery()
+    revenue = func.coalesce(current.c.netRevenue, 0)
+    previous_revenue = func.coalesce(previous.c.netRevenue, 0)
+    change = revenue - previous_revenue
+    columns = label_columns(
+        id=func.coalesce(current.c.id, previous.c.id),
+        name=func.coalesce(current.c.name, previous.c.name),
+        revenueChange=change,
+        sharePercent=build_ratio(change * 100, func.sum(change).over()),
+        netRevenue=revenue,
+        previousRevenue=previous_revenue,
+    )
+    query = select(*columns).join_from(current, previous, current.c.id == previous.c.id, full=True)
+    keys = ("name", "revenueChange", "sharePercent", "netRevenue", "previousRevenue")
+    return Report(query, keys, "sharePercent")
+
+
+def build_store_change_report(context: ReportContext) -> Report:
+    return build_change_report(context, select_sales_by_pos)
+
+
+def build_product_change_report(context: ReportContext) -> Report:
+    return build_change_report(context, select_sales_by_product)
+
+
+def build_below_cost_report(context: ReportContext) -> Report:
+    sales = select_sales_by_product(context).subquery()
+    # A product with more returns than sales has a negative profit at any price.
+    query = select(sales, (-sales.c.grossProfit).label("loss")).where(
+        sales.c.grossProfit < 0, sales.c.quantitySold > 0
+    )
+    return Report(query, ("name", "loss", "netRevenue", "cogs", "quantitySold"), "loss")
+
+
+def build_low_best_seller_report(context: ReportContext) -> Report:
+    sales = select_sales_by_product(context.replace_range(context.today, RECENT_DAY_COUNT))
+    best_sellers = (
+        sales.where(Product.active, Product.kind != ProductKind.SERVICE)
+        .where(sales.selected_columns.quantitySold > 0)
+        .order_by(sales.selected_columns.netRevenue.desc(), Product.id)
+        .limit(BEST_SELLER_COUNT)
+        .subquery()
+    )
+    stock_quantity = (
+        select(func.coalesce(func.sum(StockLevel.quantity), 0))
+        .where(context.match_scope(StockLevel), StockLevel.product_id == best_sellers.c.id)
+        .scalar_subquery()
+    )
+    days_of_stock = func.floor(
+        func.greatest(stock_quantity, 0) * RECENT_DAY_COUNT / best_sellers.c.quantitySold
+    )
+    columns = label_columns(daysOfStock=days_of_stock, stockQuantity=stock_quantity)
+    query = select(best_sellers, *columns).where(days_of_stock < MIN_DAYS_OF_STOCK)
+    keys = ("name", "daysOfStock", "stockQuantity", "quantitySold")
+    return Report(query, keys, "daysOfStock", is_descending=False)
+
+
+def build_idle_stock_report(context: ReportContext) -> Report:
+    value, quantity = label_sums(inventoryValue=StockLevel.value, stockQuantity=StockLevel.quantity)
+    last_date = func.max(StockLevel.last_movement_date).label("lastMovementDate")
+    sums = (
+        select(value, quantity, last_date)
+        .where(context.match_scope(StockLevel))
+        .having(quantity > 0, last_date <= context.today - dt.timedelta(days=IDLE_DAY_COUNT))
+    )
+    query = group_by_record(context, sums, StockLevel.product_id, Product)
+    keys = ("name", "inventoryValue", "lastMovementDate", "stockQuantity")
+    return Report(query, keys, "inventoryValue")
+
+
+def build_lapsed_customer_report(context: ReportContext) -> Report:
+    recent_period = context.replace_range(context.balance_date, RECENT_DAY_COUNT)
+    earlier_period = context.replace_range(recent_period.previous.end_date, REGULAR_DAY_COUNT)
+    recent = select_sales_by_customer(recent_period).subquery()
+    earlier = select_sales_by_customer(earlier_period).where(Contact.active).subquery()
+    recent_sales = select(recent.c.id).where(recent.c.id == earlier.c.id, recent.c.saleCount > 0)
+    last_sale_date = select(func.max(Document.date)).where(
+        context.match_scope(Document),
+        Document.contact_id == earlier.c.id,
+        Document.date <= earlier_period.end_date,
+        Document.type == DocumentType.SALE,
+        Document.status == DocumentStatus.POSTED,
+    )
+    query = select(earlier, last_sale_date.label("lastSaleDate")).where(
+        earlier.c.saleCount >= MIN_REGULAR_SALE_COUNT, ~recent_sales.exists()
+    )
+    return Report(query, ("name", "netRevenue", "lastSaleDate", "saleCount"), "netRevenue")
+
+
+def build_overdue_debt_report(context: ReportContext) -> Report:
+    aged = select_aged_balances(context)
+    overdue, balance = label_sums(
+        overdue=aged.c.days61To90 + aged.c.daysOver90, balance=aged.c.balance
+    )
+    sums = select(overdue, balance).where(aged.c.contact_type == ContactType.CUSTOMER)
+    query = group_by_record(context, sums.having(overdue > 0), aged.c.contact_id, Contact)
+    return Report(query, ("name", "overdue", "balance"), "overdue")
+
+
+def build_flagged_attendance_report(context: ReportContext) -> Report:
+    columns = label_columns(
+        id=AttendanceRecord.id,
+        memberId=AttendanceRecord.member_id,
+        name=Member.display_name,
+        date=AttendanceRecord.date,
+        flag=AttendanceRecord.flags[func.cardinality(AttendanceRecord.flags)],
+        hoursWorked=AttendanceRecord.hours,
+    )
+    query = (
+        select(*columns)
+        .join_from(AttendanceRecord, Member)
+        .where(match_attendance(context), build_review_filter())
+    )
+    return Report(query, ("name", "date", "flag", "hoursWorked"), "date")

@@ -1,0 +1,92 @@
+from decimal import ROUND_HALF_UP, Decimal
+
+from sqlalchemy import Subquery, func, select, tuple_, union_all
+
+from tillstead.balances.totals_models import MovementTotal
+from tillstead.catalog.models import Product
+from tillstead.core.money import ZERO
+from tillstead.dashboards.columns import label_sums
+from tillstead.dashboards.context import ReportContext
+from tillstead.dashboards.figures import Figures, load_ranking
+from tillstead.dashboards.queries import group_by_record
+from tillstead.dashboards.tables import Report, Values, load_report
+from tillstead.documents.totals_models import SalesTotal
+from tillstead.inventory.levels import IS_LOW_STOCK
+from tillstead.inventory.models import StockLevel, StockMovement
+from tillstead.pos.models import Pos, Warehouse
+
+
+def select_closing_stock(context: ReportContext) -> Subquery:
+    """Select rows that sum to the stock on the last day: the levels, less later movements."""
+    levels = select(
+        StockLevel.warehouse_id, StockLevel.product_id, StockLevel.quantity, StockLevel.value
+    ).where(context.match_scope(StockLevel))
+    later_movements = select(
+        StockMovement.warehouse_id,
+        StockMovement.product_id,
+        -StockMovement.quantity,
+        -StockMovement.value,
+    ).where(context.match_scope(StockMovement), StockMovement.date > context.end_date)
+    return union_all(levels, later_movements).subquery()
+
+
+def build_inventory_report(context: ReportContext) -> Report:
+    stock = select_closing_stock(context)
+    value, quantity = label_sums(inventoryValue=stock.c.value, stockQuantity=stock.c.quantity)
+    sums = select(value, quantity).having((value != 0) | (quantity != 0))
+    query = group_by_record(context, sums, stock.c.product_id, Product)
+    return Report(query, ("name", "inventoryValue", "stockQuantity"), "inventoryValue")
+
+
+def load_values_by_location(context: ReportContext) -> list[Values]:
+    """Return the stock value by POS or, within one POS, by warehouse."""
+    if context.has_several_pos_units:
+        sums = select(*label_sums(inventoryValue=MovementTotal.stock_value))
+        sums = sums.where(context.match_cumulative_totals(MovementTotal))
+        query = group_by_record(context, sums, MovementTotal.pos_id, Pos)
+    else:
+        stock = select_closing_stock(context)
+        sums = select(*label_sums(inventoryValue=stock.c.value))
+        query = group_by_record(context, sums, stock.c.warehouse_id, Warehouse)
+    report = Report(query, ("name", "inventoryValue"), "inventoryValue")
+    return [row for row in load_report(context.session, report).rows if row["inventoryValue"]]
+
+
+def count_low_stock(context: ReportContext) -> int:
+    """Count a product once for each POS in which it is low."""
+    query = (
+        select(func.count(tuple_(StockLevel.pos_id, StockLevel.product_id).distinct()))
+        .join(Product, Product.id == StockLevel.product_id)
+        .where(context.match_scope(StockLevel), context.match_scope(Product))
+        # A low POS has at least one low level, so this cheap test spares most of the subqueries.
+        .where(StockLevel.quantity <= Product.reorder_level, IS_LOW_STOCK)
+    )
+    return context.session.scalars(query).one()
+
+
+def calculate_days_of_stock(value: Decimal, cogs: Decimal, day_count: int) -> Decimal | None:
+    if cogs <= 0:
+        return None
+    return (max(value, ZERO) * day_count / cogs).to_integral_value(ROUND_HALF_UP)
+
+
+def load_inventory_totals(context: ReportContext) -> Values:
+    value_sum = select(func.coalesce(func.sum(MovementTotal.stock_value), 0))
+    cogs_sum = select(func.coalesce(func.sum(SalesTotal.cogs), 0))
+    query = select(
+        value_sum.where(context.match_cumulative_totals(MovementTotal)).scalar_subquery(),
+        cogs_sum.where(context.match_totals(SalesTotal)).scalar_subquery(),
+    )
+    value, cogs = context.session.execute(query).one()
+    days_of_stock = calculate_days_of_stock(value, cogs, context.day_count)
+    return {"inventoryValue": value, "daysOfStock": days_of_stock}
+
+
+def load_inventory_figures(context: ReportContext) -> Figures:
+    return Figures(
+        totals=load_inventory_totals(context) | {"lowStockCount": count_low_stock(context)},
+        # Reorder levels keep no history, so the count exists for today only.
+        previous_totals=load_inventory_totals(context.previous) | {"lowStockCount": None},
+        chart_rows=load_values_by_location(context),
+        ranking=load_ranking(context, build_inventory_report(context)),
+    )

@@ -1,0 +1,88 @@
+"""Sales by product, customer and agent."""
+
+from sqlalchemy import ColumnElement, Integer, cast, func, or_, select
+
+from tillstead.catalog.models import Product
+from tillstead.contacts.models import Contact
+from tillstead.core.pagination import AnySelect
+from tillstead.core.totals import PeriodTotal
+from tillstead.dashboards.columns import Expression, label_sums
+from tillstead.dashboards.context import ReportContext
+from tillstead.dashboards.figures import Figures, load_ranked_figures
+from tillstead.dashboards.queries import group_by_record
+from tillstead.dashboards.sales import select_sales_sums
+from tillstead.dashboards.tables import Report
+from tillstead.documents.totals_models import (
+    BusinessProductTotal,
+    CustomerTotal,
+    ProductTotal,
+    SalesTotal,
+)
+from tillstead.members.models import Member
+
+
+def match_nonzero_totals(model: type[PeriodTotal]) -> ColumnElement[bool]:
+    """Leave out the rows of zeros that cancellations leave."""
+    return or_(*(getattr(model, name) != 0 for name in model.amount_columns))
+
+
+def count_group_with_sales(sale_count: Expression) -> Expression:
+    """Return 1 for a group with a sale, and 0 for one that has only returns."""
+    return cast(func.sum(sale_count) > 0, Integer)
+
+
+def select_sales_by_product(context: ReportContext) -> AnySelect:
+    is_whole_business = context.principal.is_admin and context.pos_id is None
+    model = BusinessProductTotal if is_whole_business else ProductTotal
+    net_revenue, cogs = label_sums(netRevenue=model.net_revenue, cogs=model.cogs)
+    sums: AnySelect = select(
+        net_revenue,
+        cogs,
+        (net_revenue - cogs).label("grossProfit"),
+        func.sum(model.quantity).label("quantitySold"),
+        count_group_with_sales(model.line_count).label("productCount"),
+    ).where(context.match_totals(model), match_nonzero_totals(model))
+    return group_by_record(context, sums, model.product_id, Product)
+
+
+def build_product_report(context: ReportContext) -> Report:
+    keys = ("name", "netRevenue", "quantitySold", "grossProfit", "grossMarginPercent")
+    return Report(select_sales_by_product(context), keys, "netRevenue")
+
+
+def select_sales_by_customer(context: ReportContext) -> AnySelect:
+    """Walk-in sales share the row whose `id` is NULL, which counts as no customer."""
+    is_customer = cast(CustomerTotal.contact_id.is_not(None), Integer)
+    sums = select(
+        *label_sums(netRevenue=CustomerTotal.net_revenue, saleCount=CustomerTotal.sale_count),
+        (is_customer * count_group_with_sales(CustomerTotal.sale_count)).label("customerCount"),
+    ).where(context.match_totals(CustomerTotal), match_nonzero_totals(CustomerTotal))
+    return group_by_record(context, sums, CustomerTotal.contact_id, Contact)
+
+
+def build_customer_report(context: ReportContext) -> Report:
+    keys = ("name", "netRevenue", "saleCount", "averageSale")
+    return Report(select_sales_by_customer(context), keys, "netRevenue")
+
+
+def build_agent_report(context: ReportContext) -> Report:
+    sums = (
+        select_sales_sums()
+        .add_columns(*label_sums(commission=SalesTotal.commission))
+        .where(context.match_totals(SalesTotal), match_nonzero_totals(SalesTotal))
+        .where(SalesTotal.agent_id.is_not(None))
+    )
+    keys = ("name", "netRevenue", "saleCount", "averageSale", "commission")
+    return Report(group_by_record(context, sums, SalesTotal.agent_id, Member), keys, "netRevenue")
+
+
+def load_product_figures(context: ReportContext) -> Figures:
+    return load_ranked_figures(context, build_product_report)
+
+
+def load_customer_figures(context: ReportContext) -> Figures:
+    return load_ranked_figures(context, build_customer_report)
+
+
+def load_agent_figures(context: ReportContext) -> Figures:
+    return load_ranked_figures(context, build_agent_report)
