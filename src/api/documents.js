@@ -1,4 +1,5 @@
-import { useOutbox } from '@/src/context/OutboxContext'
+import { useQueries } from '@tanstack/react-query'
+import { useApi } from '@/src/context/AuthContext'
 import { useSession } from '@/src/context/SessionContext'
 import { useApiList, useApiMutation, useApiQuery } from './queries'
 
@@ -19,14 +20,10 @@ export function useDocument(id, options) {
   return useApiQuery('/documents/{id}', { path: { id }, entities, enabled, ...options })
 }
 
-/** Takes a draft's id. Its unsynced changes leave the outbox, or they would recreate it. */
-export function useDeleteDraft() {
-  const outbox = useOutbox()
-  async function deleteDraft(api, id) {
-    await api.delete('/documents/{id}', { path: { id } })
-    outbox.discard(id)
-  }
-  return useApiMutation(deleteDraft, ['document'])
+/** Posts a draft as the server has it. `usePostDraft` also saves changes first. */
+export function usePostDocument(id) {
+  const postDocument = (api, body) => api.post('/documents/{id}/post', { path: { id }, body })
+  return useApiMutation(postDocument, ['document', 'stock'])
 }
 
 export function useCancelDocument(id) {
@@ -46,4 +43,21 @@ export function usePosDestinations() {
     isPersisted: true,
     enabled: useSession().can('manage'),
   })
+}
+
+/** Maps each of `productIds` to the unit cost of its latest stock receipt, if it has one. */
+export function useReceiptUnitCosts(warehouseId, productIds) {
+  const api = useApi()
+  const levels = useQueries({
+    queries: productIds.map((productId) => ({
+      queryKey: ['/stock-levels', { query: { warehouseId, productId } }],
+      queryFn: ({ queryKey }) => api.get(...queryKey),
+      // No event refetches these: a cost must not change while the user checks the total.
+      gcTime: 0,
+      staleTime: Infinity,
+    })),
+  })
+  return Object.fromEntries(
+    productIds.map((id, index) => [id, levels[index].data?.items[0]?.receiptUnitCost]),
+  )
 }

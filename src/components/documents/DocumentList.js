@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { useCatalog, useStoredContacts } from '@/src/api/catalog'
 import { useDocuments, usePosDestinations } from '@/src/api/documents'
+import { useDiscardedDraftIds } from '@/src/api/drafts'
 import { EmptyState, PagedList } from '@/src/components/common'
 import { useOutboxItems } from '@/src/context/OutboxContext'
 import { useFormat, useSession } from '@/src/context/SessionContext'
@@ -28,7 +29,10 @@ export function DocumentList({ filters = {}, header, emptyState, isPersisted, on
   const { formatDay } = useFormat()
   const query = useDocuments(filters, { isPersisted })
   const unsyncedDrafts = useUnsyncedDrafts(filters)
-  const syncedDocuments = (query.data ?? []).filter(({ id }) => !findById(unsyncedDrafts, id))
+  const discardedIds = useDiscardedDraftIds()
+  const syncedDocuments = (query.data ?? []).filter(
+    ({ id }) => !findById(unsyncedDrafts, id) && !discardedIds.includes(id),
+  )
   const defaultEmptyState = (
     <EmptyState
       icon="receipt-outline"

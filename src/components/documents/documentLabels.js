@@ -4,8 +4,13 @@ import { isReturnType } from './documentTypes'
 
 const t = i18n.getFixedT(null, 'documents')
 
-function isBetweenPosUnits({ posId, destinationPosId }) {
+export function isBetweenPosUnits({ posId, destinationPosId }) {
   return Boolean(destinationPosId) && destinationPosId !== posId
+}
+
+/** Names where money of a tender `method` is held. Cards and transfers share the bank. */
+export function getMoneyAccountName(method) {
+  return t(method === 'cash' ? 'cash.drawer' : 'cash.bank')
 }
 
 function getTransferTitle(document) {

@@ -3,7 +3,7 @@ export function buildEditorRoute(params) {
 }
 
 export function buildDraftRoute({ id, type }) {
-  return type === 'sale' ? `/sale?draftId=${id}` : buildEditorRoute({ type, id })
+  return type === 'sale' ? `/sale?draftId=${id}` : buildEditorRoute({ type, draftId: id })
 }
 
 export function buildDuplicateRoute({ id, type }) {

@@ -1,16 +1,14 @@
-import { sumDecimals } from '@/src/utils/money'
 import { findById } from '@/src/utils/records'
 import { normalizeSearchText } from '@/src/utils/search'
 
 const ID_FILTER_NAMES = ['posId', 'contactId', 'agentId']
 
-/** Builds a document summary from an outbox item. The server prices lines, so their total is null. */
-function summarizeDraft({ id, createdAt, payload: { content } }, references) {
+/** Builds a document summary from an outbox item. Its total is null unless the editor gave one. */
+function summarizeDraft({ id, createdAt, payload: { content, total = null } }, references) {
   const { posUnits, destinations, contacts, products, today } = references
-  const { lines = [], tenders = [] } = content
+  const { lines = [] } = content
   const warehouses = posUnits.flatMap((pos) => pos.warehouses)
   const mainLine = lines.find((line) => line.direction === 'in') ?? lines[0]
-  const tenderTotal = sumDecimals(tenders.map((tender) => tender.amount)).toFixed(2)
   return {
     ...content,
     id,
@@ -23,7 +21,7 @@ function summarizeDraft({ id, createdAt, payload: { content } }, references) {
     destinationPosName: findById(destinations, content.destinationPosId)?.name,
     destinationWarehouseName: findById(warehouses, content.destinationWarehouseId)?.name,
     contactName: findById(contacts, content.contactId)?.name,
-    total: mainLine ? null : (content.amount ?? tenderTotal),
+    total,
     lines,
     lineSummary: mainLine && {
       lineCount: lines.length,

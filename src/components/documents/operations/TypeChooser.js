@@ -28,7 +28,9 @@ const CHOICES_BY_GROUP = {
     defineChoice('transfer'),
     defineChoice('manufacturing'),
     defineChoice('adjustment', { key: 'count', icon: 'barcode-outline', route: '/stock/count' }),
-    defineChoice('adjustment'),
+    defineChoice('adjustment', {
+      route: buildEditorRoute({ type: 'adjustment', reason: 'damage' }),
+    }),
   ],
   money: [
     defineChoice('payment'),

@@ -1,0 +1,109 @@
+import { useLocalSearchParams } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { useDocument } from '@/src/api/documents'
+import {
+  Banner,
+  Button,
+  Header,
+  HeaderAction,
+  MenuSheet,
+  RefreshErrorBanner,
+  Row,
+  Screen,
+  ScreenContent,
+} from '@/src/components/common'
+import { DocumentEntries } from '@/src/components/finance/DocumentEntries'
+import { ReceiptActions } from '@/src/components/sales/ReceiptActions'
+import { spacing } from '@/src/config/theme'
+import { useDisclosure } from '@/src/hooks/useDisclosure'
+import { PendingScreen } from '../PendingScreen'
+import { CancelSheet } from './CancelSheet'
+import { DocumentHistory, DocumentNote, RelatedDocuments } from './DocumentHistory'
+import { DocumentLines } from './DocumentLines'
+import { DocumentSummary } from './DocumentSummary'
+import { DocumentTenders, DocumentTotals } from './DocumentTotals'
+import { useDocumentActions } from './useDocumentActions'
+import { useDraftPosting } from './useDraftPosting'
+
+const RECEIPT_TYPES = ['sale', 'sale_return']
+
+export function DocumentScreen() {
+  const { t } = useTranslation('documents')
+  const query = useDocument(useLocalSearchParams().id)
+  if (!query.data || query.error?.status === 404) {
+    return <PendingScreen title={t('detail.title')} query={query} />
+  }
+  return <DocumentDetail document={query.data} query={query} />
+}
+
+function DocumentDetail({ document, query }) {
+  const { id, type, status } = document
+  const posting = useDraftPosting(document)
+  const cancelSheet = useDisclosure()
+  const actions = useDocumentActions(document, {
+    onPost: posting.postDraft,
+    onCancel: cancelSheet.open,
+  })
+  const footerActions = actions.filter((action) => action.tone !== 'danger')
+  const footer = footerActions.length > 0 && (
+    <>
+      {posting.errorMessage && <Banner message={posting.errorMessage} />}
+      <ActionButtons actions={footerActions} isLoading={posting.isPending} />
+    </>
+  )
+  return (
+    <Screen header={<DocumentHeader document={document} actions={actions} />} footer={footer}>
+      <ScreenContent onRefresh={query.refetch}>
+        {query.isError && <RefreshErrorBanner query={query} />}
+        <DocumentSummary document={document} />
+        <DocumentLines document={document} shortages={posting.shortages} />
+        <DocumentTotals document={document} />
+        <DocumentTenders document={document} />
+        {status === 'posted' && RECEIPT_TYPES.includes(type) && (
+          <ReceiptActions document={document} />
+        )}
+        <DocumentNote document={document} />
+        <RelatedDocuments document={document} />
+        {status !== 'draft' && <DocumentEntries documentId={id} />}
+        <DocumentHistory document={document} />
+      </ScreenContent>
+      {cancelSheet.isOpen && <CancelSheet document={document} onClose={cancelSheet.close} />}
+    </Screen>
+  )
+}
+
+function DocumentHeader({ document: { type, number, posName }, actions }) {
+  const { t } = useTranslation()
+  const menu = useDisclosure()
+  const reference = number ?? t('codes:draft')
+  const menuButton = actions.length > 0 && (
+    <HeaderAction icon="ellipsis-horizontal" label={t('more')} onPress={menu.open} />
+  )
+  return (
+    <>
+      <Header
+        title={t(`codes:${type}`)}
+        subtitle={`${reference} · ${posName}`}
+        actions={menuButton}
+      />
+      {menu.isOpen && <MenuSheet title={reference} actions={actions} onClose={menu.close} />}
+    </>
+  )
+}
+
+function ActionButtons({ actions: [mainAction, otherAction], isLoading }) {
+  const getProps = ({ title, onPress }) => ({
+    label: title,
+    onPress,
+    isFlexible: true,
+    style: { paddingHorizontal: spacing.sm },
+  })
+  return (
+    <Row gap="sm" align="stretch">
+      {otherAction && (
+        <Button variant="secondary" isDisabled={isLoading} {...getProps(otherAction)} />
+      )}
+      <Button isLoading={isLoading} {...getProps(mainAction)} />
+    </Row>
+  )
+}
