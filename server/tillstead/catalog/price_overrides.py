@@ -84,9 +84,14 @@ def delete_price_override(session: Session, principal: Principal, override_id: U
     publish_override_change(session, override)
 
 
-def list_customer_override_ids(session: Session, contact_id: UUID) -> Sequence[UUID]:
-    query = select(PriceOverride.id).where(PriceOverride.scope_customer_id == contact_id)
-    return session.scalars(query).all()
+def list_override_ids(session: Session, scope_id: UUID) -> Sequence[UUID]:
+    return session.scalars(select(PriceOverride.id).where(PriceOverride.scope_id == scope_id)).all()
+
+
+def publish_price_list_change(session: Session, business_id: UUID, scope_id: UUID) -> None:
+    """Send an agent's or customer's overrides again, after a change of who may read them."""
+    override_ids = list_override_ids(session, scope_id)
+    publish_catalog_changes(session, business_id, CatalogEntity.PRICE_OVERRIDE, override_ids)
 
 
 def publish_override_change(session: Session, override: PriceOverride) -> None:

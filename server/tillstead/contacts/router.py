@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from tillstead.auth.dependencies import SellerPrincipal
 from tillstead.balances.contact_balances import build_open_balance_filter, get_pos_balances
 from tillstead.business.locking import lock_business
-from tillstead.catalog.price_overrides import list_customer_override_ids
+from tillstead.catalog.price_overrides import list_override_ids, publish_price_list_change
 from tillstead.contacts import editing, visibility
 from tillstead.contacts.models import Contact
 from tillstead.contacts.schemas import ContactCreate, ContactQuery, ContactResponse, ContactUpdate
@@ -21,8 +21,6 @@ from tillstead.core.principal import Principal
 from tillstead.core.schemas import DeletionResponse
 from tillstead.core.scope import build_scope_filter
 from tillstead.documents.usage import is_contact_in_use
-from tillstead.events.models import CatalogEntity
-from tillstead.events.publishing import publish_catalog_changes
 from tillstead.members.visibility import get_member
 
 SEARCH_COLUMNS = (Contact.name, Contact.phone, Contact.email, strip_accents(Contact.name))
@@ -88,11 +86,7 @@ def update_contact(
     previous_agent_id = contact.agent_id
     editing.update_contact(session, principal, contact, body)
     if contact.agent_id != previous_agent_id:
-        # The customer's prices are now visible to other agents.
-        override_ids = list_customer_override_ids(session, id)
-        publish_catalog_changes(
-            session, contact.business_id, CatalogEntity.PRICE_OVERRIDE, override_ids
-        )
+        publish_price_list_change(session, contact.business_id, contact.id)
     return serialize_contacts(session, principal, [contact])[0]
 
 
@@ -103,7 +97,7 @@ def delete_contact(
     """Delete the contact, or deactivate it if a document or a price list refers to it."""
     lock_business(session, principal.business_id, is_shared=False)
     contact = visibility.get_contact(session, principal, id)
-    if is_contact_in_use(session, id) or list_customer_override_ids(session, id):
+    if is_contact_in_use(session, id) or list_override_ids(session, id):
         editing.update_contact(session, principal, contact, ContactUpdate(active=False))
         return DeletionResponse(outcome="deactivated")
     editing.delete_contact(session, principal, contact)

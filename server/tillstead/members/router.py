@@ -7,6 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tillstead.auth.dependencies import AdminPrincipal, AnyPrincipal, ManagerPrincipal
+from tillstead.catalog.price_overrides import publish_price_list_change
 from tillstead.core.database import RequestSession
 from tillstead.core.money import ZERO
 from tillstead.core.pagination import Page, build_search_filter, fetch_page
@@ -63,6 +64,8 @@ def update_member(
 ) -> MemberResponse:
     member = administration.update_member(session, principal, id, body)
     apply_member_change(session, member)
+    if body.model_fields_set & {"role", "pos_ids"}:
+        publish_price_list_change(session, member.business_id, member.id)
     return serialize_members(session, principal, [member])[0]
 
 
