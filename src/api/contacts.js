@@ -31,3 +31,9 @@ export function useContactStatement(id) {
 export function useBalanceSummary(type) {
   return useApiQuery('/balances/summary', { query: { type }, entities })
 }
+
+/** Resolves to the largest page that the server sends, newest line first. */
+export async function fetchLatestStatementLines(api, id) {
+  const page = await api.get('/contacts/{id}/statement', { path: { id }, query: { limit: 500 } })
+  return page.items
+}

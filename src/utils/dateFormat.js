@@ -2,6 +2,8 @@ import { format, parseISO } from 'date-fns'
 import { i18n } from '@/src/locales/i18n'
 import { createZoneConverter, shiftDate } from './dates'
 
+const HALF_YEAR_DAY_COUNT = 183
+
 /** Formats dates, and instants in the business's `timeZone`. */
 export function createDateFormatters({ timeZone }) {
   const toLocalTime = createZoneConverter(timeZone)
@@ -24,8 +26,10 @@ export function createDateFormatters({ timeZone }) {
   function formatDateRange({ from, to }) {
     if (from === to) return formatDate(to)
     const isSameMonth = from.slice(0, 7) === to.slice(0, 7)
-    const isWithinYear = from > shiftDate(to, -365)
-    const longPattern = isWithinYear ? 'd MMM' : 'd MMM yyyy'
+    // "15 Dec – 13 Jan" is clear without a year, but "20 Mar – 15 Mar" is not.
+    const isYearImplied =
+      from.slice(0, 4) === to.slice(0, 4) || from > shiftDate(to, -HALF_YEAR_DAY_COUNT)
+    const longPattern = isYearImplied ? 'd MMM' : 'd MMM yyyy'
     return `${format(parseISO(from), isSameMonth ? 'd' : longPattern)} – ${formatDate(to)}`
   }
 

@@ -9,7 +9,11 @@ export function sumDecimals(values) {
   return values.reduce((sum, value) => sum.plus(value), Big(0))
 }
 
+export function isDecimalText(text) {
+  return /^-?(\d+\.?\d*|\.\d+)$/.test(text)
+}
+
 /** Parses what a decimal field holds. Empty or unfinished text, such as "-", is 0. */
 export function parseDecimal(text) {
-  return /^-?(\d+\.?\d*|\.\d+)$/.test(text) ? Big(text) : Big(0)
+  return Big(isDecimalText(text) ? text : 0)
 }

@@ -4,7 +4,7 @@
  * refuse an empty field, or `.default(value)` to send another value for it.
  */
 import Joi from 'joi'
-import { parseDecimal } from './money'
+import { isDecimalText, parseDecimal } from './money'
 
 const MAX_PASSWORD_BYTES = 72
 
@@ -12,9 +12,8 @@ const optionalString = Joi.string().trim().empty(['', null]).default(null)
 
 function defineDecimalRule({ decimalCount, max, allowsZero = true, allowsNegative = false }) {
   return optionalString.custom((text, helpers) => {
+    if (!isDecimalText(text)) return helpers.error('decimal.base')
     const value = parseDecimal(text)
-    if (!/\d/.test(text) || (value.eq(0) && /[^0.-]/.test(text)))
-      return helpers.error('decimal.base')
     if (!value.round(decimalCount).eq(value))
       return helpers.error('decimal.scale', { decimalCount })
     if (value.abs().gt(max)) return helpers.error('decimal.max', { max })

@@ -6,6 +6,8 @@ import { useContactStatement } from '@/src/api/contacts'
 import { EmptyState, ListRow, PagedList } from '@/src/components/common'
 import { APPEARANCE_BY_TYPE } from '@/src/components/documents/documentTypes'
 import { useFormat } from '@/src/context/SessionContext'
+import { getStatementLineTitle } from './balances'
+import { ShareStatementButton } from './ShareStatementButton'
 
 export function ContactStatement({ contact, header, onRefresh }) {
   const { t } = useTranslation('contacts')
@@ -13,7 +15,12 @@ export function ContactStatement({ contact, header, onRefresh }) {
   return (
     <PagedList
       query={statement}
-      header={header}
+      header={
+        <>
+          {header}
+          {statement.data?.length > 0 && <ShareStatementButton contact={contact} />}
+        </>
+      }
       onRefresh={() => Promise.all([statement.refetch(), onRefresh()])}
       getKey={(line) => String(line.sequence)}
       getSectionTitle={(line) => format(parseISO(line.date), 'MMMM yyyy')}
@@ -31,15 +38,16 @@ export function ContactStatement({ contact, header, onRefresh }) {
 
 function StatementRow({ line }) {
   const { t } = useTranslation('contacts')
-  const { formatDate, formatMoney } = useFormat()
+  const { formatMoney } = useFormat()
   const { documentId, documentType, isCancelled } = line
   const isCharge = Big(line.amount).gt(0)
-  const titleKey = `statement.titles.${documentType}_${line.reason ?? line.direction}`
+  // The section title gives the year.
+  const day = format(parseISO(line.date), 'd MMM')
   return (
     <ListRow
       {...APPEARANCE_BY_TYPE[documentType]}
-      title={t([titleKey, `codes:${documentType}`])}
-      subtitle={[formatDate(line.date), line.documentNumber].filter(Boolean).join(' · ')}
+      title={getStatementLineTitle(line)}
+      subtitle={[day, line.documentNumber].filter(Boolean).join(' · ')}
       value={formatMoney(line.amount)}
       valueColor={isCharge ? undefined : 'success'}
       isValueStruck={isCancelled}

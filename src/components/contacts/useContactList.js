@@ -25,7 +25,7 @@ export function useOwnStoredContacts() {
   return contacts.filter(({ id, agentId }) => agentId === member.id || findById(outboxItems, id))
 }
 
-/** The server's contacts or, offline, the stored ones with any balances that were loaded. */
+/** The server's contacts or, while it is unreachable, the stored ones with any loaded balances. */
 export function useContactList({ type, filterName, search }) {
   const filter = CONTACT_FILTERS[filterName]
   const isOnline = useIsOnline()
@@ -37,7 +37,8 @@ export function useContactList({ type, filterName, search }) {
     { placeholderData: keepSameType },
   )
   const loadedContacts = query.data ?? NO_CONTACTS
-  if (isOnline || filter.hasBalance) return { query, contacts: loadedContacts }
+  const isUnreachable = !isOnline || query.error?.isTransient
+  if (!isUnreachable || filter.hasBalance) return { query, contacts: loadedContacts }
 
   const contacts = filterBySearch(storedContacts, search)
     .filter((contact) => contact.type === type && contact.active === filter.active)

@@ -61,6 +61,7 @@ export function PriceFields() {
           <MoneyField name="basePrice" label={t('fields.price')} isFlexible />
           <MoneyField name="cost" label={t('fields.cost')} isFlexible />
         </Row>
+        <MarginBanner price={price} cost={cost} taxRateId={taxRateId} />
         <SelectField
           name="taxRateId"
           label={t('fields.taxRate')}
@@ -74,7 +75,6 @@ export function PriceFields() {
           suggestions={t('form.units', { returnObjects: true })}
           autoCapitalize="none"
         />
-        <MarginBanner price={price} cost={cost} taxRateId={taxRateId} />
       </Card>
     </Section>
   )

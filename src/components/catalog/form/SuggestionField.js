@@ -9,7 +9,7 @@ const MAX_SUGGESTION_COUNT = 20
 export function SuggestionField({ name, suggestions, ...props }) {
   const binding = useFieldBinding(name)
   const { value, onChange } = binding
-  const search = normalizeSearchText(value.trim())
+  const search = suggestions.includes(value) ? '' : normalizeSearchText(value.trim())
   const matches = suggestions
     .filter((suggestion) => normalizeSearchText(suggestion).includes(search))
     .slice(0, MAX_SUGGESTION_COUNT)

@@ -12,11 +12,14 @@ import {
   Button,
   DateField,
   FormSheet,
+  IconButton,
+  ListCard,
+  ListRow,
   MoneyField,
   PickerButton,
+  ProductAvatar,
   ProductPickerSheet,
   Row,
-  Text,
   useFieldBinding,
 } from '@/src/components/common'
 import { useFeedback } from '@/src/context/FeedbackContext'
@@ -71,7 +74,14 @@ export function PriceSheet({ override, onClose }) {
       {!productId && <ProductField product={product} />}
       {!scope && <OwnerField />}
       {override.id && (
-        <Text color="textMuted">{`${product?.name} · ${getOwnerName(override)}`}</Text>
+        <ListCard>
+          <ListRow
+            leading={<ProductAvatar name={override.product.name} />}
+            title={override.product.name}
+            subtitle={getOwnerName(override)}
+            trailing={!isNew && <RemoveButton override={override} onRemoved={onClose} />}
+          />
+        </ListCard>
       )}
       <Row align="flex-start">
         <MoneyField
@@ -80,26 +90,29 @@ export function PriceSheet({ override, onClose }) {
           hint={product && t('prices.base', { price: formatMoney(product.basePrice) })}
           isFlexible
         />
-        <DateField name="validFrom" label={t('fields.validFrom')} isFlexible />
+        <DateField
+          name="validFrom"
+          label={t('fields.validFrom')}
+          text={formatDate(values.validFrom)}
+          isFlexible
+        />
       </Row>
-      {product && (
-        <MarginBanner price={values.price} cost={product.cost} taxRateId={product.taxRateId} />
-      )}
-      {!isNew && (
-        <Row gap="sm" align="stretch">
-          {override.status === 'current' && (
-            <Button
-              label={t('prices.schedule')}
-              variant="secondary"
-              isFlexible
-              onPress={scheduleChange}
-            />
-          )}
-          <RemoveButton override={override} onRemoved={onClose} />
-        </Row>
+      {product && <PriceMargin product={product} price={values.price} />}
+      {!isNew && override.status === 'current' && (
+        <Button
+          variant="link"
+          icon="time-outline"
+          label={t('prices.schedule')}
+          onPress={scheduleChange}
+        />
       )}
     </FormSheet>
   )
+}
+
+function PriceMargin({ product, price }) {
+  const cost = useProductStock({ productId: product.id }).data?.averageCost ?? product.cost
+  return <MarginBanner price={price} cost={cost} taxRateId={product.taxRateId} />
 }
 
 function ProductField({ product }) {
@@ -160,11 +173,11 @@ function RemoveButton({ override, onRemoved }) {
   }
 
   return (
-    <Button
-      label={t('common:remove')}
-      variant="danger"
-      isFlexible={override.status !== 'current'}
-      isLoading={deletion.isPending}
+    <IconButton
+      icon="trash-outline"
+      color="danger"
+      label={t('prices.remove')}
+      isDisabled={deletion.isPending}
       onPress={removePrice}
     />
   )

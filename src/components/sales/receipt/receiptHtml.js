@@ -1,4 +1,5 @@
 import { i18n } from '@/src/locales/i18n'
+import { escapeHtml, renderPage, renderText } from '@/src/utils/html'
 import { listLineRows, listPaymentRows, listTotalRows } from './receiptRows'
 
 const t = i18n.getFixedT(null, 'sales', 'receipt')
@@ -14,14 +15,6 @@ const STYLES = `
   .value { white-space: nowrap; font-variant-numeric: tabular-nums; }
   .total { font-size: 17px; font-weight: 700; }
 `
-
-function escapeHtml(text) {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`)
-}
-
-function renderText(tagName, text) {
-  return text ? `<${tagName}>${escapeHtml(text)}</${tagName}>` : ''
-}
 
 function renderRow({ label, value, isTotal }) {
   const cells = `${renderText('span', label)}<span class="value">${escapeHtml(value)}</span>`
@@ -63,14 +56,5 @@ export function buildReceiptHtml({ document, businessName, address }, format) {
     renderSection(listPaymentRows(document, format).map(renderRow)),
     renderSection([renderText('p', document.note), renderText('p', t('thanks'))]),
   ]
-  return `<!DOCTYPE html>
-<html>
-<head>
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-${renderText('title', title)}
-<style>${STYLES}</style>
-</head>
-<body>${body.join('\n')}</body>
-</html>`
+  return renderPage({ title, styles: STYLES, elements: body })
 }

@@ -2,7 +2,9 @@ import Joi from 'joi'
 import { useState } from 'react'
 import { FormProvider } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { Button, Chip, DecimalField, Row, Sheet } from '@/src/components/common'
+import { fonts } from '@/src/config/theme'
 import { useServices } from '@/src/context/ServicesContext'
 import { useFormat } from '@/src/context/SessionContext'
 import { useApiForm } from '@/src/hooks/useApiForm'
@@ -61,7 +63,13 @@ export function CountSheet({ queue, count, quantities, onClose }) {
   return (
     <FormProvider {...form}>
       <Sheet title={product.name} footer={footer} onClose={closeSheet}>
-        <DecimalField name="quantity" label={t('count.quantity')} suffix={product.unit} autoFocus />
+        <DecimalField
+          name="quantity"
+          label={t('count.quantity')}
+          suffix={product.unit}
+          autoFocus
+          style={styles.quantity}
+        />
         <Row gap="sm" isWrapping>
           {expectedQuantity.gt(0) && (
             <Chip
@@ -78,3 +86,7 @@ export function CountSheet({ queue, count, quantities, onClose }) {
     </FormProvider>
   )
 }
+
+const styles = StyleSheet.create({
+  quantity: { minHeight: 60, fontFamily: fonts.bold, fontSize: 28 },
+})
