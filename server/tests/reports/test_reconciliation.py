@@ -1,6 +1,7 @@
 import pytest
 from sqlalchemy import text
 
+from tests.support.books import post_entry
 from tests.support.factories import (
     build_line,
     build_tender,
@@ -26,6 +27,8 @@ def trading_admin(admin):
     post_document(
         admin, "transfer", destinationPosId=create_pos(admin)["id"], lines=[build_line(product)]
     )
+    post_entry(admin, {"1010": "500", "2500": "-500"})
+    post_entry(admin, {"1500": "300", "2500": "-300"})
     return admin
 
 
@@ -59,6 +62,7 @@ def test_every_check_passes_on_consistent_books(trading_admin):
         ("stock_values", "stock_movements", "value = value + 1", "true"),
         ("account_totals", "account_totals", "credit = credit + 1", "period = 'day'"),
         ("account_totals", "account_totals", "debit = debit + 1", "period = 'month'"),
+        ("manual_flow_totals", "manual_flow_totals", "inflow = inflow + 1", "true"),
         ("sales_totals", "sales_totals", "cogs = cogs + 1", "true"),
         ("product_totals", "product_totals", "quantity = quantity + 1", "true"),
         ("product_totals", "business_product_totals", "cogs = cogs + 1", "true"),

@@ -3,17 +3,17 @@ from sqlalchemy.orm import Session, selectinload
 
 from tillstead.accounting.models import Account, JournalEntry, JournalLine
 from tillstead.accounting.schemas import JournalEntryResponse, JournalQuery
+from tillstead.accounting.scope import build_book_filter
 from tillstead.core.pagination import Page, build_search_filter, fetch_page
 from tillstead.core.principal import Principal
 from tillstead.core.records import get_record
-from tillstead.core.scope import build_scope_filter
 
 
 def build_journal_filters(
     session: Session, principal: Principal, filters: JournalQuery
 ) -> list[ColumnElement[bool]]:
     conditions = [
-        build_scope_filter(principal, JournalEntry, filters.pos_id),
+        build_book_filter(principal, JournalEntry, filters),
         build_search_filter(filters.search, JournalEntry.memo),
     ]
     if filters.source:

@@ -9,7 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tillstead.accounting.entries import PendingEntry, PendingLine, build_reversal, write_entries
-from tillstead.accounting.models import Account, EntrySource, JournalEntry
+from tillstead.accounting.models import Account, EntrySource, JournalEntry, ManualFlowTotal
 from tillstead.accounting.schemas import JournalEntryCreate, JournalLineCreate, ReversalCreate
 from tillstead.audit.log import Snapshot, take_snapshot, write_audit_event
 from tillstead.business.locking import lock_business
@@ -25,6 +25,7 @@ from tillstead.core.money import format_money, sum_amounts
 from tillstead.core.principal import Principal
 from tillstead.core.records import find_created_record, get_record
 from tillstead.core.scope import build_scope_filter, require_pos_in_scope
+from tillstead.core.totals import increment_totals
 from tillstead.events.publishing import LiveEvent, publish_events
 
 
@@ -147,15 +148,29 @@ def write_manual_entry(
     session: Session, principal: Principal, pending_entry: PendingEntry
 ) -> JournalEntry:
     write_entries(session, principal, [pending_entry])
+    entry = session.get_one(JournalEntry, pending_entry.id)
+    increment_flow_totals(session, entry)
     event = LiveEvent(
         business_id=principal.business_id,
         entity="journal",
         # An event without a POS also reaches managers, who may not see a head-office entry's id.
-        entity_id=pending_entry.id if pending_entry.pos_id else None,
-        pos_ids=[pending_entry.pos_id] if pending_entry.pos_id else [],
+        entity_id=entry.id if entry.pos_id else None,
+        pos_ids=[entry.pos_id] if entry.pos_id else [],
     )
     publish_events(session, event)
-    return session.get_one(JournalEntry, pending_entry.id)
+    return entry
+
+
+def increment_flow_totals(session: Session, entry: JournalEntry) -> None:
+    if not any(line.account.is_cash for line in entry.lines):
+        return
+    key = {"business_id": entry.business_id, "date": entry.date, "pos_id": entry.pos_id}
+    increments = [
+        key | {"account_id": line.account_id, "inflow": line.credit - line.debit}
+        for line in entry.lines
+        if not line.account.is_cash
+    ]
+    increment_totals(session, ManualFlowTotal, increments)
 
 
 def take_entry_snapshot(entry: JournalEntry) -> Snapshot:

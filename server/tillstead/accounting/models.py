@@ -9,7 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from tillstead.audit.models import NOT_AUDITED
 from tillstead.core.models import BusinessRow, MoneyColumn, Record, SequenceKey
 from tillstead.core.money import sum_amounts
-from tillstead.core.totals import PeriodTotal
+from tillstead.core.totals import PeriodTotal, define_total_key
 from tillstead.members.models import Member
 from tillstead.pos.models import Pos
 
@@ -178,3 +178,16 @@ class AccountTotal(PeriodTotal):
     is_reversal: Mapped[bool]
     debit: Mapped[MoneyColumn]
     credit: Mapped[MoneyColumn]
+
+
+class ManualFlowTotal(PeriodTotal):
+    """Net credits of the non-cash lines of the manual entries that have a cash line."""
+
+    __tablename__ = "manual_flow_totals"
+    key_columns = ("pos_id", "account_id")
+    amount_columns = ("inflow",)
+    __table_args__ = (define_total_key(__tablename__, key_columns),)
+
+    pos_id: Mapped[UUID | None]
+    account_id: Mapped[UUID]
+    inflow: Mapped[MoneyColumn]

@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 from pydantic import AliasPath, Field
 
 from tillstead.accounting.models import AccountClass, AccountKey, CashFlowCategory, EntrySource
+from tillstead.accounting.scope import BookQuery
 from tillstead.core.fields import DateInput, Money, MoneyInput, Name, constrain_text
 from tillstead.core.money import ZERO
 from tillstead.core.pagination import SearchQuery
@@ -71,9 +72,8 @@ class ReversalCreate(RequestModel):
     date: DateInput | None = Field(default=None, description="By default the entry's own date.")
 
 
-class JournalQuery(SearchQuery):
+class JournalQuery(SearchQuery, BookQuery):
     source: list[EntrySource] = Field(default_factory=list, max_length=len(EntrySource))
-    pos_id: UUID | None = None
     account_id: UUID | None = None
     source_document_id: UUID | None = None
     start_date: Annotated[DateInput | None, Field(alias="from")] = None

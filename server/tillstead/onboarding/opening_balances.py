@@ -16,8 +16,7 @@ from tillstead.contacts.models import ContactType
 from tillstead.core.principal import Principal
 from tillstead.core.scope import build_scope_filter
 from tillstead.core.totals import Period
-from tillstead.documents.enums import DocumentStatus, DocumentType
-from tillstead.documents.models import Document
+from tillstead.documents.totals_models import TaxTotal
 from tillstead.inventory.models import StockLevel
 from tillstead.onboarding.models import LedgerOffset
 from tillstead.staff.compensation import BALANCE_CHANGE
@@ -68,13 +67,12 @@ def load_operational_balances(session: Session, principal: Principal) -> Balance
         .group_by(CashMovement.pos_id, CashMovement.method)
     ):
         balances[pos_id, get_cash_account_key(method)] += amount
-    for pos_id, document_type, tax in session.execute(
-        select(Document.pos_id, Document.type, func.sum(Document.tax))
-        .where(build_scope_filter(principal, Document), Document.status == DocumentStatus.POSTED)
-        .group_by(Document.pos_id, Document.type)
+    for pos_id, net_tax in session.execute(
+        select(TaxTotal.pos_id, func.sum(TaxTotal.sales_tax - TaxTotal.purchase_tax))
+        .where(build_scope_filter(principal, TaxTotal), TaxTotal.period == Period.MONTH)
+        .group_by(TaxTotal.pos_id)
     ):
-        is_owed = document_type in (DocumentType.SALE, DocumentType.PURCHASE_RETURN)
-        balances[pos_id, AccountKey.TAX_PAYABLE] += -tax if is_owed else tax
+        balances[pos_id, AccountKey.TAX_PAYABLE] -= net_tax
     return balances
 
 

@@ -4,19 +4,18 @@ import datetime as dt
 from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
-from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.orm import Session
 
 from tillstead.accounting.models import Account, AccountTotal, JournalEntry, JournalLine
+from tillstead.accounting.scope import BookQuery, build_book_filter
 from tillstead.core.money import ZERO
 from tillstead.core.pagination import AnyRow, fetch_page
 from tillstead.core.principal import Principal
-from tillstead.core.scope import build_scope_filter
 from tillstead.core.totals import build_period_filter
 from tillstead.pos.models import Pos
-from tillstead.reports.filters import TableQuery
+from tillstead.reports.statements.filters import BookRangeQuery
 from tillstead.reports.table import Table, ValueType, build_table, define_columns
 
 AmountModel = type[AccountTotal] | type[JournalLine]
@@ -32,22 +31,22 @@ COLUMNS = define_columns(
 )
 
 
-class LedgerQuery(TableQuery):
+class LedgerQuery(BookRangeQuery):
     is_newest_first: bool = False
 
 
 @dataclass(frozen=True)
 class LedgerReader:
-    """Reads one account within the principal's scope, optionally in one POS."""
+    """Reads one account in the selected `books`."""
 
     session: Session
     principal: Principal
     account: Account
-    pos_id: UUID | None
+    books: BookQuery
 
     def build_filter(self, model: AmountModel) -> ColumnElement[bool]:
-        scope_filter = build_scope_filter(self.principal, model, self.pos_id)
-        return and_(scope_filter, model.account_id == self.account.id)
+        book_filter = build_book_filter(self.principal, model, self.books)
+        return and_(book_filter, model.account_id == self.account.id)
 
     def sum_sides(
         self, model: AmountModel, *conditions: ColumnElement[bool]
@@ -73,7 +72,7 @@ class LedgerReader:
 def build_ledger(
     session: Session, principal: Principal, account: Account, filters: LedgerQuery
 ) -> Table:
-    reader = LedgerReader(session, principal, account, filters.pos_id)
+    reader = LedgerReader(session, principal, account, filters)
     opening = reader.load_balance_before_date(filters.start_date)
     is_in_range = build_period_filter(AccountTotal, filters.start_date, filters.end_date)
     debit, credit = reader.sum_sides(AccountTotal, is_in_range)

@@ -19,7 +19,14 @@ from sqlalchemy import (
     true,
 )
 
-from tillstead.accounting.models import AccountTotal, JournalEntry, JournalLine
+from tillstead.accounting.models import (
+    Account,
+    AccountTotal,
+    EntrySource,
+    JournalEntry,
+    JournalLine,
+    ManualFlowTotal,
+)
 from tillstead.balances.models import CashMovement
 from tillstead.balances.totals_models import MovementTotal
 from tillstead.core.models import BusinessRow
@@ -72,6 +79,11 @@ class TotalSource:
 NET_CASH = func.sum(CashMovement.amount)
 IS_CASH_IN = (NET_CASH > 0) != CashMovement.is_reversal
 
+IS_CASH_LINE = JournalLine.account_id.in_(select(Account.id).where(Account.is_cash))
+IS_MANUAL_CASH_ENTRY = (JournalEntry.source == EntrySource.MANUAL) & JournalEntry.lines.any(
+    IS_CASH_LINE
+)
+
 SOURCES_BY_TOTAL: dict[type[PeriodTotal], list[TotalSource]] = {
     AccountTotal: [
         TotalSource(
@@ -83,6 +95,16 @@ SOURCES_BY_TOTAL: dict[type[PeriodTotal], list[TotalSource]] = {
                 "is_reversal": JournalEntry.reversed_entry_id.is_not(None),
                 "debit": JournalLine.debit,
                 "credit": JournalLine.credit,
+            },
+        )
+    ],
+    ManualFlowTotal: [
+        TotalSource(
+            JournalEntry,
+            IS_MANUAL_CASH_ENTRY & (JournalLine.entry_id == JournalEntry.id) & ~IS_CASH_LINE,
+            {
+                "account_id": JournalLine.account_id,
+                "inflow": JournalLine.credit - JournalLine.debit,
             },
         )
     ],

@@ -8,6 +8,7 @@ from tillstead.reports.statements.balance_sheet import build_balance_sheet
 from tillstead.reports.statements.cash_flow import build_cash_flow
 from tillstead.reports.statements.filters import BalanceQuery, StatementQuery
 from tillstead.reports.statements.income_statement import build_income_statement
+from tillstead.reports.statements.tax_summary import build_tax_summary
 from tillstead.reports.statements.trial_balance import build_trial_balance
 from tillstead.reports.table import Table
 
@@ -45,3 +46,11 @@ def get_cash_flow(
     session: RequestSession, principal: ManagerPrincipal, filters: PeriodFilters
 ) -> Table:
     return build_cash_flow(session, principal, filters)
+
+
+@router.get("/tax-summary")
+def get_tax_summary(
+    session: RequestSession, principal: ManagerPrincipal, filters: PeriodFilters
+) -> Table:
+    """Return the tax on sales and purchases by rate. With `groupBy=pos`, only the net tax."""
+    return build_tax_summary(session, principal, filters)

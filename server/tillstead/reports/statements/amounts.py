@@ -1,22 +1,26 @@
 """Every statement figure is kept per POS, so one calculation serves both layouts."""
 
-import datetime as dt
 from collections import defaultdict
 from collections.abc import Iterable
 from decimal import Decimal
+from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
-from sqlalchemy.orm import Session
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
+from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from tillstead.accounting.models import Account, AccountTotal
+from tillstead.accounting.scope import build_book_filter
 from tillstead.core.principal import Principal
 from tillstead.core.scope import build_scope_filter
-from tillstead.core.totals import build_period_filter
-from tillstead.reports.statements.filters import StatementQuery
+from tillstead.core.totals import PeriodTotal, build_period_filter
+from tillstead.reports.statements.filters import BookRangeQuery
 
 # Amounts by pos_id. The key None is the head office.
 PosAmounts = dict[UUID | None, Decimal]
+KeyT = TypeVar("KeyT")
+
+NET_DEBIT = AccountTotal.debit - AccountTotal.credit
 
 
 def add_amounts(addends: Iterable[PosAmounts]) -> PosAmounts:
@@ -31,26 +35,39 @@ def apply_sign(sign: int, amounts: PosAmounts) -> PosAmounts:
     return {pos_id: sign * amount for pos_id, amount in amounts.items()}
 
 
-def build_totals_filter(
-    principal: Principal, filters: StatementQuery, start_date: dt.date | None
+def build_range_filter(
+    principal: Principal, model: type[PeriodTotal], filters: BookRangeQuery
 ) -> ColumnElement[bool]:
-    """Match the account totals in scope from `start_date` (None: the first entry) to `to`."""
-    scope_filter = build_scope_filter(principal, AccountTotal, filters.pos_id)
-    return scope_filter & build_period_filter(AccountTotal, start_date, filters.end_date)
+    """Match the totals of the selected books between `from` and `to`."""
+    is_in_range = build_period_filter(model, filters.start_date, filters.end_date)
+    return build_book_filter(principal, model, filters) & is_in_range
+
+
+def build_balance_filter(principal: Principal, filters: BookRangeQuery) -> ColumnElement[bool]:
+    """Match the account totals of the selected books from the first entry to `to`."""
+    is_up_to_end = build_period_filter(AccountTotal, None, filters.end_date)
+    return build_book_filter(principal, AccountTotal, filters) & is_up_to_end
+
+
+def sum_by_key_and_pos(
+    session: Session,
+    key_column: InstrumentedAttribute[KeyT],
+    amount: SQLColumnExpression[Decimal],
+    *conditions: ColumnElement[bool],
+) -> defaultdict[KeyT, PosAmounts]:
+    """Sum `amount` over the matching rows of the model that `key_column` belongs to."""
+    pos_column = key_column.table.columns.pos_id
+    query = select(key_column, pos_column, func.sum(amount)).group_by(key_column, pos_column)
+    amounts_by_key: defaultdict[KeyT, PosAmounts] = defaultdict(dict)
+    for key, pos_id, total in session.execute(query.where(*conditions)):
+        amounts_by_key[key][pos_id] = total
+    return amounts_by_key
 
 
 def load_net_debits(
     session: Session, principal: Principal, *conditions: ColumnElement[bool]
 ) -> dict[Account, PosAmounts]:
     """Return every account, in code order, with the net debits of its matching totals."""
-    net_debit = func.sum(AccountTotal.debit - AccountTotal.credit)
-    rows = session.execute(
-        select(AccountTotal.account_id, AccountTotal.pos_id, net_debit)
-        .where(*conditions)
-        .group_by(AccountTotal.account_id, AccountTotal.pos_id)
-    )
-    amounts_by_account_id: dict[UUID, PosAmounts] = defaultdict(dict)
-    for account_id, pos_id, amount in rows:
-        amounts_by_account_id[account_id][pos_id] = amount
+    net_debits = sum_by_key_and_pos(session, AccountTotal.account_id, NET_DEBIT, *conditions)
     accounts = select(Account).where(build_scope_filter(principal, Account)).order_by(Account.code)
-    return {account: amounts_by_account_id[account.id] for account in session.scalars(accounts)}
+    return {account: net_debits[account.id] for account in session.scalars(accounts)}

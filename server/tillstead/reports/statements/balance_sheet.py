@@ -2,7 +2,7 @@ from collections import defaultdict
 
 from sqlalchemy.orm import Session
 
-from tillstead.accounting.models import AccountClass, AccountKey
+from tillstead.accounting.models import AccountClass, AccountKey, AccountTotal
 from tillstead.business.models import Business
 from tillstead.business.periods import get_fiscal_year_start
 from tillstead.core.money import sum_amounts
@@ -10,7 +10,7 @@ from tillstead.core.principal import Principal
 from tillstead.reports.statements.amounts import (
     add_amounts,
     apply_sign,
-    build_totals_filter,
+    build_balance_filter,
     load_net_debits,
 )
 from tillstead.reports.statements.filters import BalanceQuery
@@ -28,9 +28,11 @@ from tillstead.reports.table import Table
 def build_balance_sheet(session: Session, principal: Principal, filters: BalanceQuery) -> Table:
     business = session.get_one(Business, principal.business_id)
     year_start = get_fiscal_year_start(business, filters.end_date)
-    is_in_current_year = build_totals_filter(principal, filters, year_start)
+    balance_filter = build_balance_filter(principal, filters)
+    # A fiscal year starts on the first of a month, so no month row spans two years.
+    is_in_current_year = balance_filter & (AccountTotal.date >= year_start)
     current_profit = calculate_profit(load_net_debits(session, principal, is_in_current_year))
-    net_debits = load_net_debits(session, principal, build_totals_filter(principal, filters, None))
+    net_debits = load_net_debits(session, principal, balance_filter)
     earlier_profit = add_amounts([calculate_profit(net_debits), apply_sign(-1, current_profit)])
 
     # There are no closing entries, so the profit of earlier years is credited here.

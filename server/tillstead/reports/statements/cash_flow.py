@@ -1,27 +1,30 @@
 """The cash flow statement by the direct method. An inflow is positive."""
 
+import datetime as dt
 from collections import defaultdict
-from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
-from sqlalchemy.orm import Session, aliased
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import Session
 
 from tillstead.accounting.models import (
     Account,
     AccountTotal,
     CashFlowCategory,
     EntrySource,
-    JournalEntry,
-    JournalLine,
+    ManualFlowTotal,
 )
+from tillstead.accounting.scope import build_book_filter
 from tillstead.core.principal import Principal
 from tillstead.core.scope import build_scope_filter
+from tillstead.core.totals import build_period_filter
 from tillstead.reports.statements.amounts import (
+    NET_DEBIT,
     PosAmounts,
     add_amounts,
     apply_sign,
-    build_totals_filter,
+    build_range_filter,
     load_net_debits,
+    sum_by_key_and_pos,
 )
 from tillstead.reports.statements.filters import StatementQuery
 from tillstead.reports.statements.layout import (
@@ -46,13 +49,17 @@ OPENING_SOURCES = (EntrySource.OPENING, EntrySource.OPENING_CASH)
 
 
 def build_cash_flow(session: Session, principal: Principal, filters: StatementQuery) -> Table:
-    balances = load_cash_by_source(session, build_totals_filter(principal, filters, None))
-    flows = load_cash_by_source(
-        session, build_totals_filter(principal, filters, filters.start_date)
+    is_cash = build_cash_account_filter(session, principal)
+    is_earlier = build_book_filter(principal, AccountTotal, filters) & build_period_filter(
+        AccountTotal, None, filters.start_date - dt.timedelta(days=1)
     )
-    net_flow = add_amounts(flows[source] for source in flows if source not in OPENING_SOURCES)
-    closing = build_total_row("cash_at_end", *balances.values())
-    opening = build_total_row("cash_at_start", closing.amounts, apply_sign(-1, net_flow))
+    is_in_range = build_range_filter(principal, AccountTotal, filters)
+    earlier_flows = sum_by_key_and_pos(session, AccountTotal.source, NET_DEBIT, is_cash, is_earlier)
+    flows = sum_by_key_and_pos(session, AccountTotal.source, NET_DEBIT, is_cash, is_in_range)
+
+    opening_flows = (flows[source] for source in OPENING_SOURCES)
+    opening = build_total_row("cash_at_start", *earlier_flows.values(), *opening_flows)
+    closing = build_total_row("cash_at_end", *earlier_flows.values(), *flows.values())
 
     rows_by_category: dict[CashFlowCategory, list[StatementRow]] = defaultdict(list)
     for source in OPERATING_SOURCES:
@@ -65,7 +72,7 @@ def build_cash_flow(session: Session, principal: Principal, filters: StatementQu
     rows = [
         opening,
         *(row for section in sections for row in section.rows),
-        build_total_row("net_cash_flow", net_flow),
+        build_total_row("net_cash_flow", *(section.amounts for section in sections)),
         closing,
     ]
     section_totals = {section.name: section.total for section in sections}
@@ -73,20 +80,9 @@ def build_cash_flow(session: Session, principal: Principal, filters: StatementQu
     return build_statement_table(session, principal, filters, rows, totals)
 
 
-def load_cash_by_source(
-    session: Session, totals_filter: ColumnElement[bool]
-) -> dict[EntrySource, PosAmounts]:
-    net_debit = func.sum(AccountTotal.debit - AccountTotal.credit)
-    rows = session.execute(
-        select(AccountTotal.source, AccountTotal.pos_id, net_debit)
-        .join(Account, Account.id == AccountTotal.account_id)
-        .where(totals_filter, Account.business_id == AccountTotal.business_id, Account.is_cash)
-        .group_by(AccountTotal.source, AccountTotal.pos_id)
-    )
-    amounts_by_source: dict[EntrySource, PosAmounts] = {source: {} for source in EntrySource}
-    for source, pos_id, amount in rows:
-        amounts_by_source[source][pos_id] = amount
-    return amounts_by_source
+def build_cash_account_filter(session: Session, principal: Principal) -> ColumnElement[bool]:
+    account_ids = select(Account.id).where(build_scope_filter(principal, Account), Account.is_cash)
+    return AccountTotal.account_id.in_(session.scalars(account_ids).all())
 
 
 def load_flows_by_account(
@@ -97,41 +93,17 @@ def load_flows_by_account(
     adjustments = load_net_debits(
         session,
         principal,
-        build_totals_filter(principal, filters, filters.start_date),
+        build_range_filter(principal, AccountTotal, filters),
         AccountTotal.source == EntrySource.CASH_ADJUSTMENT,
     )
-    manual_flows = load_manual_flows(session, principal, filters)
+    manual_flows = sum_by_key_and_pos(
+        session,
+        ManualFlowTotal.account_id,
+        ManualFlowTotal.inflow,
+        build_range_filter(principal, ManualFlowTotal, filters),
+    )
     return {
         account: add_amounts([apply_sign(-1, net_debits), manual_flows[account.id]])
         for account, net_debits in adjustments.items()
         if not account.is_cash
     }
-
-
-def load_manual_flows(
-    session: Session, principal: Principal, filters: StatementQuery
-) -> defaultdict[UUID, PosAmounts]:
-    """Return the net credits, by account id, of the manual entries that have a cash line."""
-    cash_line = aliased(JournalLine)
-    has_cash_line = (
-        select(cash_line.id)
-        .join(Account, Account.id == cash_line.account_id)
-        .where(cash_line.entry_id == JournalEntry.id, Account.is_cash)
-        .exists()
-    )
-    net_credit = func.sum(JournalLine.credit - JournalLine.debit)
-    rows = session.execute(
-        select(JournalLine.account_id, JournalLine.pos_id, net_credit)
-        .join(JournalEntry, JournalEntry.id == JournalLine.entry_id)
-        .where(
-            build_scope_filter(principal, JournalEntry, filters.pos_id),
-            JournalEntry.source == EntrySource.MANUAL,
-            JournalEntry.date.between(filters.start_date, filters.end_date),
-            has_cash_line,
-        )
-        .group_by(JournalLine.account_id, JournalLine.pos_id)
-    )
-    flows: defaultdict[UUID, PosAmounts] = defaultdict(dict)
-    for account_id, pos_id, amount in rows:
-        flows[account_id][pos_id] = amount
-    return flows

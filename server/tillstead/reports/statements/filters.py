@@ -2,11 +2,16 @@ from typing import Annotated, Literal
 
 from pydantic import Field
 
+from tillstead.accounting.scope import BookQuery
 from tillstead.core.fields import MIN_DATE, DateInput
 from tillstead.reports.filters import TableQuery
 
 
-class StatementQuery(TableQuery):
+class BookRangeQuery(TableQuery, BookQuery):
+    """The books and the dates of a statement or a ledger."""
+
+
+class StatementQuery(BookRangeQuery):
     """A statement is never paged. It accepts `cursor` and `limit` like every other table."""
 
     group_by: Literal["pos"] | None = None

@@ -3,13 +3,13 @@ from collections.abc import Mapping
 
 from sqlalchemy.orm import Session
 
-from tillstead.accounting.models import Account, AccountClass, AccountKey
+from tillstead.accounting.models import Account, AccountClass, AccountKey, AccountTotal
 from tillstead.core.principal import Principal
 from tillstead.reports.statements.amounts import (
     PosAmounts,
     add_amounts,
     apply_sign,
-    build_totals_filter,
+    build_range_filter,
     load_net_debits,
 )
 from tillstead.reports.statements.filters import StatementQuery
@@ -48,7 +48,7 @@ def calculate_profit(net_debits: Mapping[Account, PosAmounts]) -> PosAmounts:
 def build_income_statement(
     session: Session, principal: Principal, filters: StatementQuery
 ) -> Table:
-    is_in_range = build_totals_filter(principal, filters, filters.start_date)
+    is_in_range = build_range_filter(principal, AccountTotal, filters)
     net_debits = load_net_debits(session, principal, is_in_range)
     rows_by_section: dict[str | None, list[StatementRow]] = defaultdict(list)
     for account, amounts in net_debits.items():
