@@ -204,6 +204,33 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "manual_flow_totals",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("pos_id", sa.Uuid(), nullable=True),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("inflow", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column(
+            "period",
+            sa.Enum("day", "month", name="period", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_manual_flow_totals_business_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_manual_flow_totals")),
+        sa.UniqueConstraint(
+            "business_id",
+            "period",
+            "date",
+            "pos_id",
+            "account_id",
+            name="uq_manual_flow_totals",
+            postgresql_nulls_not_distinct=True,
+        ),
+    )
+    op.create_table(
         "members",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),
