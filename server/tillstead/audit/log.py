@@ -1,9 +1,9 @@
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from decimal import Decimal
 from functools import cache
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
@@ -11,6 +11,7 @@ from pydantic_core import to_jsonable_python
 from sqlalchemy.orm import Session
 
 from tillstead.audit.models import AuditEvent
+from tillstead.core.bulk import insert_rows
 from tillstead.core.models import Base
 from tillstead.core.principal import Principal
 from tillstead.core.records import get_entity_name
@@ -70,6 +71,25 @@ def write_audit_event(
             after=after,
         )
     )
+
+
+class AuditedChange(NamedTuple):
+    action: str
+    entity_id: UUID
+    before: Snapshot | None
+    after: Snapshot | None
+
+
+def write_audit_events(
+    session: Session, actor: Actor, model: type[Base], changes: Iterable[AuditedChange]
+) -> None:
+    """Audit the changes to many records of `model` in one statement."""
+    shared_values = {
+        "business_id": actor.business_id,
+        "member_id": actor.member_id,
+        "entity": get_entity_name(model),
+    }
+    insert_rows(session, AuditEvent, [shared_values | change._asdict() for change in changes])
 
 
 def insert_with_audit(session: Session, actor: Actor, record: Base) -> None:

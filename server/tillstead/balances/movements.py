@@ -21,6 +21,14 @@ class CashChange(NamedTuple):
     amount: Decimal
 
 
+class BalanceChange(NamedTuple):
+    contact: Contact
+    amount: Decimal
+    pos_id: UUID
+    date: dt.date
+    document_id: UUID
+
+
 def get_cash_account_key(method: TenderMethod) -> AccountKey:
     return AccountKey.CASH if method is TenderMethod.CASH else AccountKey.BANK
 
@@ -63,24 +71,22 @@ def write_cash_movements(
     increment_totals(session, MovementTotal, increments)
 
 
-def write_balance_movement(
-    session: Session,
-    contact: Contact,
-    amount: Decimal,
-    *,
-    pos_id: UUID,
-    date: dt.date,
-    document_id: UUID,
-    is_reversal: bool = False,
+def write_balance_movements(
+    session: Session, changes: Sequence[BalanceChange], *, is_reversal: bool = False
 ) -> None:
-    row = {
-        "business_id": contact.business_id,
-        "pos_id": pos_id,
-        "contact_id": contact.id,
-        "contact_type": contact.type,
-        "date": date,
-        "amount": -amount if is_reversal else amount,
-        "is_reversal": is_reversal,
-        "document_id": document_id,
-    }
-    insert_rows(session, BalanceMovement, [row] if amount else [])
+    """Write one movement per non-zero change. A reversal negates the amounts."""
+    rows = [
+        {
+            "business_id": change.contact.business_id,
+            "pos_id": change.pos_id,
+            "contact_id": change.contact.id,
+            "contact_type": change.contact.type,
+            "date": change.date,
+            "amount": -change.amount if is_reversal else change.amount,
+            "is_reversal": is_reversal,
+            "document_id": change.document_id,
+        }
+        for change in changes
+        if change.amount
+    ]
+    insert_rows(session, BalanceMovement, rows)

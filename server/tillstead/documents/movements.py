@@ -2,7 +2,7 @@
 
 from sqlalchemy.orm import Session
 
-from tillstead.balances.movements import write_balance_movement, write_cash_movements
+from tillstead.balances.movements import BalanceChange, write_balance_movements, write_cash_movements
 from tillstead.documents.commission import build_commission_entries
 from tillstead.documents.models import Document
 from tillstead.documents.rules.registry import RULES_BY_TYPE
@@ -24,14 +24,12 @@ def write_money_movements(session: Session, document: Document, *, is_reversal: 
         document_id=document.id,
         is_reversal=is_reversal,
     )
-    if document.contact:
-        write_balance_movement(
-            session,
-            document.contact,
-            rules.calculate_balance_change(document),
-            pos_id=document.pos_id,
-            date=document.date,
-            document_id=document.id,
-            is_reversal=is_reversal,
-        )
+    write_balance_movements(session, list_balance_changes(document), is_reversal=is_reversal)
     session.add_all(build_commission_entries(document, is_reversal=is_reversal))
+
+
+def list_balance_changes(document: Document) -> list[BalanceChange]:
+    if document.contact is None:
+        return []
+    amount = RULES_BY_TYPE[document.type].calculate_balance_change(document)
+    return [BalanceChange(document.contact, amount, document.pos_id, document.date, document.id)]

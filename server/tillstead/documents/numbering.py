@@ -8,21 +8,22 @@ from tillstead.documents.rules.registry import RULES_BY_TYPE
 from tillstead.pos.models import Pos
 
 # The counter row stays locked until commit and rolls back with a failed post, so it has no gaps.
-INCREMENT_COUNTER = (
-    insert(DocumentCounter)
-    .on_conflict_do_update(
-        index_elements=["pos_id", "type"], set_={"last_number": DocumentCounter.last_number + 1}
-    )
-    .returning(DocumentCounter.last_number)
-)
+INSERT_COUNTER = insert(DocumentCounter)
+INCREMENT_COUNTER = INSERT_COUNTER.on_conflict_do_update(
+    index_elements=["pos_id", "type"],
+    set_={"last_number": DocumentCounter.last_number + INSERT_COUNTER.excluded.last_number},
+).returning(DocumentCounter.last_number)
 
 
-def assign_document_number(session: Session, document: Document) -> None:
-    counter = {"pos_id": document.pos_id, "type": document.type, "last_number": 1}
-    sequence_number = session.connection().execute(INCREMENT_COUNTER, counter).scalar_one()
-    type_code = RULES_BY_TYPE[document.type].code
-    document.sequence_number = sequence_number
-    document.number = f"{document.pos.code}-{type_code}-{sequence_number:06d}"
+def assign_document_numbers(session: Session, *documents: Document) -> None:
+    """Number `documents`, which share a POS and a type, consecutively."""
+    pos, document_type = documents[0].pos, documents[0].type
+    counter = {"pos_id": pos.id, "type": document_type, "last_number": len(documents)}
+    last_number = session.connection().execute(INCREMENT_COUNTER, counter).scalar_one()
+    prefix = f"{pos.code}-{RULES_BY_TYPE[document_type].code}"
+    for sequence_number, document in enumerate(documents, last_number - len(documents) + 1):
+        document.sequence_number = sequence_number
+        document.number = f"{prefix}-{sequence_number:06d}"
 
 
 def require_unused_pos_code(session: Session, pos: Pos) -> None:

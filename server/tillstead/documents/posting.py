@@ -24,7 +24,7 @@ from tillstead.documents.history import record_document_change, take_document_sn
 from tillstead.documents.journal import build_cancellation_entries, build_posting_entries
 from tillstead.documents.models import Document
 from tillstead.documents.movements import lock_document_stock, write_money_movements
-from tillstead.documents.numbering import assign_document_number
+from tillstead.documents.numbering import assign_document_numbers
 from tillstead.documents.resolution import assign_document_totals, resolve_document
 from tillstead.documents.returns import load_posted_returns, lock_original_document
 from tillstead.documents.rules.registry import RULES_BY_TYPE
@@ -58,7 +58,7 @@ def post_document(
     require_sufficient_stock(principal, levels)
     assign_document_totals(document)
 
-    assign_document_number(session, document)
+    assign_document_numbers(session, document)
     document.status = DocumentStatus.POSTED
     document.posted_by = principal.member_id
     document.posted_at = document.recorded_at = get_now()

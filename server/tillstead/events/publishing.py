@@ -3,14 +3,19 @@ from uuid import UUID
 
 from pydantic import BaseModel
 from sqlalchemy import text
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
+from tillstead.core.bulk import build_insert, execute_with_rows
 from tillstead.core.database import acquire_advisory_lock
 from tillstead.events.models import CatalogChange, CatalogEntity
 
 EVENT_CHANNEL = "tillstead_events"
 NOTIFY_STATEMENT = text("SELECT pg_notify(:channel, :payload)")
+INSERT_CHANGES = build_insert(CatalogChange, ("business_id", "entity", "entity_id"))
+STORE_CHANGES = INSERT_CHANGES.on_conflict_do_update(
+    index_elements=["business_id", "entity", "entity_id"],
+    set_={"revision": INSERT_CHANGES.excluded.revision},
+)
 
 
 class LiveEvent(BaseModel):
@@ -44,15 +49,7 @@ def publish_catalog_changes(
     if not entity_ids:
         return
     acquire_advisory_lock(session, f"catalog:{business_id}")
-    statement = insert(CatalogChange)
-    session.connection().execute(
-        statement.on_conflict_do_update(
-            index_elements=["business_id", "entity", "entity_id"],
-            set_={"revision": statement.excluded.revision},
-        ),
-        [
-            {"business_id": business_id, "entity": entity, "entity_id": entity_id}
-            for entity_id in entity_ids
-        ],
-    )
+    shared_values = {"business_id": business_id, "entity": entity}
+    rows = [{**shared_values, "entity_id": entity_id} for entity_id in dict.fromkeys(entity_ids)]
+    execute_with_rows(session, STORE_CHANGES, rows)
     publish_events(session, LiveEvent(business_id=business_id, entity=entity))
