@@ -204,6 +204,39 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "import_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "entity",
+            sa.Enum(
+                "customers",
+                "suppliers",
+                "products",
+                "price-overrides",
+                "opening-stock",
+                name="importentity",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column("create_count", sa.Integer(), nullable=False),
+        sa.Column("update_count", sa.Integer(), nullable=False),
+        sa.Column("skip_count", sa.Integer(), nullable=False),
+        sa.Column("error_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_import_runs_business_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_import_runs")),
+    )
+    op.create_index(
+        op.f("ix_import_runs_business_id"), "import_runs", ["business_id"], unique=False
+    )
+    op.create_table(
         "manual_flow_totals",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),

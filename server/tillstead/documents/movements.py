@@ -2,7 +2,11 @@
 
 from sqlalchemy.orm import Session
 
-from tillstead.balances.movements import BalanceChange, write_balance_movements, write_cash_movements
+from tillstead.balances.movements import (
+    BalanceChange,
+    write_balance_movements,
+    write_cash_movements,
+)
 from tillstead.documents.commission import build_commission_entries
 from tillstead.documents.models import Document
 from tillstead.documents.rules.registry import RULES_BY_TYPE

@@ -55,10 +55,10 @@ def list_audit_events(
 def build_audit_filters(
     session: Session, principal: Principal, filters: AuditQuery
 ) -> list[ColumnElement[bool]]:
-    def get_day_start(date: dt.date) -> dt.datetime:
-        return dt.datetime.combine(date, dt.time(), ZoneInfo(principal.time_zone))
-
-    conditions = [build_scope_filter(principal, AuditEvent)]
+    conditions = [
+        build_scope_filter(principal, AuditEvent),
+        *build_time_filters(principal, filters.start_date, filters.end_date),
+    ]
     if filters.member_id:
         member = get_member(session, principal, filters.member_id, "memberId")
         conditions.append(AuditEvent.member_id == member.id)
@@ -67,10 +67,22 @@ def build_audit_filters(
     # An unknown entity_id is not a 404, because the log outlives deleted records.
     if filters.entity_id:
         conditions.append(AuditEvent.entity_id == filters.entity_id)
-    if filters.start_date:
-        conditions.append(AuditEvent.created_at >= get_day_start(filters.start_date))
-    if filters.end_date:
-        next_day = filters.end_date + dt.timedelta(days=1)
+    return conditions
+
+
+def build_time_filters(
+    principal: Principal, start_date: dt.date | None, end_date: dt.date | None
+) -> list[ColumnElement[bool]]:
+    """Match the events of the inclusive date range, in the business's time zone."""
+
+    def get_day_start(date: dt.date) -> dt.datetime:
+        return dt.datetime.combine(date, dt.time(), ZoneInfo(principal.time_zone))
+
+    conditions = []
+    if start_date:
+        conditions.append(AuditEvent.created_at >= get_day_start(start_date))
+    if end_date:
+        next_day = end_date + dt.timedelta(days=1)
         conditions.append(AuditEvent.created_at < get_day_start(next_day))
     return conditions
 

@@ -1,0 +1,83 @@
+from sqlalchemy import column, func, join, literal, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+
+from tillstead.accounting.models import Account, JournalEntry, JournalLine
+from tillstead.audit.models import AuditEvent
+from tillstead.core.principal import Principal
+from tillstead.core.scope import build_scope_filter
+from tillstead.exports.schemas import ExportQuery
+from tillstead.exports.source import (
+    ExportColumn,
+    ExportSource,
+    Expression,
+    define_code,
+    define_lookup,
+    define_money,
+)
+from tillstead.members.models import Member
+from tillstead.pos.models import Pos
+from tillstead.reports.audit_log import build_time_filters
+from tillstead.reports.table import ValueType
+
+# An event with its snapshots is several times the size of any other row.
+MAX_AUDIT_ROW_COUNT = 20_000
+SNAPSHOT_NAME_KEYS = ("name", "displayName", "number", "memo", "fileName")
+
+
+def build_journal_source(principal: Principal, filters: ExportQuery) -> ExportSource:
+    return ExportSource(
+        table=join(JournalEntry, JournalLine),
+        conditions=[
+            build_scope_filter(principal, JournalEntry, filters.pos_id),
+            JournalEntry.date.between(filters.start_date, filters.end_date),
+        ],
+        sort_keys=(JournalEntry.date, JournalEntry.sequence, JournalLine.id),
+        columns={
+            "date": ExportColumn(JournalEntry.date, ValueType.DATE),
+            "source": define_code(JournalEntry.source),
+            "memo": ExportColumn(JournalEntry.memo),
+            "code": define_lookup(Account.code, JournalLine.account_id),
+            "account": define_lookup(Account.name, JournalLine.account_id),
+            "debit": define_money(JournalLine.debit),
+            "credit": define_money(JournalLine.credit),
+            "pos": define_lookup(Pos.name, JournalEntry.pos_id),
+            "isReversal": ExportColumn(
+                JournalEntry.reversed_entry_id.is_not(None), ValueType.BOOLEAN
+            ),
+            "entryId": ExportColumn(JournalEntry.id),
+        },
+    )
+
+
+def build_audit_source(principal: Principal, filters: ExportQuery) -> ExportSource:
+    snapshot = func.coalesce(AuditEvent.after, AuditEvent.before)
+    names = [func.jsonb_extract_path_text(snapshot, key) for key in SNAPSHOT_NAME_KEYS]
+    return ExportSource(
+        table=AuditEvent,
+        conditions=[
+            build_scope_filter(principal, AuditEvent),
+            *build_time_filters(principal, filters.start_date, filters.end_date),
+        ],
+        sort_keys=(AuditEvent.created_at, AuditEvent.sequence),
+        columns={
+            "time": ExportColumn(AuditEvent.created_at, ValueType.DATETIME),
+            "member": define_lookup(Member.display_name, AuditEvent.member_id),
+            "action": ExportColumn(AuditEvent.action),
+            "recordType": ExportColumn(AuditEvent.entity),
+            "name": ExportColumn(func.coalesce(*names)),
+            "before": define_difference(AuditEvent.before, AuditEvent.after),
+            "after": define_difference(AuditEvent.after, AuditEvent.before),
+            "recordId": ExportColumn(AuditEvent.entity_id),
+        },
+        max_row_count=MAX_AUDIT_ROW_COUNT,
+    )
+
+
+def define_difference(snapshot: Expression, other_snapshot: Expression) -> ExportColumn:
+    """List as "key: value" the non-null values of `snapshot` that differ in `other_snapshot`."""
+    fields = func.jsonb_each_text(snapshot).table_valued(column("key"), column("value"))
+    key, value = fields.c["key"], fields.c["value"]
+    text = func.string_agg(func.concat(key, ": ", value), aggregate_order_by(literal("; "), key))
+    other_value = func.jsonb_extract_path_text(other_snapshot, key)
+    query = select(text).where(value.is_not(None), value.is_distinct_from(other_value))
+    return ExportColumn(query.scalar_subquery())

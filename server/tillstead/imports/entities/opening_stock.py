@@ -1,0 +1,103 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+
+from tillstead.catalog.models import ProductKind
+from tillstead.core.errors import InactiveRecordError, InvalidRequestError
+from tillstead.core.money import require_amounts_in_range
+from tillstead.core.pagination import AnyRow
+from tillstead.documents.adjustments import post_adjustment
+from tillstead.documents.enums import Direction, DocumentStatus, DocumentType, Reason
+from tillstead.documents.models import Document, DocumentLine
+from tillstead.documents.references import select_warehouse
+from tillstead.documents.schemas import MAX_LINE_COUNT, LineContent
+from tillstead.imports.entities import headings
+from tillstead.imports.entities.product_values import check_quantity_unit
+from tillstead.imports.importer import FieldType, ImportContext, Importer, ImportField
+from tillstead.imports.lookup import ProductLookup, get_product_field_key, load_target_pos
+from tillstead.imports.rows import DuplicateDetector, ImportRow
+from tillstead.imports.schemas import SkipReason
+from tillstead.imports.validation import validate_body
+from tillstead.pos.models import Warehouse
+
+
+def load_target_warehouse(context: ImportContext) -> Warehouse:
+    return select_warehouse(load_target_pos(context), context.form.warehouse_id, "warehouseId")
+
+
+def plan_opening_stock(context: ImportContext, rows: Sequence[ImportRow]) -> None:
+    opened_product_ids = load_opened_product_ids(context, load_target_warehouse(context))
+    products = ProductLookup(context)
+    duplicates = DuplicateDetector()
+    for row in rows:
+        product = products.find_product(row)
+        if product is None:
+            continue
+        duplicates.check_key(row, get_product_field_key(row), product.id)
+        if row.values.get("quantity") == 0:
+            row.skip_reason = SkipReason.ZERO_QUANTITY
+        elif product.id in opened_product_ids:
+            row.skip_reason = SkipReason.HAS_OPENING_STOCK
+        else:
+            plan_line(row, product)
+
+
+def load_opened_product_ids(context: ImportContext, warehouse: Warehouse) -> set[UUID]:
+    """Return the products with opening stock in `warehouse`, which another import would double."""
+    query = (
+        select(DocumentLine.product_id)
+        .join(Document)
+        .where(
+            Document.pos_id == warehouse.pos_id,
+            Document.type == DocumentType.ADJUSTMENT,
+            Document.status == DocumentStatus.POSTED,
+            Document.warehouse_id == warehouse.id,
+            DocumentLine.is_opening,
+        )
+    )
+    return set(context.session.scalars(query))
+
+
+def plan_line(row: ImportRow, product: AnyRow) -> None:
+    with row.capture_error(get_product_field_key(row)):
+        if not product.active:
+            raise InactiveRecordError("product", product.name)
+        if product.kind is ProductKind.SERVICE:
+            message = f"product_id={product.id} has kind=service"
+            raise InvalidRequestError("service_holds_no_stock", message)
+    check_quantity_unit(row, "quantity", product.unit)
+    row.changes = {
+        "product_id": product.id,
+        "direction": Direction.IN,
+        "unit_price": row.values.get("unit_cost"),
+        **row.select_values("quantity"),
+    }
+    if validate_body(row, LineContent, row.changes, {"unit_price": "unit_cost"}):
+        unit_cost = row.values.get("unit_cost", product.cost)
+        with row.capture_error("quantity"):
+            require_amounts_in_range([row.values["quantity"] * unit_cost])
+
+
+def post_opening_stock(context: ImportContext, rows: Sequence[ImportRow]) -> None:
+    warehouse = load_target_warehouse(context)
+    lines = [LineContent(**row.changes) for row in rows]
+    for start_index in range(0, len(lines), MAX_LINE_COUNT):
+        document_lines = lines[start_index : start_index + MAX_LINE_COUNT]
+        post_adjustment(
+            context.session, context.principal, warehouse, Reason.OPENING, document_lines
+        )
+
+
+OPENING_STOCK_IMPORTER = Importer(
+    fields=[
+        ImportField("product", FieldType.IDENTIFIER, headings.PRODUCT_NAME),
+        ImportField("sku", FieldType.IDENTIFIER, f"{headings.SKU}, {headings.BARCODE}"),
+        ImportField("quantity", FieldType.QUANTITY, headings.QUANTITY),
+        ImportField("unit_cost", FieldType.MONEY, headings.COST),
+    ],
+    required_groups=[("product", "sku"), ("quantity",)],
+    sheet_keywords=("stock", "inventory"),
+    plan_rows=plan_opening_stock,
+    write_rows=post_opening_stock,
+)
