@@ -8,6 +8,7 @@ import {
   useUpdatePriceOverride,
 } from '@/src/api/priceOverrides'
 import { useProduct } from '@/src/api/products'
+import { useProductStock } from '@/src/api/stock'
 import {
   Button,
   DateField,
@@ -44,7 +45,7 @@ const schema = Joi.object({
 export function PriceSheet({ override, onClose }) {
   const { t } = useTranslation('catalog')
   const { showSuccess } = useFeedback()
-  const { formatMoney, getToday } = useFormat()
+  const { formatDate, formatMoney, getToday } = useFormat()
   const { getOwnerName } = usePriceOwners()
   const { productId = null, scope, scopeId, price = '', validFrom = getToday() } = override
   const [isNew, setIsNew] = useState(!override.id)
