@@ -17,6 +17,7 @@ from tillstead.catalog.models import Product
 from tillstead.core.clock import get_now
 from tillstead.core.database import build_id_filter
 from tillstead.core.errors import InvalidRequestError, NotFoundError
+from tillstead.core.fields import MAX_QUANTITY
 from tillstead.core.money import ZERO
 from tillstead.core.principal import Principal
 from tillstead.core.records import get_record
@@ -134,9 +135,13 @@ def compare_stock_count(
 
 
 def build_adjustment_line(comparison: StockCountComparison) -> LineContent:
+    quantity = abs(comparison.difference)
+    if quantity > MAX_QUANTITY:
+        message = f"difference {quantity} for product_id={comparison.product_id} exceeds the limit"
+        raise InvalidRequestError("amount_too_large", message)
     return LineContent(
         product_id=comparison.product_id,
-        quantity=abs(comparison.difference),
+        quantity=quantity,
         direction=Direction.IN if comparison.difference > 0 else Direction.OUT,
         unit_price=comparison.unit_cost if comparison.is_opening else None,
     )
