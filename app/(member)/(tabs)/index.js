@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/src/components/navigation/MoreScreen'
+export { HomeScreen as default } from '@/src/components/dashboards/HomeScreen'

@@ -12,7 +12,12 @@ from tillstead.dashboards import cash_sources as sources
 from tillstead.dashboards.columns import Expression, label_sums
 from tillstead.dashboards.context import ReportContext
 from tillstead.dashboards.figures import Figures, load_period_figures, load_ranking
-from tillstead.dashboards.queries import build_period_report, group_by_bucket, group_by_record
+from tillstead.dashboards.queries import (
+    add_name_code,
+    build_period_report,
+    group_by_bucket,
+    group_by_record,
+)
 from tillstead.dashboards.schemas import Interval
 from tillstead.dashboards.tables import Report
 from tillstead.pos.models import Pos
@@ -72,11 +77,10 @@ def build_cash_report(context: ReportContext) -> Report:
 
 
 def build_cash_by_pos_report(context: ReportContext) -> Report:
-    """Head-office entries share the row whose `id` is NULL."""
     rows = select_cumulative_rows(context, is_ledger=bool(get_ledger_start_date(context)))
     sums = select(*label_sums(cashBalance=rows.c.amount))
     query = group_by_record(context, sums, rows.c.pos_id, Pos)
-    return Report(query, ("name", "cashBalance"), "cashBalance")
+    return Report(add_name_code(query, "head_office"), ("name", "cashBalance"), "cashBalance")
 
 
 def load_cash_figures(context: ReportContext) -> Figures:

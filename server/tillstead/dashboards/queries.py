@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ARRAY, Date, Integer, cast, extract, func, literal, select
+from sqlalchemy import ARRAY, Date, Integer, case, cast, extract, func, literal, select
 
 from tillstead.catalog.models import Product
 from tillstead.contacts.models import Contact
@@ -71,3 +71,8 @@ def build_period_report(
 ) -> Report:
     period_key = "hour" if context.interval is Interval.HOUR else "date"
     return Report(query, (period_key, *value_keys), period_key, is_descending=False)
+
+
+def add_name_code(query: AnySelect, code: str) -> AnySelect:
+    """Give the row without a record a `nameCode`, which the app translates."""
+    return query.add_columns(case((query.selected_columns.id.is_(None), code)).label("nameCode"))

@@ -9,7 +9,7 @@ from tillstead.core.totals import PeriodTotal
 from tillstead.dashboards.columns import Expression, label_sums
 from tillstead.dashboards.context import ReportContext
 from tillstead.dashboards.figures import Figures, load_ranked_figures
-from tillstead.dashboards.queries import group_by_record
+from tillstead.dashboards.queries import add_name_code, group_by_record
 from tillstead.dashboards.sales import select_sales_sums
 from tillstead.dashboards.tables import Report
 from tillstead.documents.totals_models import (
@@ -61,8 +61,9 @@ def select_sales_by_customer(context: ReportContext) -> AnySelect:
 
 
 def build_customer_report(context: ReportContext) -> Report:
+    query = add_name_code(select_sales_by_customer(context), "walk_in_customers")
     keys = ("name", "netRevenue", "saleCount", "averageSale")
-    return Report(select_sales_by_customer(context), keys, "netRevenue")
+    return Report(query, keys, "netRevenue")
 
 
 def build_agent_report(context: ReportContext) -> Report:

@@ -35,13 +35,18 @@ export function PosPill({ options, value, onSelect }) {
   )
 }
 
-/** The header pill of `usePosFilter`. */
-export function PosFilter() {
+/** A header pill that picks one POS, or all of them with an undefined `posId`. */
+export function PosFilterPill({ posId, onSelect }) {
   const { t } = useTranslation()
   const { posUnits } = useSession()
-  const { posId, selectPos } = usePosFilter()
   const options = posUnits.map(toPosOption)
   if (options.length > 1)
     options.unshift({ value: undefined, label: t('allStores'), icon: 'business-outline' })
-  return <PosPill options={options} value={posId} onSelect={selectPos} />
+  return <PosPill options={options} value={posId} onSelect={onSelect} />
+}
+
+/** The header pill of `usePosFilter`. */
+export function PosFilter() {
+  const { posId, selectPos } = usePosFilter()
+  return <PosFilterPill posId={posId} onSelect={selectPos} />
 }

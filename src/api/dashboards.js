@@ -1,0 +1,33 @@
+import { keepPreviousData } from '@tanstack/react-query'
+import { useIsOnline } from '@/src/hooks/useIsOnline'
+import { useApiQuery, useApiTable } from './queries'
+
+const entities = [
+  ...['document', 'stock', 'journal', 'account', 'attendance', 'compensation'],
+  ...['business', 'pos', 'product', 'contact', 'member'],
+]
+
+/**
+ * A preset is cached under its name, not its dates, so that yesterday's figures for "Last 30 days"
+ * still open at once, and offline, today.
+ *
+ * @returns {import('./types').ApiQuery<'DashboardResponse'>}
+ */
+export function useDashboard(name, { preset, from, to }, posId) {
+  const route = '/dashboards/{name}'
+  const period = preset === 'custom' ? { from, to } : preset
+  return useApiQuery(route, {
+    path: { name },
+    query: { from, to, posId },
+    queryKey: [route, { name, period, posId }],
+    entities,
+    isPersisted: true,
+  })
+}
+
+/** @returns {import('./types').ApiQuery<'SortedTable'>} */
+export function useReport({ route, path, query }) {
+  // Offline, the previous rows would stay under the new filters until the connection returns.
+  const placeholderData = useIsOnline() ? keepPreviousData : undefined
+  return useApiTable(route, { path, query, entities, placeholderData })
+}

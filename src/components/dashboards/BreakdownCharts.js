@@ -1,0 +1,78 @@
+/** The charts of a figure's parts. Each takes the same props as those in PeriodCharts.js. */
+import { Big } from 'big.js'
+import { useTranslation } from 'react-i18next'
+import { ChartLegend } from '@/src/components/charts/ChartLegend'
+import { DonutChart } from '@/src/components/charts/DonutChart'
+import { GroupedBars } from '@/src/components/charts/GroupedBars'
+import { RankedBars } from '@/src/components/charts/RankedBars'
+import { WaterfallChart } from '@/src/components/charts/WaterfallChart'
+import { Touchable } from '@/src/components/common'
+import { useRowLabel } from '@/src/components/reports/useRowLabel'
+import { findKpi } from './kpis'
+
+const DEBT_COLORS = { receivables: 'primary', payables: 'brandAccent' }
+
+/** Returns the rows as the `items` of a ranked or donut chart of `key`. */
+export function useChartItems(rows, key) {
+  const formatRowLabel = useRowLabel()
+  return rows.map((row) => ({ key: `${row.id}`, label: formatRowLabel(row), value: row[key], row }))
+}
+
+/** These charts are text already, so a screen reader gets that text, and `label` as a hint. */
+function PressableChart({ label, ...props }) {
+  return <Touchable accessibilityHint={label} {...props} />
+}
+
+export function RankingChart({ dashboard, kpi, ...chartProps }) {
+  return (
+    <PressableChart {...chartProps}>
+      <RankedBars items={useChartItems(dashboard.chart.rows, kpi.key)} type={kpi.type} />
+    </PressableChart>
+  )
+}
+
+export function InventoryChart({ dashboard, kpi, ...chartProps }) {
+  const { t } = useTranslation('dashboards')
+  const items = useChartItems(dashboard.chart.rows, kpi.key)
+  return (
+    <PressableChart {...chartProps}>
+      <DonutChart items={items} caption={t('atCost')} otherLabel={t('others')} />
+    </PressableChart>
+  )
+}
+
+export function AgingChart({ dashboard, label, onPress }) {
+  const { t } = useTranslation('dashboards')
+  const series = Object.entries(DEBT_COLORS)
+  const groups = dashboard.chart.rows.map((row) => ({
+    label: t(`columns.${row.id}`),
+    bars: series.map(([key, color]) => ({ value: row[key], color })),
+  }))
+  return (
+    <>
+      <PressableChart label={label} onPress={onPress}>
+        <GroupedBars groups={groups} />
+      </PressableChart>
+      <ChartLegend items={series.map(([key, color]) => ({ label: t(`columns.${key}`), color }))} />
+    </>
+  )
+}
+
+export function RevenueWaterfallChart({ dashboard, label, onPress }) {
+  const { t } = useTranslation('dashboards')
+  const buildStep = (key, color, isTotal) => ({
+    label: t(`waterfall.${key}`),
+    value: Big(findKpi(dashboard, key).value)
+      .times(isTotal ? 1 : -1)
+      .toFixed(2),
+    color,
+    isTotal,
+  })
+  const steps = [
+    buildStep('grossRevenue', 'primaryMuted', true),
+    buildStep('discounts', 'brandAccent', false),
+    buildStep('returns', 'danger', false),
+    buildStep('netRevenue', 'primary', true),
+  ]
+  return <WaterfallChart steps={steps} label={label} onPress={onPress} />
+}

@@ -1,0 +1,56 @@
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { ListCard, ListRow } from '@/src/components/common'
+import { buildReportRoute } from '@/src/components/reports/reportRoutes'
+import { useFormat } from '@/src/context/SessionContext'
+import { INSIGHTS } from './insightDefinitions'
+
+const CHANGE_ICONS = {
+  up: { icon: 'trending-up', tone: 'success' },
+  down: { icon: 'trending-down', tone: 'danger' },
+}
+
+/** Each finding opens the report of its evidence. */
+export function InsightList({ insights, filters }) {
+  const { t } = useTranslation('dashboards')
+  const { formatMoney, formatPercent } = useFormat()
+  if (insights.length === 0) return null
+
+  function describeChange({ subject, amount, sharePercent }) {
+    const direction = amount.startsWith('-') ? 'down' : 'up'
+    const detailKey = Number(sharePercent) > 100 ? 'detailOverAll' : 'detail'
+    return {
+      ...CHANGE_ICONS[direction],
+      title: t(`insights.${direction}.title`, { subject }),
+      subtitle: t(`insights.${direction}.${detailKey}`, {
+        amount: formatMoney(amount.replace('-', '')),
+        share: formatPercent(sharePercent, 0),
+      }),
+    }
+  }
+
+  function describeFinding({ name, count, subject, amount }) {
+    const { icon, tone } = INSIGHTS[name]
+    const values = { count, subject, amount: amount && formatMoney(amount) }
+    return {
+      icon,
+      tone,
+      title: t(`insights.${name}.title`, values),
+      subtitle: t(`insights.${name}.detail`, values),
+    }
+  }
+
+  return (
+    <ListCard>
+      {insights.map((insight) => (
+        <ListRow
+          key={insight.name}
+          {...(INSIGHTS[insight.name].isChange
+            ? describeChange(insight)
+            : describeFinding(insight))}
+          onPress={() => router.push(buildReportRoute(insight.name, filters))}
+        />
+      ))}
+    </ListCard>
+  )
+}

@@ -1,0 +1,17 @@
+import { useState } from 'react'
+import { useDashboardRange } from '@/src/components/dashboards/useDashboardRange'
+import { useFormat, useSession } from '@/src/context/SessionContext'
+import { resolveDateRange } from '@/src/utils/dateRange'
+
+/** Like `useDateRange`, but not remembered. It starts on the given dates, or else on Home's. */
+export function useReportRange({ from, to }) {
+  const { fiscalStartMonth } = useSession().business
+  const today = useFormat().getToday()
+  const homeRange = useDashboardRange()
+  const isHomeRange = !from || !to || (from === homeRange.from && to === homeRange.to)
+  const [selection, selectRange] = useState(
+    isHomeRange ? homeRange : { preset: 'custom', from, to },
+  )
+  const range = resolveDateRange(selection, { today, fiscalStartMonth })
+  return { preset: selection.preset, ...range, selectRange }
+}
