@@ -11,11 +11,6 @@ from tillstead.events.models import CatalogChange, CatalogEntity
 
 EVENT_CHANNEL = "tillstead_events"
 NOTIFY_STATEMENT = text("SELECT pg_notify(:channel, :payload)")
-INSERT_CHANGES = build_insert(CatalogChange, ("business_id", "entity", "entity_id"))
-STORE_CHANGES = INSERT_CHANGES.on_conflict_do_update(
-    index_elements=["business_id", "entity", "entity_id"],
-    set_={"revision": INSERT_CHANGES.excluded.revision},
-)
 
 
 class LiveEvent(BaseModel):
@@ -51,5 +46,10 @@ def publish_catalog_changes(
     acquire_advisory_lock(session, f"catalog:{business_id}")
     shared_values = {"business_id": business_id, "entity": entity}
     rows = [{**shared_values, "entity_id": entity_id} for entity_id in dict.fromkeys(entity_ids)]
-    execute_with_rows(session, STORE_CHANGES, rows)
+    key_names = ("business_id", "entity", "entity_id")
+    insert = build_insert(CatalogChange, key_names)
+    upsert = insert.on_conflict_do_update(
+        index_elements=key_names, set_={"revision": insert.excluded.revision}
+    )
+    execute_with_rows(session, upsert, rows)
     publish_events(session, LiveEvent(business_id=business_id, entity=entity))
