@@ -73,7 +73,7 @@ export function CartesianChart({
   const isBanded = layout !== 'continuous'
   const right = isBanded ? width : width - RIGHT_MARGIN
   const { getX, getIndex, step } = createIndexScale(points.length, [left, right], { isBanded })
-  const { selectedIndex, containerProps, pressableProps } = usePointSelection(getIndex)
+  const { selectedIndex, containerProps, pressableProps } = usePointSelection(getIndex, onPress)
   const selectedPoint = points[selectedIndex]
   const plot = { getX, step, scales: axes.map(({ scale }) => scale), bottom, selectedIndex }
   const pointLabels =
@@ -93,7 +93,6 @@ export function CartesianChart({
       <Pressable
         role={onPress ? 'button' : 'img'}
         aria-label={label}
-        onPress={onPress}
         style={({ pressed }) => pressed && onPress && !selectedPoint && styles.pressed}
         {...pressableProps}
       >

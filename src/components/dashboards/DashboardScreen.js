@@ -18,14 +18,14 @@ import { useFormat, useSession } from '@/src/context/SessionContext'
 import { useDisclosure } from '@/src/hooks/useDisclosure'
 import { usePosFilter } from '@/src/hooks/usePosFilter'
 import { useStoredState } from '@/src/hooks/useStoredState'
-import { DEFAULT_DASHBOARD_NAME } from './dashboardDefinitions'
+import { DASHBOARDS, DEFAULT_DASHBOARD_NAME } from './dashboardDefinitions'
 import { DashboardSelector } from './DashboardSelector'
 import { DashboardSkeleton } from './DashboardSkeleton'
 import { EmptyPeriod } from './EmptyPeriod'
 import { FirstSteps } from './FirstSteps'
 import { HeroCard } from './HeroCard'
 import { InsightList } from './InsightList'
-import { KpiCards } from './KpiCards'
+import { KpiCardRow, TrendCard } from './KpiCards'
 import { RankingCard } from './RankingCard'
 import { useDashboardRange } from './useDashboardRange'
 
@@ -77,6 +77,7 @@ export function DashboardScreen() {
 
 function DashboardBody({ dashboard, range, filters }) {
   if (dashboard.setup) return <FirstSteps setup={dashboard.setup} />
+  const { trendKey } = DASHBOARDS[dashboard.name]
   const openReport = () => router.push(buildReportRoute(dashboard.name, filters))
   return (
     <>
@@ -85,8 +86,9 @@ function DashboardBody({ dashboard, range, filters }) {
       ) : (
         <HeroCard dashboard={dashboard} onOpenReport={openReport} />
       )}
-      <KpiCards dashboard={dashboard} posId={filters.posId} />
+      <KpiCardRow dashboard={dashboard} posId={filters.posId} />
       <InsightList insights={dashboard.insights} filters={filters} />
+      {trendKey && <TrendCard dashboard={dashboard} kpiKey={trendKey} />}
       <RankingCard dashboard={dashboard} />
     </>
   )

@@ -10,34 +10,25 @@ import { DASHBOARDS } from './dashboardDefinitions'
 import { calculateKpiChange, findKpi, getKpiColor } from './kpis'
 import { selectPoints, usePeriods } from './usePeriods'
 
-/** Two KPIs side by side. A third gets a row of its own, with its trend. */
-export function KpiCards({ dashboard, posId }) {
-  const kpis = DASHBOARDS[dashboard.name].cardKeys.map((key) => findKpi(dashboard, key))
+export function KpiCardRow({ dashboard, posId }) {
   return (
-    <>
-      <Row align="stretch">
-        {kpis
-          .slice(0, 2)
-          .map((kpi) =>
-            kpi.key === 'lowStockCount' ? (
-              <LowStockCard key={kpi.key} kpi={kpi} posId={posId} />
-            ) : (
-              <ComparedKpiCard key={kpi.key} kpi={kpi} />
-            ),
-          )}
-      </Row>
-      {kpis[2] && (
-        <Row>
-          <ComparedKpiCard kpi={kpis[2]} trailing={<Trend dashboard={dashboard} kpi={kpis[2]} />} />
-        </Row>
-      )}
-    </>
+    <Row align="stretch">
+      {DASHBOARDS[dashboard.name].cardKeys.map((key) => {
+        const Card = key === 'lowStockCount' ? LowStockCard : ComparedKpiCard
+        return <Card key={key} kpi={findKpi(dashboard, key)} posId={posId} />
+      })}
+    </Row>
   )
 }
 
-function Trend({ dashboard, kpi }) {
-  const points = selectPoints(usePeriods(dashboard), kpi.key)
-  return <Sparkline values={points.map((point) => point.value)} />
+/** A KPI in a row of its own, beside its course over the period. */
+export function TrendCard({ dashboard, kpiKey }) {
+  const values = selectPoints(usePeriods(dashboard), kpiKey).map((point) => point.value)
+  return (
+    <Row>
+      <ComparedKpiCard kpi={findKpi(dashboard, kpiKey)} trailing={<Sparkline values={values} />} />
+    </Row>
+  )
 }
 
 function ComparedKpiCard({ kpi, trailing }) {

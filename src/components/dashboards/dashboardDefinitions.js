@@ -11,8 +11,8 @@ export const TONES_BY_GROUP = {
 }
 
 /**
- * `heroKey` is the KPI above the chart, and `cardKeys` are the others. `ranking` describes the
- * list under them: the key of its title, and the kind of record that its rows open.
+ * `heroKey` is the KPI above the chart, `cardKeys` are those under it, and `trendKey` is shown with
+ * a sparkline. `ranking` gives the title of the last card, and the kind of record that its rows open.
  */
 export const DASHBOARDS = {
   'sales-overview': {
@@ -20,7 +20,8 @@ export const DASHBOARDS = {
     icon: 'stats-chart-outline',
     Chart: SalesChart,
     heroKey: 'netRevenue',
-    cardKeys: ['saleCount', 'averageSale', 'quantitySold'],
+    cardKeys: ['saleCount', 'averageSale'],
+    trendKey: 'quantitySold',
     ranking: { titleKey: 'revenueByStore', rowKind: 'pos' },
   },
   revenue: {
@@ -28,7 +29,8 @@ export const DASHBOARDS = {
     icon: 'cash-outline',
     Chart: RevenueWaterfallChart,
     heroKey: 'netRevenue',
-    cardKeys: ['discounts', 'returns', 'grossRevenue'],
+    cardKeys: ['discounts', 'returns'],
+    trendKey: 'grossRevenue',
     ranking: { titleKey: 'revenueByStore', rowKind: 'pos' },
   },
   'profit-margins': {
@@ -36,7 +38,8 @@ export const DASHBOARDS = {
     icon: 'pie-chart-outline',
     Chart: MarginChart,
     heroKey: 'grossProfit',
-    cardKeys: ['grossMarginPercent', 'cogs', 'netRevenue'],
+    cardKeys: ['grossMarginPercent', 'cogs'],
+    trendKey: 'netRevenue',
     ranking: { titleKey: 'profitByStore', rowKind: 'pos' },
   },
   'top-products': {

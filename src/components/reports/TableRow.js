@@ -32,7 +32,7 @@ function Heading({ column, sort, onSort }) {
   const color = isSorted ? 'primary' : 'textMuted'
   const style = [styles.heading, isNumericColumn(column) && styles.numericHeading]
   const label = (
-    <Text variant="label" color={color} numberOfLines={2} style={styles.label}>
+    <Text variant="label" color={color} align={isNumericColumn(column) ? 'right' : 'left'} numberOfLines={2} style={styles.label}>
       {column.label}
     </Text>
   )
@@ -62,6 +62,20 @@ export function TableHeader({ columns, scrollX, sort, onSort }) {
         renderCell={(column) => <Heading column={column} sort={sort} onSort={onSort} />}
       />
     </View>
+  )
+}
+
+/** Shows that more columns follow, until the table is scrolled to `maxScrollX`. */
+export function ScrollHint({ scrollX, maxScrollX }) {
+  const opacity = scrollX.interpolate({
+    inputRange: [maxScrollX - spacing.xl, maxScrollX],
+    outputRange: [1, 0],
+    extrapolate: 'clamp',
+  })
+  return (
+    <Animated.View style={[useStyles().scrollHint, { opacity }]}>
+      <Icon name="chevron-forward" size={14} color="primary" />
+    </Animated.View>
   )
 }
 
@@ -115,4 +129,12 @@ const useStyles = createStylesHook((colors) => ({
   },
   numericHeading: { flexDirection: 'row-reverse' },
   label: { flexShrink: 1 },
+  scrollHint: {
+    position: 'absolute',
+    right: 0,
+    height: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+    backgroundColor: colors.primarySoft,
+  },
 }))

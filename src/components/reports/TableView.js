@@ -15,7 +15,7 @@ import { useBottomInset } from '@/src/hooks/useBottomInset'
 import { useRefreshControl } from '@/src/hooks/useRefreshControl'
 import { createStylesHook, useColors } from '@/src/hooks/useTheme'
 import { layOutColumns } from './tableLayout'
-import { TableHeader, TableRow } from './TableRow'
+import { ScrollHint, TableHeader, TableRow } from './TableRow'
 import { TableSkeleton } from './TableSkeleton'
 
 // After a change of order, the list must not follow the row that was at the top.
@@ -139,6 +139,7 @@ function TableGrid({
             renderRow(totals, { isStrong: true, style: styles.totals })}
         </View>
       </Animated.ScrollView>
+      {width > viewportWidth && <ScrollHint scrollX={scrollX} maxScrollX={width - viewportWidth} />}
     </View>
   )
 }

@@ -14,9 +14,13 @@ export function isNumericColumn(column) {
 
 function estimateColumnWidth(column, texts, fontScale) {
   const characterCount = texts.reduce((count, text) => Math.max(count, text.length), 0)
+  // A heading of two words may take a line for each.
+  const words = column.label.split(' ')
+  const headingLength =
+    words.length === 2 ? Math.max(...words.map((word) => word.length)) : column.label.length
   const contentWidth = Math.max(
     characterCount * CELL_CHARACTER_WIDTH,
-    column.label.length * HEADING_CHARACTER_WIDTH + SORT_ICON_WIDTH,
+    headingLength * HEADING_CHARACTER_WIDTH + SORT_ICON_WIDTH,
   )
   const width = Math.ceil(contentWidth * fontScale) + 2 * CELL_PADDING
   // Text may wrap, but a figure must stay whole.
