@@ -42,7 +42,7 @@ export function DateRangeSheet({ range, onClose }) {
   return (
     <Sheet title={t('dateRange.title')} onClose={onClose}>
       <ListCard>
-        {DATE_RANGE_PRESETS.map((preset) => (
+        {(range.presets ?? DATE_RANGE_PRESETS).map((preset) => (
           <OptionRow
             key={preset}
             option={{

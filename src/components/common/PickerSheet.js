@@ -14,7 +14,11 @@ import { Sheet } from './Sheet'
 const MAX_UNSEARCHED_OPTION_COUNT = 12
 
 /** `option` holds `label` and any other `ListRow` props. */
-export function OptionRow({ option: { value, label, searchText, ...row }, isSelected, onPress }) {
+export function OptionRow({
+  option: { value, label, keywords, searchText, ...row },
+  isSelected,
+  onPress,
+}) {
   const checkmark = isSelected ? <Icon name="checkmark-circle" size={22} color="primary" /> : null
   return (
     <ListRow
@@ -27,13 +31,16 @@ export function OptionRow({ option: { value, label, searchText, ...row }, isSele
   )
 }
 
-/** A single choice among `options`, each `{ value, label }`. A long list is searchable. */
+/**
+ * A single choice among `options`, each `{ value, label }`. A long list is searchable by `label`,
+ * `subtitle` and `keywords`.
+ */
 export function PickerSheet({ title, options, value, onSelect, onClose, footer }) {
   const records = useMemo(
     () =>
       options.map((option) => ({
         ...option,
-        searchText: normalizeSearchText(`${option.label} ${option.subtitle ?? ''}`),
+        searchText: normalizeSearchText([option.label, option.subtitle, option.keywords].join(' ')),
       })),
     [options],
   )
