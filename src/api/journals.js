@@ -7,8 +7,8 @@ export function useJournalEntries(filters, options) {
 }
 
 /** @returns {import('./types').ApiQuery<'JournalEntryResponse'>} */
-export function useJournalEntry(id) {
-  return useApiQuery('/journals/{id}', { path: { id }, entities: LEDGER_ENTITIES })
+export function useJournalEntry(id, options) {
+  return useApiQuery('/journals/{id}', { path: { id }, entities: LEDGER_ENTITIES, ...options })
 }
 
 export function usePostJournalEntry() {

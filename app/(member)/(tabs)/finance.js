@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/src/components/navigation/MoreScreen'
+export { FinanceScreen as default } from '@/src/components/finance/overview/FinanceScreen'

@@ -34,9 +34,9 @@ def test_tax_is_listed_by_rate_net_of_returns(admin):
     post_return(admin, post_purchase(admin, standard, "6", "5.00"))
     post_sale(admin, reduced, "20")
 
-    rows = get_statement(admin, "tax-summary")["rows"]
+    table = get_statement(admin, "tax-summary")
 
-    assert [list(row.values()) for row in rows] == [
+    assert [[row[column["key"]] for column in table["columns"]] for row in table["rows"]] == [
         ["20.00", "90.00", "18.00", "25.00", "5.00", "13.00"],
         ["5.50", "200.00", "11.00", "0.00", "0.00", "11.00"],
     ]

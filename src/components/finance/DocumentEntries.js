@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next'
 import { useJournalEntries } from '@/src/api/journals'
 import { Banner, ListCard, Section } from '@/src/components/common'
 import { useFormat, useSession } from '@/src/context/SessionContext'
-import { EntryRow } from './EntryRow'
+import { EntryRow } from './journal/EntryRow'
+import { getEntryKind } from './journal/entrySources'
 
 /** A document's journal entries. Renders nothing if it has none or the member may not see them. */
 export function DocumentEntries({ documentId }) {
@@ -24,7 +25,7 @@ export function DocumentEntries({ documentId }) {
             key={entry.id}
             entry={entry}
             icon="book-outline"
-            title={t('documentEntries.entry', { source: t(`codes:${entry.source}`) })}
+            title={getEntryKind(entry)}
             subtitle={`${formatDate(entry.date)} · ${entry.posName}`}
           />
         ))}

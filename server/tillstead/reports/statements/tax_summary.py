@@ -3,6 +3,8 @@
 from sqlalchemy import func, or_, select
 from sqlalchemy.orm import Session
 
+from tillstead.accounting.entries import load_account_ids
+from tillstead.accounting.models import AccountKey
 from tillstead.core.money import sum_amounts
 from tillstead.core.principal import Principal
 from tillstead.documents.totals_models import TaxTotal
@@ -28,8 +30,15 @@ COLUMNS = [RATE_COLUMN, *(Column(key=key, type=ValueType.MONEY) for key in AMOUN
 
 
 def build_tax_summary(session: Session, principal: Principal, filters: StatementQuery) -> Table:
-    if filters.group_by:
-        return build_net_tax_by_pos(session, principal, filters)
+    build_rates = build_net_tax_by_pos if filters.group_by else build_tax_by_rate
+    table = build_rates(session, principal, filters)
+    account_id = load_account_ids(session, principal.business_id)[AccountKey.TAX_PAYABLE]
+    for row in table.rows:
+        row["accountId"] = str(account_id)
+    return table
+
+
+def build_tax_by_rate(session: Session, principal: Principal, filters: StatementQuery) -> Table:
     sums = [func.sum(amount).label(key) for key, amount in AMOUNTS_BY_KEY.items()]
     query = (
         select(TaxTotal.tax_percent.label(RATE_COLUMN.key), *sums)

@@ -25,8 +25,8 @@ export function getEntryTitle({ memo, source }) {
   return i18n.t(source === 'opening' ? 'finance:entry.openingTitle' : `codes:${source}`)
 }
 
-/** Returns the `Badge` props of an entry that reverses another or has been reversed. */
-export function getReversalBadge({ reversedEntryId, reversalId }) {
-  if (reversalId) return { label: i18n.t('finance:entry.reversed'), tone: 'danger' }
-  return reversedEntryId ? { label: i18n.t('finance:entry.reversal'), tone: 'warning' } : null
+/** Such as "Sale entry" or "Reversal". */
+export function getEntryKind({ source, reversedEntryId }) {
+  if (reversedEntryId) return i18n.t('finance:entry.reversal')
+  return i18n.t('finance:entry.kind', { source: i18n.t(`codes:${source}`) })
 }

@@ -1,0 +1,1 @@
+export { LedgerScreen as default } from '@/src/components/finance/accounts/LedgerScreen'

@@ -1,0 +1,1 @@
+export { OpeningScreen as default } from '@/src/components/finance/mode/OpeningScreen'

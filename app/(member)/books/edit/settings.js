@@ -1,0 +1,1 @@
+export { BookSettingsScreen as default } from '@/src/components/finance/mode/BookSettingsScreen'

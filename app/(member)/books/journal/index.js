@@ -1,0 +1,1 @@
+export { JournalScreen as default } from '@/src/components/finance/journal/JournalScreen'
