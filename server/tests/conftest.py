@@ -3,10 +3,16 @@
 import pytest
 import time_machine
 from fastapi.testclient import TestClient
+from pydantic import SecretStr
+from sqlalchemy import delete
 
 from tests.support.client import ApiClient
 from tests.support.database import configure_test_environment, create_migrated_database
 from tests.support.factories import register_business
+from tests.support.smtp import run_smtp_server
+from tillstead.core.database import begin_transaction
+from tillstead.core.settings import get_settings
+from tillstead.mail.models import QueuedMail
 
 
 def pytest_configure():
@@ -42,3 +48,30 @@ def admin(http):
 @pytest.fixture
 def other_admin(http):
     return register_business(http)
+
+
+@pytest.fixture
+def override_settings(monkeypatch):
+    def assign_settings(**values):
+        for name, value in values.items():
+            monkeypatch.setattr(get_settings(), name, value)
+
+    return assign_settings
+
+
+@pytest.fixture
+def smtp_server(http, override_settings):
+    """Configure mail delivery to a fake server. The outbox is shared, so it is emptied first."""
+    with begin_transaction() as session:
+        session.execute(delete(QueuedMail))
+    with run_smtp_server() as server:
+        host, port = server.server_address
+        override_settings(
+            smtp_host=host,
+            smtp_port=port,
+            smtp_security="none",
+            smtp_username="mailer",
+            smtp_password=SecretStr("smtp-password"),
+            smtp_from="books@example.com",
+        )
+        yield server

@@ -13,6 +13,7 @@ from tillstead.catalog.routers import changes, price_overrides, products, tax_ra
 from tillstead.contacts import router as contacts
 from tillstead.core import router as health
 from tillstead.core.error_handlers import ErrorResponse, register_error_handlers
+from tillstead.core.request_limits import RequestLimitMiddleware
 from tillstead.core.settings import get_settings
 from tillstead.dashboards import router as dashboards
 from tillstead.documents import router as documents
@@ -46,6 +47,7 @@ app = FastAPI(
     redoc_url=None,
 )
 register_error_handlers(app)
+app.add_middleware(RequestLimitMiddleware)
 app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=3)
 app.add_middleware(
     CORSMiddleware,

@@ -4,6 +4,7 @@ from functools import cache
 from typing import Annotated, Any
 from uuid import UUID
 
+import psycopg
 from anyio import Semaphore
 from fastapi import Depends, Request
 from fastapi.concurrency import contextmanager_in_threadpool
@@ -12,10 +13,12 @@ from sqlalchemy import (
     URL,
     ColumnElement,
     Engine,
+    ExceptionContext,
     SQLColumnExpression,
     Uuid,
     any_,
     create_engine,
+    event,
     literal,
     make_url,
     text,
@@ -30,6 +33,14 @@ SHARED_LOCK = text("SELECT pg_advisory_xact_lock_shared(hashtextextended(:key, 0
 
 def get_database_url() -> URL:
     return make_url(str(get_settings().database_url)).set(drivername="postgresql+psycopg")
+
+
+@event.listens_for(Engine, "handle_error")
+def remove_error_detail(context: ExceptionContext) -> None:
+    """Keep PostgreSQL's DETAIL line out of logs: it lists a failing row's hash or coordinates."""
+    error, wrapper = context.original_exception, context.sqlalchemy_exception
+    if wrapper and isinstance(error, psycopg.Error) and error.diag.message_detail:
+        error.args = wrapper.args = (error.diag.message_primary,)
 
 
 @cache

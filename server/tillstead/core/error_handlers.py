@@ -12,6 +12,8 @@ from starlette.exceptions import HTTPException
 from tillstead.core.errors import AppError
 from tillstead.core.schemas import ResponseModel
 
+MAX_REPORTED_ERROR_COUNT = 50
+
 logger = logging.getLogger(__name__)
 
 
@@ -38,7 +40,7 @@ def register_error_handlers(app: FastAPI) -> None:
         # The input values are omitted because they can contain a password.
         errors = [
             {"field": ".".join(map(str, item["loc"][1:])), "message": item["msg"]}
-            for item in error.errors()
+            for item in error.errors()[:MAX_REPORTED_ERROR_COUNT]
         ]
         field = errors[0]["field"]
         message = f"{field or 'request'}: {errors[0]['message']}"
@@ -56,3 +58,8 @@ def register_error_handlers(app: FastAPI) -> None:
         if isinstance(error.orig, QueryCanceled):
             return build_error_response(503, "statement_timeout", "the database query timed out")
         return build_error_response(503, "database_unavailable", "the database is unavailable")
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_: Request, __: Exception) -> JSONResponse:
+        # Starlette raises the exception again after this response, and uvicorn logs it.
+        return build_error_response(500, "server_error", "an unexpected error occurred")

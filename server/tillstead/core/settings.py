@@ -1,8 +1,10 @@
 from functools import cache
 from typing import Annotated, Literal, Self
 
-from pydantic import EmailStr, Field, PostgresDsn, SecretStr, model_validator
+from pydantic import EmailStr, Field, PostgresDsn, SecretStr, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_DISTINCT_KEY_CHARACTERS = 8
 
 
 class Settings(BaseSettings):
@@ -36,6 +38,13 @@ class Settings(BaseSettings):
     @property
     def is_mail_configured(self) -> bool:
         return self.smtp_host is not None
+
+    @field_validator("secret_key")
+    @classmethod
+    def reject_repetitive_key(cls, key: SecretStr) -> SecretStr:
+        if len(set(key.get_secret_value())) < MIN_DISTINCT_KEY_CHARACTERS:
+            raise ValueError("SECRET_KEY must be random; generate it with `openssl rand -hex 32`")
+        return key
 
     @model_validator(mode="after")
     def require_mail_sender(self) -> Self:
