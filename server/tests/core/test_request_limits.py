@@ -5,7 +5,7 @@ from fastapi.responses import PlainTextResponse
 from fastapi.testclient import TestClient
 
 from tests.support.client import ApiClient, get_error
-from tillstead.core.request_limits import measure_json_depth
+from tillstead.core.request_limits import RequestLimitMiddleware, measure_json_depth
 
 MEBIBYTE = 1024 * 1024
 TOO_LARGE = (413, "body_too_large", None)

@@ -16,7 +16,9 @@ from tillstead.pos.units import list_pos_units
 
 
 def authenticate_member(session: Session, body: LoginRequest) -> Member:
-    member = session.scalar(select(Member).where(Member.email == body.email))
+    # The lock makes a concurrent password change wait, so that it also revokes this new session.
+    query = select(Member).where(Member.email == body.email).with_for_update(read=True)
+    member = session.scalar(query)
     is_password_valid = verify_password(body.password, member.password_hash if member else None)
     if member is None or not is_password_valid:
         raise UnauthorizedError("invalid_credentials", "email or password is incorrect")

@@ -2,7 +2,7 @@ import asyncio
 import logging
 from datetime import timedelta
 
-from aiosmtplib import SMTPException
+from aiosmtplib import SMTPException, SMTPRecipientsRefused
 from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
 from fastapi_mail.errors import ConnectionErrors
 from sqlalchemy import delete, select
@@ -15,6 +15,7 @@ from tillstead.mail.models import QueuedMail
 SMTP_COMMAND_TIMEOUT_SECONDS = 10
 # Exceeds the longest SMTP exchange, so a mail is never retried while it is still being sent.
 RETRY_DELAY = timedelta(minutes=3)
+MIN_PERMANENT_FAILURE_CODE = 500
 
 logger = logging.getLogger(__name__)
 
@@ -59,8 +60,13 @@ def claim_next_mail() -> QueuedMail | None:
         return mail
 
 
+def is_recipient_rejected(error: SMTPException) -> bool:
+    refusals = error.recipients if isinstance(error, SMTPRecipientsRefused) else []
+    return any(refusal.code >= MIN_PERMANENT_FAILURE_CODE for refusal in refusals)
+
+
 def send_queued_mail() -> None:
-    """Send and delete each due mail. A failed mail is retried until it expires."""
+    """Send and delete each due mail. Any failure but a rejected recipient is retried."""
     if not get_settings().is_mail_configured:
         return
     while mail := claim_next_mail():
@@ -73,6 +79,7 @@ def send_queued_mail() -> None:
         except SMTPException as error:
             # The error's text can contain the recipient.
             logger.warning("SMTP delivery failed for mail_id=%s: %s", mail.id, type(error).__name__)
-        else:
-            with begin_transaction() as session:
-                session.execute(delete(QueuedMail).where(QueuedMail.id == mail.id))
+            if not is_recipient_rejected(error):
+                continue
+        with begin_transaction() as session:
+            session.execute(delete(QueuedMail).where(QueuedMail.id == mail.id))

@@ -16,6 +16,8 @@ from tillstead.members.models import Member, PayType
 from tillstead.members.schemas import MemberUpdate
 from tillstead.pos.units import list_pos_units
 
+DEFAULT_PRICE_OVERRIDE_ROLES = (Role.ADMIN, Role.MANAGER)
+
 
 def create_member(
     session: Session,
@@ -36,7 +38,7 @@ def create_member(
         role=role,
         pos_ids=pos_ids,
         track_location=role is Role.AGENT,
-        can_override_price=role in (Role.ADMIN, Role.MANAGER),
+        can_override_price=role in DEFAULT_PRICE_OVERRIDE_ROLES,
     )
     session.add(member)
     with reject_duplicates({"uq_members_email": "email"}):
@@ -71,6 +73,8 @@ def update_member(
         message = f"member_id={member.id} has deleted the account and cannot be reactivated"
         raise ConflictError("account_deleted", message, field="active")
     with audit_changes(session, principal, member):
+        if body.role and body.role is not member.role:
+            member.can_override_price = body.role in DEFAULT_PRICE_OVERRIDE_ROLES
         assign_fields(member, body)
         member.pos_ids = resolve_pos_ids(session, principal, member.role, member.pos_ids)
         if member.pay_type is not PayType.NONE and member.pay_start_date is None:

@@ -6,8 +6,10 @@ from fastapi import APIRouter, Query
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from tillstead.auth.account import revoke_credentials
 from tillstead.auth.dependencies import AdminPrincipal, AnyPrincipal, ManagerPrincipal
 from tillstead.catalog.price_overrides import publish_price_list_change
+from tillstead.core.accents import strip_accents
 from tillstead.core.database import RequestSession
 from tillstead.core.money import ZERO
 from tillstead.core.pagination import Page, build_search_filter, fetch_page
@@ -36,9 +38,10 @@ def serialize_members(
 def list_members(
     session: RequestSession, principal: ManagerPrincipal, filters: Annotated[MemberQuery, Query()]
 ) -> Page[MemberResponse]:
+    search_columns = (Member.display_name, strip_accents(Member.display_name), Member.email)
     query = select(Member).where(
         visibility.build_member_filter(principal),
-        build_search_filter(filters.search, Member.display_name, Member.email),
+        build_search_filter(filters.search, *search_columns),
     )
     if filters.role:
         query = query.where(Member.role == filters.role)
@@ -66,6 +69,9 @@ def update_member(
     apply_member_change(session, member)
     if body.model_fields_set & {"role", "pos_ids"}:
         publish_price_list_change(session, member.business_id, member.id)
+    if not member.active:
+        # Otherwise a reactivation would make the token on a lost phone valid again.
+        revoke_credentials(session, member.id, kept_session_id=None)
     return serialize_members(session, principal, [member])[0]
 
 
