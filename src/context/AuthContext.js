@@ -12,7 +12,9 @@ export function AuthProvider({ children }) {
   const { isLoading, token, session } = state
 
   useEffect(() => {
-    tokenStore.getToken().then((storedToken) => {
+    // Android's keystore can fail to decrypt the token. Signing in again replaces it.
+    const tokenPromise = tokenStore.getToken().catch(() => null)
+    tokenPromise.then((storedToken) => {
       // The iOS keychain outlives an uninstall, so a token alone is not a session.
       const storedSession = readStoredSession(keyValueStore)
       setState(storedToken && storedSession ? { token: storedToken, session: storedSession } : {})

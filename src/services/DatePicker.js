@@ -24,6 +24,8 @@ function AndroidDialog({ mode, value, minimumDate, maximumDate, onSelect, onClos
       maximumDate,
       onValueChange: (_, selectedValue) => onSelect(selectedValue),
       onDismiss: onClose,
+      // Otherwise the picker stays mounted without a dialog, and its field cannot open it again.
+      onError: onClose,
     }),
   )
   useEffect(() => {
