@@ -52,7 +52,10 @@ test('rejects with the status, code and details of a refusal', async () => {
 test('reports the error page of a proxy as a transient server error', async () => {
   const api = createClient(async () => new Response('<h1>Bad Gateway</h1>', { status: 502 }))
 
-  await expect(api.get('/health')).rejects.toMatchObject({ code: 'server_error', isTransient: true })
+  await expect(api.get('/health')).rejects.toMatchObject({
+    code: 'server_error',
+    isTransient: true,
+  })
 })
 
 test('reports a failed connection as a network error', async () => {

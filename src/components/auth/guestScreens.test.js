@@ -33,7 +33,12 @@ describe('sign-in', () => {
 
   test.each([
     [401, 'invalid_credentials', {}, 'That email and password don’t match.'],
-    [429, 'rate_limited', { retryAfterSeconds: 841 }, 'Too many attempts. Try again in 15 minutes.'],
+    [
+      429,
+      'rate_limited',
+      { retryAfterSeconds: 841 },
+      'Too many attempts. Try again in 15 minutes.',
+    ],
     [429, 'rate_limited', { retryAfterSeconds: 5 }, 'Too many attempts. Try again in 1 minute.'],
   ])('explains %d %s %j and keeps the input', async (status, code, details, expectedMessage) => {
     const { api } = await renderGuestScreen('/sign-in')
@@ -54,7 +59,8 @@ describe('sign-in', () => {
   })
 
   test('explains a timeout and keeps the input', async () => {
-    const fetch = ({ signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject))
+    const fetch = ({ signal }) =>
+      new Promise((_, reject) => signal.addEventListener('abort', reject))
     await renderGuestScreen('/sign-in', { fetch })
 
     await submitCredentials()
