@@ -1,5 +1,7 @@
 import { registerRootComponent } from 'expo'
 import { AppRoot } from '@/src/AppRoot'
+import { registerLocationTask } from '@/src/tracking/locationTask'
 import { browserServices } from './browserServices'
 
+registerLocationTask(browserServices)
 registerRootComponent(() => <AppRoot services={browserServices} />)

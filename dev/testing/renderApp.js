@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { renderRouter } from 'expo-router/testing-library'
 import { ServicesContext } from '@/src/context/ServicesContext'
+import { registerLocationTask } from '@/src/tracking/locationTask'
 import { createFakeApi } from '../fake-api/createFakeApi'
 import { createFakeServices } from '../services/fakeServices'
 import { buildLoginEntries } from '../services/storedLogin'
@@ -35,6 +36,7 @@ export async function renderApp(url, { role = 'admin', arrange, ...serviceOverri
       ? api.fetch(request)
       : Promise.reject(new TypeError('Network request failed'))
   const services = createFakeServices({ fetch, ...serviceOverrides })
+  registerLocationTask(services)
   arrange?.({ api, services })
   if (role) signIn(api, services, role)
 

@@ -1,4 +1,5 @@
-import { useApiList, useApiMutation, useApiQuery } from './queries'
+import { useSession } from '@/src/context/SessionContext'
+import { useApiList, useApiMutation, useApiQuery, useCompleteApiList } from './queries'
 
 // A member's balance changes with compensation, and with the commission on documents.
 const entities = ['member', 'compensation', 'document']
@@ -17,6 +18,16 @@ export function useAgents(options) {
 /** @returns {import('./types').ApiQuery<'MemberResponse'>} */
 export function useMember(id) {
   return useApiQuery('/members/{id}', { path: { id }, entities })
+}
+
+export function useAllMembers(filters) {
+  return useCompleteApiList('/members', { query: filters, entities })
+}
+
+/** @returns {import('./types').ApiQuery<'MemberResponse'>} */
+export function useOwnMember() {
+  const { id } = useSession().member
+  return useApiQuery('/members/{id}', { path: { id }, entities, isPersisted: true })
 }
 
 export function useUpdateMember(id) {

@@ -7,6 +7,8 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 import { useApi } from '@/src/context/AuthContext'
 
+export const MAX_PAGE_SIZE = 500
+
 export function invalidateEntities(queryClient, entities) {
   return queryClient.invalidateQueries({
     predicate: (query) => entities.some((entity) => query.meta?.entities.includes(entity)),
@@ -47,6 +49,33 @@ const selectTable = ({ pages }) => ({ ...pages[0], rows: pages.flatMap((page) =>
 /** A paged list. `data` is the items of the loaded pages. */
 export function useApiList(route, options) {
   return useApiPages(route, { select: selectItems, ...options })
+}
+
+/** A list that is needed whole, such as for a total. `data` is the items of all its pages. */
+export function useCompleteApiList(route, { query, entities }) {
+  const api = useApi()
+  async function fetchItems(cursor) {
+    const page = await api.get(route, { query: { ...query, limit: MAX_PAGE_SIZE, cursor } })
+    return page.nextCursor ? [...page.items, ...(await fetchItems(page.nextCursor))] : page.items
+  }
+  return useQuery({
+    queryKey: [route, { query }, 'complete'],
+    queryFn: () => fetchItems(),
+    ...describeQuery(entities),
+  })
+}
+
+/** Presents `queries` as one. Its `data` is the array of theirs, once all of them have data. */
+export function combineQueries(queries) {
+  const results = queries.map((query) => query.data)
+  const error = queries.find((query) => query.isError)?.error
+  return {
+    data: results.includes(undefined) ? undefined : results,
+    error,
+    isError: Boolean(error),
+    isPaused: queries.some((query) => query.isPaused),
+    refetch: () => Promise.all(queries.map((query) => query.refetch())),
+  }
 }
 
 /** A paged report. `data` is the table with the rows of the loaded pages. */

@@ -22,7 +22,6 @@ const ROLES_BY_ROUTE = {
   '(tabs)': ALL_ROLES,
   account: ALL_ROLES,
   sync: ALL_ROLES,
-  work: ALL_ROLES,
   sale: SELLERS,
   documents: SELLERS,
   contacts: SELLERS,
@@ -34,12 +33,18 @@ const ROLES_BY_ROUTE = {
   books: MANAGERS,
   'books/edit': ADMINS,
   staff: MANAGERS,
+  work: MANAGERS,
   export: MANAGERS,
 }
 
 /** @param {'administer' | 'manage' | 'sell'} permission */
 export function hasPermission(role, permission) {
   return ROLES_BY_PERMISSION[permission].includes(role)
+}
+
+/** Whether `viewer` may change the attendance and pay of a `member` whom they can see. */
+export function canSupervise(viewer, member) {
+  return hasPermission(viewer.role, viewer.id === member.id ? 'administer' : 'manage')
 }
 
 export function canOpenTab(role, tabName) {

@@ -1,4 +1,5 @@
 import { ApiError } from '@/src/api/ApiError'
+import { waitWithTimeout } from '@/src/utils/promises'
 import { OUTBOX_KINDS } from './outboxKinds'
 
 export const OUTBOX_KEY = 'outbox'
@@ -7,14 +8,9 @@ const MAX_WAIT_MS = 5000
 // An outage gives no reply or 502 to 504. An item that keeps getting 500 would block the queue.
 const MAX_SERVER_ERROR_COUNT = 3
 
-/** Waits for `promise`, but for at most `MAX_WAIT_MS`. */
-function waitWithTimeout(promise) {
-  let timeoutId
-  const timeout = new Promise((resolve) => {
-    timeoutId = setTimeout(resolve, MAX_WAIT_MS)
-  })
-  return Promise.race([promise, timeout]).finally(() => clearTimeout(timeoutId))
-}
+// The screens and the background location task each have an outbox over the member's storage.
+// Sharing the last flush keeps them from sending the same item concurrently.
+const lastFlushesByStorage = new WeakMap()
 
 function recordFailure(item, { status, code, details, isTransient }) {
   const serverErrorCount = (item.serverErrorCount ?? 0) + Number(status === 500)
@@ -33,8 +29,6 @@ function recordFailure(item, { status, code, details, isTransient }) {
  * is its id.
  */
 export function createOutbox({ api, storage, onSynced }) {
-  let lastFlush = Promise.resolve()
-
   const listItems = () => storage.read(OUTBOX_KEY) ?? []
   const findItem = (id) => listItems().find((item) => item.id === id)
 
@@ -74,15 +68,17 @@ export function createOutbox({ api, storage, onSynced }) {
       }
       // Screens show the item until the refetched data includes it. A refetch pauses for as long as
       // the phone is offline, so the wait needs a timeout.
-      await waitWithTimeout(onSynced?.(entities))
+      await waitWithTimeout(onSynced?.(entities), MAX_WAIT_MS)
       replaceItem(item, [])
     }
   }
 
   /** Sends the waiting items in order, and stops at the first that gets no answer. */
   function flush() {
-    lastFlush = lastFlush.then(sendItems, sendItems)
-    return lastFlush
+    const lastFlush = lastFlushesByStorage.get(storage) ?? Promise.resolve()
+    const nextFlush = lastFlush.then(sendItems, sendItems)
+    lastFlushesByStorage.set(storage, nextFlush)
+    return nextFlush
   }
 
   /**
@@ -91,7 +87,7 @@ export function createOutbox({ api, storage, onSynced }) {
    * show, and leaves the outbox.
    */
   async function sendNow(id) {
-    await waitWithTimeout(flush())
+    await waitWithTimeout(flush(), MAX_WAIT_MS)
     const item = findItem(id)
     if (!item?.error) return { isSynced: !item }
     discard(id)

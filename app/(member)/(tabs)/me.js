@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/src/components/navigation/MoreScreen'
+export { MeScreen as default } from '@/src/components/attendance/MeScreen'

@@ -5,6 +5,7 @@ import { useAuth } from '@/src/context/AuthContext'
 import { CacheProvider } from '@/src/context/CacheContext'
 import { OutboxProvider } from '@/src/context/OutboxContext'
 import { SessionProvider } from '@/src/context/SessionContext'
+import { ShiftProvider } from '@/src/context/ShiftContext'
 import { getAccessKey } from '@/src/offline/storage'
 import { useLiveUpdates } from '@/src/realtime/useLiveUpdates'
 import { HomeRedirect } from './HomeRedirect'
@@ -22,7 +23,9 @@ export function MemberLayout() {
       <SessionProvider session={session}>
         <OutboxProvider>
           <BackgroundSync />
-          <Stack screenOptions={{ headerShown: false }} screenLayout={guardScreen} />
+          <ShiftProvider>
+            <Stack screenOptions={{ headerShown: false }} screenLayout={guardScreen} />
+          </ShiftProvider>
         </OutboxProvider>
       </SessionProvider>
     </CacheProvider>

@@ -13,6 +13,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { FeedbackHost } from '@/src/components/common'
 import { AuthProvider, useAuth } from '@/src/context/AuthContext'
 import { FeedbackProvider } from '@/src/context/FeedbackContext'
+import { useServices } from '@/src/context/ServicesContext'
 import { useColors } from '@/src/hooks/useTheme'
 import { i18n } from '@/src/locales/i18n'
 
@@ -47,11 +48,16 @@ export function RootLayout() {
 
 function RootStack() {
   const { isLoading, session } = useAuth()
+  const { location } = useServices()
   const [areFontsLoaded, fontError] = useFonts(FONTS)
   const isReady = !isLoading && (areFontsLoaded || Boolean(fontError))
   useEffect(() => {
     if (isReady) SplashScreen.hide()
   }, [isReady])
+  useEffect(() => {
+    if (!isLoading && !session) location.stopUpdates()
+  }, [isLoading, location, session])
+
   if (!isReady) return null
 
   return (

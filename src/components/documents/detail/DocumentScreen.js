@@ -7,6 +7,7 @@ import {
   Header,
   HeaderAction,
   MenuSheet,
+  PendingScreen,
   RefreshErrorBanner,
   Row,
   Screen,
@@ -16,7 +17,6 @@ import { DocumentEntries } from '@/src/components/finance/DocumentEntries'
 import { ReceiptActions } from '@/src/components/sales/ReceiptActions'
 import { spacing } from '@/src/config/theme'
 import { useDisclosure } from '@/src/hooks/useDisclosure'
-import { PendingScreen } from '../PendingScreen'
 import { CancelSheet } from './CancelSheet'
 import { DocumentHistory, DocumentNote, RelatedDocuments } from './DocumentHistory'
 import { DocumentLines } from './DocumentLines'

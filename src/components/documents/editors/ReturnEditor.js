@@ -1,7 +1,7 @@
 import { Big } from 'big.js'
 import { useTranslation } from 'react-i18next'
 import { useDocument } from '@/src/api/documents'
-import { Card, DetailRow, ListCard, ListRow, Text } from '@/src/components/common'
+import { Card, DetailRow, ListCard, ListRow, PendingScreen, Text } from '@/src/components/common'
 import { useFormat } from '@/src/context/SessionContext'
 import { describeBalance, useDocumentContact } from '../balances'
 import { getDocumentTitle } from '../documentLabels'
@@ -16,7 +16,6 @@ import {
   readSettlementTenders,
 } from '../editing/tenders'
 import { useDraftForm } from '../editing/useDraftForm'
-import { PendingScreen } from '../PendingScreen'
 import { calculateRefund } from './refunds'
 import { ReturnLines } from './ReturnLines'
 
