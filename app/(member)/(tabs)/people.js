@@ -1,1 +1,1 @@
-export { MoreScreen as default } from '@/src/components/navigation/MoreScreen'
+export { PeopleScreen as default } from '@/src/components/people/PeopleScreen'

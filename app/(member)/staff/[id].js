@@ -1,0 +1,1 @@
+export { StaffDetailScreen as default } from '@/src/components/people/StaffDetailScreen'

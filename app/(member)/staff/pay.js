@@ -1,0 +1,1 @@
+export { PayEntryScreen as default } from '@/src/components/pay/PayEntryScreen'

@@ -1,0 +1,54 @@
+import { useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+import { IconButton } from '@/src/components/common'
+import { radius, spacing } from '@/src/config/theme'
+import { useServices } from '@/src/context/ServicesContext'
+import { createStylesHook } from '@/src/hooks/useTheme'
+import { fitRegion, isInRegion } from '@/src/utils/geography'
+
+const NO_LINES = []
+
+/**
+ * A map that shows all `coordinates`, by default those of its pins. It moves only when one leaves
+ * the fitted region, so a new ping does not undo the user's zoom. `isPreview` ignores touches.
+ */
+export function FittedMap({
+  pins,
+  lines = NO_LINES,
+  coordinates = pins.map((pin) => pin.coordinate),
+  isPreview,
+  style,
+}) {
+  const { t } = useTranslation('tracking')
+  const styles = useStyles()
+  const { map } = useServices()
+  const [region, setRegion] = useState(() => fitRegion(coordinates))
+  const fitMap = () => setRegion(fitRegion(coordinates))
+  if (!coordinates.every((coordinate) => isInRegion(coordinate, region))) fitMap()
+
+  return (
+    <View aria-hidden={isPreview} style={[styles.map, isPreview && styles.preview, style]}>
+      <map.MapView region={region} pins={pins} lines={lines} />
+      {!isPreview && (
+        <View style={styles.fitButton}>
+          <IconButton icon="scan-outline" size={20} label={t('map.fit')} onPress={fitMap} />
+        </View>
+      )}
+    </View>
+  )
+}
+
+const useStyles = createStylesHook((colors) => ({
+  map: { borderBottomWidth: 1, borderColor: colors.border, backgroundColor: colors.neutralSoft },
+  preview: { pointerEvents: 'none' },
+  fitButton: {
+    position: 'absolute',
+    top: spacing.md,
+    right: spacing.lg,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.card,
+  },
+}))
