@@ -1,7 +1,7 @@
-import { MoreScreen } from '@/src/components/navigation/MoreScreen'
+import { StaffHomeScreen } from '@/src/components/attendance/StaffHomeScreen'
 import { useSession } from '@/src/context/SessionContext'
 import { DashboardScreen } from './DashboardScreen'
 
 export function HomeScreen() {
-  return useSession().can('manage') ? <DashboardScreen /> : <MoreScreen />
+  return useSession().can('manage') ? <DashboardScreen /> : <StaffHomeScreen />
 }
