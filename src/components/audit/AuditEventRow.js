@@ -7,7 +7,7 @@ import { listChanges } from './auditChanges'
 import { getEventAppearance } from './auditEntities'
 import { describeAction, getActorName } from './auditSentences'
 
-const SUMMARY_KEYS = ['total', 'amount', 'price', 'basePrice', 'role', 'entity', 'posId']
+const SUMMARY_KEYS = ['number', 'total', 'amount', 'price', 'basePrice', 'percent', 'role', 'entity']
 
 export function AuditEventRow({ event, onPress }) {
   const { t } = useTranslation('audit')

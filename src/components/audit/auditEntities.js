@@ -24,11 +24,11 @@ const DESTRUCTIVE_ACTIONS = ['delete', 'delete_account', 'cancel', 'reverse']
 
 /** Returns the `IconCircle` props of an event. */
 export function getEventAppearance({ entity, action, before, after }) {
+  const { type, status } = after ?? before ?? {}
   const { icon, tone } =
-    entity === 'document'
-      ? APPEARANCE_BY_TYPE[(after ?? before).type]
-      : (AUDIT_ENTITIES[entity] ?? UNKNOWN_ENTITY)
-  return { icon, tone: DESTRUCTIVE_ACTIONS.includes(action) ? 'danger' : tone }
+    entity === 'document' ? APPEARANCE_BY_TYPE[type] : (AUDIT_ENTITIES[entity] ?? UNKNOWN_ENTITY)
+  if (DESTRUCTIVE_ACTIONS.includes(action)) return { icon, tone: 'danger' }
+  return { icon, tone: status === 'draft' ? 'neutral' : tone }
 }
 
 export function getRecordRoute({ entity, entityId, action }) {

@@ -1,6 +1,6 @@
 import { i18n } from '@/src/locales/i18n'
 
-const NAME_KEYS = ['name', 'displayName', 'number', 'fileName']
+const NAME_KEYS = ['name', 'displayName', 'fileName']
 
 /** An event without a member was made by a background job. */
 export function getActorName({ memberId, names }) {

@@ -28,7 +28,7 @@ export function EntryDetails({ entry }) {
   return (
     <>
       <EntryNotice entry={entry} />
-      <HeroCard label={getEntryKind(entry)} value={formatMoney(entry.total)}>
+      <HeroCard label={getEntryKind(entry)} value={formatMoney(entry.total)} caption={t('entry.totalCaption')}>
         <Text variant="strong">{getEntryTitle(entry)}</Text>
         <Divider />
         <Column gap="xs">

@@ -1,11 +1,11 @@
 import { router } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { ChipBar, MenuSheet } from '@/src/components/common'
+import { ChipBar, Icon, MenuSheet, Row, Text } from '@/src/components/common'
 import { TableView } from '@/src/components/reports/TableView'
 import { spacing } from '@/src/config/theme'
 import { useFormat } from '@/src/context/SessionContext'
+import { createStylesHook } from '@/src/hooks/useTheme'
 import { ALL_BOOKS } from '../useBookFilters'
 import { STATEMENTS } from './statementDefinitions'
 import { getRowName } from './statementRows'
@@ -16,26 +16,34 @@ const ICONS_BY_COLUMN = { total: 'business-outline', headOffice: 'briefcase-outl
 export function AggregatedStatement({ name, statement, emptyState, onRowPress }) {
   const { t } = useTranslation('statements')
   const { formatMoney, formatPercent } = useFormat()
-  const [selectedRow, setSelectedRow] = useState(null)
-  const options = Object.keys(STATEMENTS).map((value) => ({ value, label: t(`names.${value}`) }))
+  const styles = useStyles()
+  const [menu, setMenu] = useState(null)
 
-  // Except for the total, an amount column's key is the `book` that it shows.
-  const toLedgerAction = ({ key, label }) => ({
-    icon: ICONS_BY_COLUMN[key] ?? 'storefront-outline',
-    title: label ?? t(`columns:${key}`),
-    value: formatMoney(selectedRow[key]),
-    onPress: () => onRowPress(selectedRow, key === 'total' ? ALL_BOOKS : key),
-  })
+  function openMenu(row) {
+    const [, ...amountColumns] = statement.data.columns
+    const actions = amountColumns.map(({ key, label }) => ({
+      icon: ICONS_BY_COLUMN[key] ?? 'storefront-outline',
+      title: label ?? t(`columns:${key}`),
+      value: formatMoney(row[key]),
+      // Except for the total, a column's key is the `book` that it shows.
+      onPress: () => onRowPress(row, key === 'total' ? ALL_BOOKS : key),
+    }))
+    setMenu({ title: getRowName(row) ?? formatPercent(row.taxPercent), actions })
+  }
 
   return (
     <>
-      <View style={styles.chips}>
-        <ChipBar
-          options={options}
-          value={name}
-          onChange={(value) => router.setParams({ name: value })}
-        />
-      </View>
+      <ChipBar
+        options={Object.keys(STATEMENTS).map((value) => ({ value, label: t(`names.${value}`) }))}
+        value={name}
+        onChange={(value) => router.setParams({ name: value })}
+      />
+      <Row gap="sm" style={styles.hint}>
+        <Icon name="swap-horizontal" size={16} color="textMuted" />
+        <Text variant="caption" color="textMuted" style={styles.hintText}>
+          {t('aggregatedHint', { context: name })}
+        </Text>
+      </Row>
       <TableView
         key={name}
         query={statement}
@@ -43,17 +51,20 @@ export function AggregatedStatement({ name, statement, emptyState, onRowPress })
         formatRowLabel={getRowName}
         isRowStrong={(row) => row.isTotal}
         isRowPressable={(row) => Boolean(onRowPress) && !row.isTotal}
-        onRowPress={setSelectedRow}
+        onRowPress={openMenu}
       />
-      {selectedRow && (
-        <MenuSheet
-          title={getRowName(selectedRow) ?? formatPercent(selectedRow.taxPercent)}
-          actions={statement.data.columns.slice(1).map(toLedgerAction)}
-          onClose={() => setSelectedRow(null)}
-        />
-      )}
+      {menu && <MenuSheet {...menu} onClose={() => setMenu(null)} />}
     </>
   )
 }
 
-const styles = StyleSheet.create({ chips: { paddingBottom: spacing.sm } })
+const useStyles = createStylesHook((colors) => ({
+  hint: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  hintText: { flex: 1 },
+}))

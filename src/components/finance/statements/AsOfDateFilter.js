@@ -1,5 +1,6 @@
+import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { DateInput, HeaderPill, ListCard, OptionRow, Sheet } from '@/src/components/common'
+import { Button, DateInput, HeaderPill, ListCard, OptionRow, Sheet } from '@/src/components/common'
 import { useFormat, useSession } from '@/src/context/SessionContext'
 import { useDisclosure } from '@/src/hooks/useDisclosure'
 import { resolveDateRange } from '@/src/utils/dateRange'
@@ -9,20 +10,8 @@ const PRESETS = ['today', 'lastMonth', 'lastQuarter', 'lastFiscalYear']
 
 export function AsOfDateFilter({ date, onSelect }) {
   const { t } = useTranslation('statements')
-  const { formatDate, getToday } = useFormat()
-  const { fiscalStartMonth } = useSession().business
+  const { formatDate } = useFormat()
   const sheet = useDisclosure()
-  const options = PRESETS.map((preset) => {
-    const { to } = resolveDateRange({ preset }, { today: getToday(), fiscalStartMonth })
-    return { value: to, label: t(`asOf.${preset}`), caption: formatDate(to) }
-  })
-  const selectedOption = options.find((option) => option.value === date)
-
-  function selectDate(value) {
-    sheet.close()
-    onSelect(value)
-  }
-
   return (
     <>
       <HeaderPill
@@ -30,26 +19,46 @@ export function AsOfDateFilter({ date, onSelect }) {
         label={t('asOf.label', { date: formatDate(date) })}
         onPress={sheet.open}
       />
-      {sheet.isOpen && (
-        <Sheet title={t('asOf.title')} onClose={sheet.close}>
-          <ListCard>
-            {options.map((option) => (
-              <OptionRow
-                key={option.label}
-                option={option}
-                isSelected={option === selectedOption}
-                onPress={() => selectDate(option.value)}
-              />
-            ))}
-          </ListCard>
-          <DateInput
-            label={t('asOf.custom')}
-            value={date}
-            maximumDate={getToday()}
-            onChange={selectDate}
-          />
-        </Sheet>
-      )}
+      {sheet.isOpen && <AsOfDateSheet date={date} onSelect={onSelect} onClose={sheet.close} />}
     </>
+  )
+}
+
+function AsOfDateSheet({ date, onSelect, onClose }) {
+  const { t } = useTranslation('statements')
+  const { formatDate, getToday } = useFormat()
+  const { fiscalStartMonth } = useSession().business
+  const [customDate, setCustomDate] = useState(date)
+  const options = PRESETS.map((preset) => {
+    const { to } = resolveDateRange({ preset }, { today: getToday(), fiscalStartMonth })
+    return { value: to, label: t(`asOf.${preset}`), caption: formatDate(to) }
+  })
+  const selectedOption = options.find((option) => option.value === date)
+
+  function selectDate(value) {
+    onClose()
+    onSelect(value)
+  }
+
+  return (
+    <Sheet title={t('asOf.title')} onClose={onClose}>
+      <ListCard>
+        {options.map((option) => (
+          <OptionRow
+            key={option.label}
+            option={option}
+            isSelected={option === selectedOption}
+            onPress={() => selectDate(option.value)}
+          />
+        ))}
+      </ListCard>
+      <DateInput
+        label={t('asOf.custom')}
+        value={customDate}
+        maximumDate={getToday()}
+        onChange={setCustomDate}
+      />
+      <Button label={t('common:apply')} onPress={() => selectDate(customDate)} />
+    </Sheet>
   )
 }

@@ -14,17 +14,17 @@ const CASH_TRENDS_BY_SIGN = { '-1': 'down', 0: 'unchanged', 1: 'up' }
 export function TrialBalance({ table: { rows, totals }, onRowPress }) {
   return (
     <>
-      <BalanceBanner name="trialBalance" difference={Big(totals.debit).minus(totals.credit)} />
+      <BalanceBanner name="trialBalance" debit={totals.debit} credit={totals.credit} />
       <DebitCreditTable lines={rows} onLinePress={onRowPress} />
     </>
   )
 }
 
 export function BalanceSheet({ table: { rows, totals }, onRowPress }) {
-  const claims = sumDecimals([totals.liabilities, totals.equity, totals.currentEarnings])
+  const credit = sumDecimals([totals.liabilities, totals.equity, totals.currentEarnings])
   return (
     <>
-      <BalanceBanner name="balanceSheet" difference={claims.minus(totals.assets)} />
+      <BalanceBanner name="balanceSheet" debit={totals.assets} credit={credit} />
       <Sections rows={rows} onRowPress={onRowPress} hasCodes />
     </>
   )
@@ -57,11 +57,14 @@ export function CashFlow({ table: { rows, totals }, onRowPress }) {
   )
 }
 
-function BalanceBanner({ name, difference }) {
+function BalanceBanner({ name, debit, credit }) {
   const { t } = useTranslation('statements')
   const { formatMoney } = useFormat()
-  if (difference.eq(0))
-    return <Banner tone="success" title={t('balanced.title')} message={t(`balanced.${name}`)} />
+  const difference = Big(debit).minus(credit)
+  if (difference.eq(0)) {
+    const message = t(`balanced.${name}`, { total: formatMoney(debit) })
+    return <Banner tone="success" title={t('balanced.title')} message={message} />
+  }
   const title = t('unbalanced.title', { difference: formatMoney(difference.abs()) })
   return <Banner title={title} message={t('unbalanced.message')} />
 }
