@@ -62,7 +62,7 @@ def seed_demo_business() -> None:
         seed_days(demo, first_day)
     with begin_transaction() as session:
         seed_drafts(session, demo)
-        session.execute(text("ANALYZE"))
+        session.execute(text("SET LOCAL statement_timeout = 0; ANALYZE"))
 
 
 def print_logins() -> None:

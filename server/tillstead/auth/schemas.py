@@ -13,14 +13,16 @@ from tillstead.members.schemas import MemberProfile, PosIds
 from tillstead.pos.schemas import PosResponse
 
 
-def validate_password_size(password: str) -> str:
+def validate_password_bytes(password: str) -> str:
     if len(password.encode()) > MAX_PASSWORD_BYTES:
         raise ValueError(f"password exceeds {MAX_PASSWORD_BYTES} bytes")
+    if "\x00" in password:
+        raise ValueError("password contains NUL")
     return password
 
 
-Password = Annotated[str, Field(min_length=1), AfterValidator(validate_password_size)]
-NewPassword = Annotated[str, Field(min_length=8), AfterValidator(validate_password_size)]
+Password = Annotated[str, Field(min_length=1), AfterValidator(validate_password_bytes)]
+NewPassword = Annotated[str, Field(min_length=8), AfterValidator(validate_password_bytes)]
 
 
 class LoginRequest(RequestModel):

@@ -30,7 +30,7 @@ AnySelect = Select[*tuple[Any, ...]]
 
 
 class PageQuery(RequestModel):
-    cursor: Annotated[str, Field(max_length=2000)] | None = None
+    cursor: LongText | None = None
     limit: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = 50
 
 

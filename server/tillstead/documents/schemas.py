@@ -69,7 +69,7 @@ class DocumentCreate(DocumentContent):
 
 class DocumentUpdate(DocumentContent):
     id: UUID | None = Field(None, description="Ignored: the path names the document.")
-    version: int
+    version: int = Field(ge=0, lt=2**31)
 
 
 class DocumentPostRequest(RequestModel):
