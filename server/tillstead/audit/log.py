@@ -98,8 +98,8 @@ def insert_with_audit(session: Session, actor: Actor, record: Base) -> None:
     write_audit_event(session, actor, "create", record, after=take_snapshot(record))
 
 
-def delete_with_audit(session: Session, actor: Actor, record: Base) -> None:
-    write_audit_event(session, actor, "delete", record, before=take_snapshot(record))
+def delete_with_audit(session: Session, actor: Actor, record: Base, action: str = "delete") -> None:
+    write_audit_event(session, actor, action, record, before=take_snapshot(record))
     session.delete(record)
     session.flush()
 

@@ -96,8 +96,10 @@ def renew_invite(session: Session, principal: Principal, invite_id: UUID) -> Iss
     return deliver_code(session, invite, code)
 
 
-def delete_invite(session: Session, principal: Principal, invite: Invite) -> None:
-    delete_with_audit(session, principal, invite)
+def delete_invite(
+    session: Session, principal: Principal, invite: Invite, action: str = "delete"
+) -> None:
+    delete_with_audit(session, principal, invite, action)
     cancel_mail(session, invite.id)
     publish_invite_change(session, invite)
 
@@ -139,7 +141,7 @@ def accept_invite(session: Session, body: InviteAcceptance) -> Member:
     )
     principal = load_member_principal(session, member.id)
     write_audit_event(session, principal, "create", member, after=take_snapshot(member))
-    delete_invite(session, principal, invite)
+    delete_invite(session, principal, invite, action="accept")
     publish_member_change(session, member)
     return member
 
