@@ -1,3 +1,4 @@
+import { createContext, use, useState } from 'react'
 import { View } from 'react-native'
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
 import { spacing } from '@/src/config/theme'
@@ -8,22 +9,32 @@ import { createStylesHook } from '@/src/hooks/useTheme'
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton'
 import { SyncBanner } from './SyncBanner'
 
-// A focused field stays this far above the keyboard: room for its error and a one-button footer.
-const KEYBOARD_CLEARANCE = 124
+// A focused field stays this far above the keyboard and the footer, so that its error shows.
+const FIELD_CLEARANCE = 48
+
+const FooterHeightContext = createContext(0)
 
 /** The page: a `Header`, the offline banner, the content, and a `footer` above the keyboard. */
 export function Screen({ header, footer, showsSyncBanner = true, children }) {
   const styles = useStyles()
   const bottomInset = useBottomInset()
   const isSignedIn = Boolean(useSession())
+  const [footerHeight, setFooterHeight] = useState(0)
   return (
     <View style={styles.screen}>
       {header}
       {isSignedIn && showsSyncBanner && <SyncBanner />}
-      <View style={styles.screen}>{children}</View>
+      <FooterHeightContext value={footer ? footerHeight : 0}>
+        <View style={styles.screen}>{children}</View>
+      </FooterHeightContext>
       {footer && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>
+          <View
+            style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - bottomInset)}
+          >
+            {footer}
+          </View>
         </KeyboardStickyView>
       )}
     </View>
