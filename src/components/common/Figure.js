@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { typography } from '@/src/config/theme'
+import { Column } from './Layout'
 import { MAX_FONT_SCALE, Text } from './Text'
 
 // The widest average character of a figure in Inter ExtraBold, as a fraction of the font size.
@@ -21,6 +22,25 @@ export function Figure({ variant = 'kpi', children, ...textProps }) {
         {children}
       </Text>
     </View>
+  )
+}
+
+/** A screen's main figure between its `label` and an optional `caption`. */
+export function LabeledFigure({ label, value, valueColor, caption, isFlexible }) {
+  return (
+    <Column accessible isFlexible={isFlexible}>
+      <Text variant="label" color="textMuted">
+        {label}
+      </Text>
+      <Figure variant="hero" color={valueColor}>
+        {value}
+      </Figure>
+      {caption ? (
+        <Text variant="caption" color="textMuted">
+          {caption}
+        </Text>
+      ) : null}
+    </Column>
   )
 }
 

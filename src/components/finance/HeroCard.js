@@ -1,22 +1,10 @@
-import { Card, Column, Figure, Text } from '@/src/components/common'
+import { Card, LabeledFigure } from '@/src/components/common'
 
-/** A screen's main figure under its `label`, above an optional `caption` and `children`. */
-export function HeroCard({ label, value, valueColor, caption, children }) {
+/** A card with a `LabeledFigure` above its `children`. */
+export function HeroCard({ children, ...figureProps }) {
   return (
     <Card gap="md">
-      <Column accessible>
-        <Text variant="label" color="textMuted">
-          {label}
-        </Text>
-        <Figure variant="hero" color={valueColor}>
-          {value}
-        </Figure>
-        {caption ? (
-          <Text variant="caption" color="textMuted">
-            {caption}
-          </Text>
-        ) : null}
-      </Column>
+      <LabeledFigure {...figureProps} />
       {children}
     </Card>
   )
