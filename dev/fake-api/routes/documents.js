@@ -95,6 +95,7 @@ export function buildFakeDocument(state, { lines: lineContents = [], tenders = [
     date: content.date ?? recordedAt.slice(0, 10),
     posId: pos.id,
     posName: pos.name,
+    warehouseName: pos.warehouses.find(({ id }) => id === content.warehouseId)?.name ?? null,
     contactName: state.contacts.find(({ id }) => id === content.contactId)?.name ?? null,
     createdBy: state.member.id,
     recordedAt,
@@ -128,11 +129,13 @@ export const handlers = {
       status: 'posted',
       number: `FAKE-${request.state.documents.length}`,
       postedAt: new Date().toISOString(),
+      postedByName: request.state.member.displayName,
     }),
   'POST /documents/{id}/cancel': (request) =>
     changeDocument(request, {
       status: 'cancelled',
       cancelledAt: new Date().toISOString(),
+      cancelledByName: request.state.member.displayName,
       ...request.body,
     }),
 }

@@ -19,11 +19,11 @@ export function LineBadges({ type, line }) {
         <Badge label={t(`codes:${direction}`)} {...APPEARANCE_BY_DIRECTION[direction]} />
       )}
       {type === 'sale' && priceSource !== 'base' && (
-        <Badge label={t(`detail.priceSource.${priceSource}`)} tone="accent" />
+        <Badge label={t(`sales:priceSources.${priceSource}`)} tone="accent" />
       )}
       {Big(discountPercent).gt(0) && (
         <Badge
-          label={t('detail.percentOff', { percent: formatPercent(discountPercent) })}
+          label={t('sales:line.off', { percent: formatPercent(discountPercent) })}
           tone="success"
         />
       )}

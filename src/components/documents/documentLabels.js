@@ -37,8 +37,10 @@ function getManufacturingTitle({ lineSummary, lines }, { formatQuantity }) {
 export function getDocumentTitle(document, formatters) {
   switch (document.type) {
     case 'sale':
-    case 'sale_return':
       return document.contactName ?? t('titles.walkIn')
+    case 'sale_return':
+      // The server copies a return's contact from the original, so an unsynced one has none yet.
+      return document.contactName ?? t(document.isUnsynced ? 'codes:sale_return' : 'titles.walkIn')
     case 'transfer':
       return getTransferTitle(document)
     case 'adjustment':

@@ -77,6 +77,7 @@ function Consequences({ document }) {
     .minus(isTradeType(type) ? tenderTotal : 0)
     .abs()
   const direction = document.direction ?? TENDER_DIRECTIONS_BY_TYPE[type]
+  const moneyContext = document.reason === 'transfer' ? 'transfer' : direction
   return (
     <Card gap="md">
       {lines.some((line) => line.productKind !== 'service') && (
@@ -88,7 +89,7 @@ function Consequences({ document }) {
       {Big(tenderTotal).gt(0) && (
         <Consequence
           icon="cash-outline"
-          text={t('money', { context: direction, amount: formatMoney(tenderTotal) })}
+          text={t('money', { context: moneyContext, amount: formatMoney(tenderTotal) })}
         />
       )}
       {contactName !== null && balanceChange.gt(0) && (

@@ -26,7 +26,7 @@ export function useDocumentActions(document, { onPost, onCancel }) {
   const { can, posUnits } = useSession()
   const { id, type, status, posId, contactId, lines } = document
   const contact = useDocumentContact(contactId).data
-  const deleteDraft = useDraftDeletion(id)
+  const deleteDraft = useDraftDeletion()
   // The POS that received a transfer may only read it.
   if (!findById(posUnits, posId)) return []
 
@@ -39,7 +39,7 @@ export function useDocumentActions(document, { onPost, onCancel }) {
         title: t('deleteDraft.action'),
         icon: 'trash-outline',
         tone: 'danger',
-        onPress: async () => (await deleteDraft()) && goBack(),
+        onPress: async () => (await deleteDraft(id)) && goBack(),
       },
     ].filter(Boolean)
   }

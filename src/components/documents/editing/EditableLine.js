@@ -10,7 +10,7 @@ import {
   Text,
   Touchable,
 } from '@/src/components/common'
-import { MIN_TOUCH_SIZE, spacing } from '@/src/config/theme'
+import { MIN_TOUCH_SIZE } from '@/src/config/theme'
 import { useFormat } from '@/src/context/SessionContext'
 
 /** A line with a stepper. `problem` is `{ message, maxQuantity? }`, and `children` are badges. */
@@ -32,14 +32,14 @@ export function EditableLine({
           <Text variant="strong" numberOfLines={2}>
             {name}
           </Text>
-          <Row isWrapping style={styles.details}>
+          <Row gap="xs" isWrapping>
             {amount && <Text variant="captionStrong">{formatMoney(amount)}</Text>}
-            {children}
             {caption && (
               <Text variant="caption" color="textMuted">
                 {caption}
               </Text>
             )}
+            {children}
           </Row>
         </Touchable>
         <Stepper
@@ -74,5 +74,4 @@ function LineProblem({ problem: { message, maxQuantity = Big(0) }, onChange }) {
 const styles = StyleSheet.create({
   line: { paddingHorizontal: CARD_PADDING, paddingVertical: 10 },
   description: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', gap: 2 },
-  details: { columnGap: spacing.xs, rowGap: 2 },
 })

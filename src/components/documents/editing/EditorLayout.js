@@ -120,7 +120,7 @@ function RefusalBanner({ onOpenDocument }) {
 
 function DeleteButton({ editor: { draft, form } }) {
   const { t } = useTranslation('documents')
-  const deleteDraft = useDraftDeletion(draft.id)
+  const deleteDraft = useDraftDeletion()
   const [isDeleted, setIsDeleted] = useState(false)
   // The screen closes after the reset has rendered, or the discard guard would ask a second time.
   useEffect(() => {
@@ -128,7 +128,7 @@ function DeleteButton({ editor: { draft, form } }) {
   }, [isDeleted])
 
   async function deleteAndClose() {
-    if (!(await deleteDraft())) return
+    if (!(await deleteDraft(draft.id))) return
     form.reset()
     setIsDeleted(true)
   }

@@ -32,15 +32,10 @@ const REQUIRED_FIELDS_BY_TYPE = {
   cash_adjustment: ['tenders'],
 }
 
-/** `productId` adds a first line, and `amount` a cash tender. */
-export function buildNewContent(params) {
-  const { type, posId, warehouseId, contactId, reason, originalId, productId, amount } = params
+/** `productId` adds a first line and `amount` a cash tender. Other parameters are header fields. */
+export function buildNewContent({ originalId, productId, amount, ...fields }) {
   return {
-    type,
-    posId,
-    warehouseId,
-    contactId,
-    reason,
+    ...fields,
     originalDocumentId: originalId,
     lines: productId ? [{ productId, quantity: '1' }] : [],
     tenders: amount ? [{ method: 'cash', amount }] : [],

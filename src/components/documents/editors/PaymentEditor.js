@@ -76,7 +76,9 @@ function useDebtDefaults({ draft, form, values }, { data: contact, isFetching })
   const handledContactId = useRef(hasOwnPos ? draft.content.contactId : null)
   const [loadedContact, setLoadedContact] = useState()
   // Later refetches are ignored: a post whose reply was lost must be repeated with the same amount.
-  if (!isFetching && contact?.id !== loadedContact?.id) setLoadedContact(contact)
+  const isLoaded = loadedContact?.id === values.contactId
+  const fetchedContact = isFetching ? undefined : contact
+  if (!isLoaded && loadedContact !== fetchedContact) setLoadedContact(fetchedContact)
 
   useEffect(() => {
     if (!loadedContact || loadedContact.id === handledContactId.current) return

@@ -12,9 +12,19 @@ import { changeFields, useDraftForm } from '../editing/useDraftForm'
 
 const FIELDS = ['warehouseId', 'destinationPosId', 'destinationWarehouseId', 'lines']
 
+/** A link that names only the destination gets another warehouse as its source, if there is one. */
+function getInitialValues({ destinationPosId, destinationWarehouseId }, warehouses) {
+  const destination = findById(warehouses, destinationWarehouseId)
+  if (!destination || destinationPosId) return {}
+  const others = warehouses.filter((warehouse) => warehouse !== destination)
+  const source = others.find(({ posId }) => posId === destination.posId) ?? others[0]
+  if (!source) return { destinationWarehouseId: null }
+  return { posId: source.posId, warehouseId: source.id, destinationPosId: destination.posId }
+}
+
 export function TransferEditor({ draft }) {
   const { t } = useTranslation('documents')
-  const editor = useDraftForm(draft, FIELDS)
+  const editor = useDraftForm(draft, FIELDS, getInitialValues(draft.content, useActiveWarehouses()))
   return (
     <EditorLayout editor={editor}>
       <Card gap="md">

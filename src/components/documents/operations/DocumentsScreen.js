@@ -11,14 +11,16 @@ import { useDocumentFilters } from './useDocumentFilters'
 export function DocumentsScreen() {
   const { t } = useTranslation('documents')
   const params = useLocalSearchParams()
-  const { title, type, posId, contactId, agentId, productId } = params
+  const { title, posId, contactId, agentId, productId } = params
+  // The router joins an array parameter with commas.
+  const type = params.type && String(params.type).split(',')
   const filters = useDocumentFilters(params)
   const pos = findById(useSession().posUnits, posId)
   // Without `from`, `to` is not a period that the filter sheet can show, so it stays fixed.
   const to = params.from ? undefined : params.to
 
   const header = (
-    <Header title={title ?? t([`plurals.${type}`, 'list.title'])} subtitle={pos?.name}>
+    <Header title={title ?? t([`plurals.${type?.[0]}`, 'list.title'])} subtitle={pos?.name}>
       <DocumentSearchField filters={filters} />
     </Header>
   )
