@@ -6,7 +6,6 @@ from tillstead.dashboards.context import ReportContext
 from tillstead.dashboards.schemas import Interval
 from tillstead.dashboards.tables import Report, Values, load_report, load_totals
 
-CHART_ROW_COUNT = 6
 RANKING_ROW_COUNT = 5
 
 ReportBuilder = Callable[[ReportContext], Report]
@@ -31,7 +30,7 @@ def load_period_figures(context: ReportContext, build_report: ReportBuilder) -> 
 
 
 def load_ranked_figures(context: ReportContext, build_report: ReportBuilder) -> Figures:
-    current = load_report(context.session, build_report(context), limit=CHART_ROW_COUNT)
+    current = load_report(context.session, build_report(context), limit=RANKING_ROW_COUNT)
     previous_totals = load_totals(context.session, build_report(context.previous))
     return Figures(current.totals, previous_totals, current.rows)
 
@@ -47,5 +46,6 @@ def load_ranked_period_figures(
     """Chart the query `periods`, and take the KPIs and the ranking from the report."""
     figures = load_ranked_figures(context, build_report)
     chart = load_report(context.session, Report(periods, (), "id", is_descending=False))
-    ranking = figures.chart_rows[:RANKING_ROW_COUNT]
-    return replace(figures, chart_rows=chart.rows, interval=context.interval, ranking=ranking)
+    return replace(
+        figures, chart_rows=chart.rows, interval=context.interval, ranking=figures.chart_rows
+    )

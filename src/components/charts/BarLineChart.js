@@ -34,8 +34,8 @@ export function BarLineChart({ points, percentLabel, ...chartProps }) {
       points={points}
       height={200}
       panes={[
-        { values, type: 'money', span: [0.38, 1] },
-        { values: percents, type: 'percent', span: [0, 0.26], includesZero: false, tickCount: 2 },
+        { values, type: 'money', span: [0.39, 1] },
+        { values: percents, type: 'percent', span: [0, 0.22], includesZero: false },
       ]}
       describePoint={({ value, percent }) => ({
         value: formatValue(value, 'money'),

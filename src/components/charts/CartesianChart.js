@@ -29,7 +29,7 @@ const LABEL_SLACK = 16
 /**
  * The axes, grid, touch handling and tooltip of a chart of `points`, each `{ label, title? }`.
  *
- * - `panes` share the x axis. Each is `{ values, type, span?, ...options of createValueScale }`,
+ * - `panes` share the x axis. Each is `{ values, type, span?, includesZero? }`,
  *   where `span` is its `[top, bottom]` as fractions of the plot's height.
  * - `layout` is 'continuous' for lines, 'bands' for bars, or 'categories' for a few bars that are
  *   all labelled.
@@ -56,9 +56,12 @@ export function CartesianChart({
   const [width, setWidth] = useState(useWindowDimensions().width - CARD_INSET)
   const bottom = height - AXIS_LINE_HEIGHT - AXIS_GAP
 
-  function createAxis({ values, type, span = [0, 1], ...options }) {
+  function createAxis({ values, type, span = [0, 1], includesZero }) {
     const [top, base] = span.map((fraction) => TOP_MARGIN + fraction * (bottom - TOP_MARGIN))
-    const { scale, ticks } = createValueScale(values, [base, top], options)
+    const { scale, ticks } = createValueScale(values, [base, top], {
+      includesZero,
+      hasRoundEnds: hasValueAxis,
+    })
     // Close ticks, such as 1,001,000 and 1,002,000, abbreviate to the same text.
     const areDistinct = new Set(ticks.map((tick) => formatShort(tick, type))).size === ticks.length
     const formatTick = areDistinct ? formatShort : formatValue
@@ -81,8 +84,8 @@ export function CartesianChart({
       ? points.map((_, index) => ({ index, left: getX(index) - step / 2, width: step }))
       : layOutAxisLabels(
           points.map((point) => point.label),
-          getX,
-          width,
+          { getX, step },
+          [Math.max(left - AXIS_GAP, 0), width],
         )
 
   return (

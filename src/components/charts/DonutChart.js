@@ -37,7 +37,7 @@ export function DonutChart({ items, caption, otherLabel }) {
   const getPercent = (slice) => ((slice.endAngle - slice.startAngle) / (2 * Math.PI)) * 100
 
   return (
-    <Row gap="lg">
+    <Row gap="lg" style={styles.chart}>
       <View style={styles.donut}>
         <Svg viewBox={`${-RADIUS} ${-RADIUS} ${SIZE} ${SIZE}`} style={StyleSheet.absoluteFill}>
           {visibleSlices.length === 0 && (
@@ -84,6 +84,7 @@ export function DonutChart({ items, caption, otherLabel }) {
 }
 
 const styles = StyleSheet.create({
+  chart: { paddingVertical: 6 },
   donut: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
   name: { flex: 1 },
   amount: { paddingLeft: 16 },

@@ -7,27 +7,35 @@ import { createLengthScale } from './chartLayout'
 // The rest of the width is for the amount at the end of the longest bar.
 const MAX_BAR_PERCENT = 72
 
-/** Horizontal bars of money on one scale. `groups` are `{ label, bars: [{ value, color }] }`. */
+/**
+ * Horizontal bars of money on one scale. `groups` are `{ label, bars: [{ label, value, color }] }`.
+ * A negative bar is hollow.
+ */
 export function GroupedBars({ groups }) {
   const colors = useColors()
   const styles = useStyles()
   const { formatCompactMoney } = useFormat()
   const getFraction = createLengthScale(groups.flatMap(({ bars }) => bars.map((bar) => bar.value)))
 
-  function renderBar({ value, color }) {
-    const fraction = getFraction(value)
-    const size = { width: `${fraction * MAX_BAR_PERCENT}%`, backgroundColor: colors[color] }
-    return (
-      <Row key={color} gap="sm">
-        <View style={[styles.bar, size]} />
-        <Text
-          variant={fraction ? 'captionStrong' : 'caption'}
-          color={fraction ? 'text' : 'textMuted'}
-        >
-          {formatCompactMoney(value)}
+  function renderBars(bars) {
+    const nonzeroBars = bars.filter((bar) => Number(bar.value) !== 0)
+    if (nonzeroBars.length === 0) {
+      return (
+        <Text variant="caption" color="textMuted" style={styles.zero}>
+          {formatCompactMoney(0)}
         </Text>
-      </Row>
-    )
+      )
+    }
+    return nonzeroBars.map(({ label, value, color }) => {
+      const width = `${getFraction(value) * MAX_BAR_PERCENT}%`
+      const backgroundColor = Number(value) > 0 ? colors[color] : colors.transparent
+      return (
+        <Row key={label} gap="sm" accessible aria-label={`${label} ${formatCompactMoney(value)}`}>
+          <View style={[styles.bar, { width, backgroundColor, borderColor: colors[color] }]} />
+          <Text variant="captionStrong">{formatCompactMoney(value)}</Text>
+        </Row>
+      )
+    })
   }
 
   return (
@@ -38,7 +46,7 @@ export function GroupedBars({ groups }) {
             {label}
           </Text>
           <Column isFlexible style={styles.bars}>
-            {bars.map(renderBar)}
+            {renderBars(bars)}
           </Column>
         </Row>
       ))}
@@ -48,6 +56,20 @@ export function GroupedBars({ groups }) {
 
 const useStyles = createStylesHook((colors) => ({
   label: { width: 78 },
-  bars: { paddingVertical: 6, borderLeftWidth: 1, borderColor: colors.borderStrong },
-  bar: { flexShrink: 1, height: 14, borderTopRightRadius: 4, borderBottomRightRadius: 4 },
+  zero: { paddingLeft: 8 },
+  bars: {
+    justifyContent: 'center',
+    gap: 2,
+    minHeight: 36,
+    paddingVertical: 6,
+    borderLeftWidth: 1,
+    borderColor: colors.borderStrong,
+  },
+  bar: {
+    flexShrink: 1,
+    height: 16,
+    borderWidth: 1.5,
+    borderTopRightRadius: 4,
+    borderBottomRightRadius: 4,
+  },
 }))

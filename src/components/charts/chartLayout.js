@@ -5,7 +5,8 @@ export const AXIS_LINE_HEIGHT = 14
 
 // The average width of a character of an axis label.
 const CHARACTER_WIDTH = 6.6
-const MIN_LABEL_GAP = 14
+const MIN_LABEL_GAP = 10
+const MIN_TICK_DISTANCE = 20
 const TICK_COUNT = 3
 const MIN_BAR_FRACTION = 0.015
 
@@ -17,37 +18,40 @@ export function estimateLabelWidth(labels) {
   return Math.ceil(Math.max(0, ...labels.map((label) => label.length)) * CHARACTER_WIDTH)
 }
 
-/** Returns a scale onto `range` whose domain covers `values` and ends on round `ticks`. */
-export function createValueScale(
-  values,
-  range,
-  { includesZero = true, tickCount = TICK_COUNT } = {},
-) {
+/**
+ * Returns a scale onto `range` that covers `values`, and its round `ticks`. With `hasRoundEnds`,
+ * the domain grows to the nearest ticks.
+ */
+export function createValueScale(values, range, { includesZero = true, hasRoundEnds = true } = {}) {
   const numbers = values.filter(hasValue).map(Number)
   const isFlat = numbers.every((number) => number === numbers[0])
   if (includesZero || isFlat) numbers.push(0)
   const [min, max] = [Math.min(...numbers), Math.max(...numbers)]
-  const scale = scaleLinear([min, max === min ? tickCount : max], range).nice(tickCount)
-  return { scale, ticks: scale.ticks(tickCount) }
+  const scale = scaleLinear([min, max === min ? TICK_COUNT : max], range)
+  if (hasRoundEnds) scale.nice(TICK_COUNT)
+  const ticks = scale.ticks(TICK_COUNT)
+  const isCrowded = Math.abs(scale(ticks[1]) - scale(ticks[0])) < MIN_TICK_DISTANCE
+  return { scale, ticks: isCrowded ? [ticks[0], ticks.at(-1)] : ticks }
 }
 
 /**
- * Returns `{ index, left, width }` for evenly spaced `labels` that neither overlap nor leave
- * `chartWidth`. `getX(index)` is the center of a label's point.
+ * Returns `{ index, left, width }` for evenly spaced `labels` that don't overlap, between `minX`
+ * and `maxX`. `getX(index)` is the position of a label's point.
  */
-export function layOutAxisLabels(labels, getX, chartWidth) {
+export function layOutAxisLabels(labels, { getX, step }, [minX, maxX]) {
   const width = estimateLabelWidth(labels)
-  const stride = labels.length > 1 ? Math.ceil((width + MIN_LABEL_GAP) / (getX(1) - getX(0))) : 1
+  const getLeft = (index) => Math.min(Math.max(getX(index) - width / 2, minX), maxX - width)
+  const firstLabelShift = getLeft(0) - (getX(0) - width / 2)
+  const stride = Math.ceil((width + MIN_LABEL_GAP + firstLabelShift) / step)
   const layouts = []
   for (let index = 0; index < labels.length; index += stride) {
-    const left = Math.min(Math.max(getX(index) - width / 2, 0), chartWidth - width)
-    const isClear = layouts.length === 0 || left >= layouts.at(-1).left + width + MIN_LABEL_GAP / 4
-    if (isClear) layouts.push({ index, left, width })
+    const isClear = index === 0 || getLeft(index) >= layouts.at(-1).left + width
+    if (isClear) layouts.push({ index, left: getLeft(index), width })
   }
   return layouts
 }
 
-/** Returns the mapping between point indexes and x. A band is the width of one bar's slot. */
+/** Maps point indexes to x and back. With `isBanded`, each point is centered in its `step`. */
 export function createIndexScale(pointCount, [left, right], { isBanded }) {
   const hasBands = isBanded || pointCount === 1
   const step = (right - left) / (hasBands ? pointCount : pointCount - 1)

@@ -6,8 +6,9 @@ import { DonutChart } from '@/src/components/charts/DonutChart'
 import { GroupedBars } from '@/src/components/charts/GroupedBars'
 import { RankedBars } from '@/src/components/charts/RankedBars'
 import { WaterfallChart } from '@/src/components/charts/WaterfallChart'
-import { Touchable } from '@/src/components/common'
+import { Avatar, IconCircle, ProductAvatar, Touchable } from '@/src/components/common'
 import { useRowLabel } from '@/src/components/reports/useRowLabel'
+import { useFormat } from '@/src/context/SessionContext'
 import { findKpi } from './kpis'
 
 const DEBT_COLORS = { receivables: 'primary', payables: 'brandAccent' }
@@ -23,10 +24,30 @@ function PressableChart({ label, ...props }) {
   return <Touchable accessibilityHint={label} {...props} />
 }
 
+function RowAvatar({ dashboard, row }) {
+  if (!row.name) return <IconCircle icon="walk-outline" tone="neutral" />
+  const RecordAvatar = dashboard.name === 'top-products' ? ProductAvatar : Avatar
+  return <RecordAvatar name={row.name} />
+}
+
 export function RankingChart({ dashboard, kpi, ...chartProps }) {
+  const { t } = useTranslation('dashboards')
+  const { formatValue } = useFormat()
+  const items = useChartItems(dashboard.chart.rows, kpi.key).map(({ row, ...item }) => ({
+    ...item,
+    leading: <RowAvatar dashboard={dashboard} row={row} />,
+    caption: t(`rowCaptions.${dashboard.name}`, {
+      count: row.saleCount,
+      saleCount: formatValue(row.saleCount, 'integer'),
+      averageSale: formatValue(row.averageSale, 'money'),
+      commission: formatValue(row.commission, 'money'),
+      quantity: formatValue(row.quantitySold, 'quantity'),
+      margin: formatValue(row.grossMarginPercent, 'percent'),
+    }),
+  }))
   return (
     <PressableChart {...chartProps}>
-      <RankedBars items={useChartItems(dashboard.chart.rows, kpi.key)} type={kpi.type} />
+      <RankedBars items={items} type={kpi.type} />
     </PressableChart>
   )
 }
@@ -43,17 +64,21 @@ export function InventoryChart({ dashboard, kpi, ...chartProps }) {
 
 export function AgingChart({ dashboard, label, onPress }) {
   const { t } = useTranslation('dashboards')
-  const series = Object.entries(DEBT_COLORS)
+  const series = Object.entries(DEBT_COLORS).map(([key, color]) => ({
+    key,
+    color,
+    label: t(`columns.${key}`),
+  }))
   const groups = dashboard.chart.rows.map((row) => ({
     label: t(`columns.${row.id}`),
-    bars: series.map(([key, color]) => ({ value: row[key], color })),
+    bars: series.map((bar) => ({ ...bar, value: row[bar.key] })),
   }))
   return (
     <>
       <PressableChart label={label} onPress={onPress}>
         <GroupedBars groups={groups} />
       </PressableChart>
-      <ChartLegend items={series.map(([key, color]) => ({ label: t(`columns.${key}`), color }))} />
+      <ChartLegend items={series} />
     </>
   )
 }

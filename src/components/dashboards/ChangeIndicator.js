@@ -7,15 +7,16 @@ const ICONS_BY_DIRECTION = { up: 'arrow-up', down: 'arrow-down' }
 const MAX_SHOWN_PERCENT = 999
 
 /** Shows a result of `calculateKpiChange`. The arrow gives the direction without the colour. */
-export function ChangeIndicator({ change: { direction, size, unit, tone }, isBadge }) {
+export function ChangeIndicator({ change: { direction, tone, points, percent }, isBadge }) {
   const { t } = useTranslation('dashboards')
   const { formatPercent, formatQuantity } = useFormat()
   const icon = ICONS_BY_DIRECTION[direction]
 
   function formatSize() {
     if (direction === 'flat') return t('change.none')
-    if (unit === 'points') return t('change.points', { size: formatQuantity(size) })
-    if (Number(size) <= MAX_SHOWN_PERCENT) return formatPercent(size, 1)
+    if (points) return t('change.points', { size: formatQuantity(points) })
+    if (!percent) return t('change.fromZero')
+    if (Number(percent) <= MAX_SHOWN_PERCENT) return formatPercent(percent, 1)
     return t('change.over', { size: formatPercent(MAX_SHOWN_PERCENT) })
   }
 

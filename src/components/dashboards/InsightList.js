@@ -5,23 +5,19 @@ import { buildReportRoute } from '@/src/components/reports/reportRoutes'
 import { useFormat } from '@/src/context/SessionContext'
 import { INSIGHTS } from './insightDefinitions'
 
-const CHANGE_ICONS = {
-  up: { icon: 'trending-up', tone: 'success' },
-  down: { icon: 'trending-down', tone: 'danger' },
-}
-
 /** Each finding opens the report of its evidence. */
 export function InsightList({ insights, filters }) {
   const { t } = useTranslation('dashboards')
   const { formatMoney, formatPercent } = useFormat()
   if (insights.length === 0) return null
 
-  function describeChange({ subject, amount, sharePercent }) {
+  function describeChange({ name, subject, amount, sharePercent }) {
     const direction = amount.startsWith('-') ? 'down' : 'up'
     const detailKey = Number(sharePercent) > 100 ? 'detailOverAll' : 'detail'
     return {
-      ...CHANGE_ICONS[direction],
-      title: t(`insights.${direction}.title`, { subject }),
+      icon: INSIGHTS[name].icon ?? `trending-${direction}`,
+      tone: direction === 'up' ? 'success' : 'danger',
+      title: t(`insights.${direction}.title`, { subject, context: name }),
       subtitle: t(`insights.${direction}.${detailKey}`, {
         amount: formatMoney(amount.replace('-', '')),
         share: formatPercent(sharePercent, 0),

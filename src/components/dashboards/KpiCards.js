@@ -15,7 +15,11 @@ export function KpiCardRow({ dashboard, posId }) {
     <Row align="stretch">
       {DASHBOARDS[dashboard.name].cardKeys.map((key) => {
         const Card = key === 'lowStockCount' ? LowStockCard : ComparedKpiCard
-        return <Card key={key} kpi={findKpi(dashboard, key)} posId={posId} />
+        return (
+          <Row key={key} align="stretch" isFlexible>
+            <Card kpi={findKpi(dashboard, key)} posId={posId} />
+          </Row>
+        )
       })}
     </Row>
   )
@@ -36,25 +40,26 @@ function ComparedKpiCard({ kpi, trailing }) {
   const { formatValue } = useFormat()
   const formatShort = useShortFormat()
   const change = calculateKpiChange(kpi)
-  const hasOtherPreviousValue = kpi.previousValue !== null && change?.direction !== 'flat'
+
+  function formatComparison() {
+    if (!change) return t('change.unknown')
+    const hasSize = change.percent ?? change.points
+    return hasSize && t('change.from', { value: formatShort(kpi.previousValue, kpi.type) })
+  }
+
   return (
     <KpiCard
       label={t(`kpis.${kpi.key}`)}
       value={formatValue(kpi.value, kpi.type)}
       valueColor={getKpiColor(kpi)}
-      caption={kpi.previousValue === null ? t('change.unknown') : undefined}
       trailing={trailing}
     >
-      {kpi.previousValue !== null && (
-        <Row gap="xs" isWrapping style={styles.comparison}>
-          {change && <ChangeIndicator change={change} />}
-          {hasOtherPreviousValue && (
-            <Text variant="caption" color="textMuted">
-              {t('change.from', { value: formatShort(kpi.previousValue, kpi.type) })}
-            </Text>
-          )}
-        </Row>
-      )}
+      <Row gap="xs" isWrapping style={styles.comparison}>
+        {change && <ChangeIndicator change={change} />}
+        <Text variant="caption" color="textMuted">
+          {formatComparison()}
+        </Text>
+      </Row>
     </KpiCard>
   )
 }

@@ -25,20 +25,16 @@ function getChangeTone(key, isIncrease) {
 }
 
 /**
- * Returns `{ direction, size, unit, tone }` for a KPI's change from the previous period, or null if
- * there is nothing to compare with. A percent changes by points, and anything else by a percent.
+ * Returns `{ direction, tone, points?, percent? }` for a KPI's change from the previous period, or
+ * null if either value is null. A percent changes by points, and a change from zero has no size.
  */
 export function calculateKpiChange({ key, type, value, previousValue }) {
   if (value === null || previousValue === null) return null
   const difference = Big(value).minus(previousValue)
   if (difference.eq(0)) return { direction: 'flat', tone: 'neutral' }
-  const isPercent = type === 'percent'
-  if (!isPercent && Big(previousValue).eq(0)) return null
-  const size = isPercent ? difference : difference.times(100).div(previousValue)
-  return {
-    direction: difference.gt(0) ? 'up' : 'down',
-    size: size.abs().toFixed(1),
-    unit: isPercent ? 'points' : 'percent',
-    tone: getChangeTone(key, difference.gt(0)),
-  }
+  const isIncrease = difference.gt(0)
+  const change = { direction: isIncrease ? 'up' : 'down', tone: getChangeTone(key, isIncrease) }
+  if (type === 'percent') return { ...change, points: difference.abs().toFixed(2) }
+  if (Big(previousValue).eq(0)) return change
+  return { ...change, percent: difference.times(100).div(previousValue).abs().toFixed(1) }
 }

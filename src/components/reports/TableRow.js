@@ -32,7 +32,13 @@ function Heading({ column, sort, onSort }) {
   const color = isSorted ? 'primary' : 'textMuted'
   const style = [styles.heading, isNumericColumn(column) && styles.numericHeading]
   const label = (
-    <Text variant="label" color={color} align={isNumericColumn(column) ? 'right' : 'left'} numberOfLines={2} style={styles.label}>
+    <Text
+      variant="label"
+      color={color}
+      align={isNumericColumn(column) ? 'right' : 'left'}
+      numberOfLines={2}
+      style={styles.label}
+    >
       {column.label}
     </Text>
   )
@@ -86,6 +92,12 @@ export function TableRow({ columns, texts, scrollX, isStrong, onPress, style }) 
   const description = texts.map((text, index) =>
     index > 0 && text ? `${columns[index].label} ${text}` : text,
   )
+
+  function getTextColor(column, index) {
+    if (index === 0) return onPress ? 'primary' : 'text'
+    return isNumericColumn(column) && !/[1-9]/.test(texts[index]) ? 'textMuted' : 'text'
+  }
+
   return (
     <Container
       accessible
@@ -100,7 +112,7 @@ export function TableRow({ columns, texts, scrollX, isStrong, onPress, style }) 
         renderCell={(column, index) => (
           <Text
             variant={isNumericColumn(column) ? 'figure' : 'detail'}
-            color={onPress && index === 0 ? 'primary' : 'text'}
+            color={getTextColor(column, index)}
             align={isNumericColumn(column) ? 'right' : 'left'}
             numberOfLines={3}
             style={[styles.text, (isStrong || (onPress && index === 0)) && styles.strong]}

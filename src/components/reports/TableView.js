@@ -64,7 +64,7 @@ function TableGrid({
   onSort,
 }) {
   const { t } = useTranslation()
-  const { formatValue } = useFormat()
+  const { formatPercent, formatValue } = useFormat()
   const styles = useStyles()
   const colors = useColors()
   const { width: viewportWidth, fontScale } = useWindowDimensions()
@@ -76,6 +76,9 @@ function TableGrid({
   const [pinnedColumn, ...scrollingColumns] = query.data.columns
 
   function formatCell(row, { key, type }) {
+    // A percent keeps the server's decimal places, so that the column's digits line up.
+    if (type === 'percent' && row[key])
+      return formatPercent(row[key], row[key].split('.')[1].length)
     const text = key in row ? formatValue(row[key], type) : ''
     if (key !== pinnedColumn.key) return text
     return row === totals ? t('total') : (formatRowLabel?.(row) ?? text)
