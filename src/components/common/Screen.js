@@ -47,7 +47,7 @@ export function ScreenContent({ onRefresh, ...props }) {
   const paddingBottom = useBottomInset() + FLOATING_BUTTON_CLEARANCE
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={use(FooterHeightContext) + FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
       contentContainerStyle={[styles.content, { paddingBottom }]}
