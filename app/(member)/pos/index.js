@@ -1,0 +1,1 @@
+export { PosListScreen as default } from '@/src/components/pos/PosListScreen'

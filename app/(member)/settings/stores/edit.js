@@ -1,0 +1,1 @@
+export { PosFormScreen as default } from '@/src/components/pos/settings/PosFormScreen'

@@ -1,0 +1,1 @@
+export { PosSettingsScreen as default } from '@/src/components/pos/settings/PosSettingsScreen'

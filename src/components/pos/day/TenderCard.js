@@ -1,0 +1,45 @@
+import { router } from 'expo-router'
+import { useTranslation } from 'react-i18next'
+import { TimeBarChart } from '@/src/components/charts/TimeBarChart'
+import { Card, Column, Figure, IconButton, Row, Text } from '@/src/components/common'
+import { useFormat } from '@/src/context/SessionContext'
+import { describeSalesCounts } from '../salesCounts'
+import { buildHourPoints } from './hourPoints'
+
+export function TenderCard({ posId, day: { date, tendered, hours } }) {
+  const { t } = useTranslation('pos')
+  const { formatMoney } = useFormat()
+  const openDocuments = () =>
+    router.push({ pathname: '/documents', params: { posId, from: date, to: date } })
+
+  return (
+    <Card gap="sm">
+      <Row align="flex-start">
+        <Column gap="xs" isFlexible>
+          <Text variant="label" color="textMuted">
+            {t('day.taken')}
+          </Text>
+          <Figure variant="hero">{formatMoney(tendered.amount)}</Figure>
+          <Text variant="caption" color="textMuted">
+            {describeSalesCounts(tendered)}
+          </Text>
+        </Column>
+        <IconButton
+          icon="receipt-outline"
+          color="primary"
+          label={t('day.documents')}
+          onPress={openDocuments}
+        />
+      </Row>
+      {hours.length > 0 && (
+        <TimeBarChart
+          label={t('day.byHour')}
+          points={buildHourPoints(hours)}
+          type="money"
+          height={110}
+          hasValueAxis={false}
+        />
+      )}
+    </Card>
+  )
+}
