@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { CardList, EmptyState, Header, HeaderAction, Screen } from '@/src/components/common'
+import { CardList, Header, HeaderAction, Screen } from '@/src/components/common'
 import { useFormat } from '@/src/context/SessionContext'
 import { LocationSheet } from '../LocationSheet'
 import { SaleGuard } from '../SaleGuard'
@@ -14,6 +14,7 @@ import { CartLine } from './CartLine'
 import { CartMenu } from './CartMenu'
 import { CustomerCard } from './CustomerCard'
 import { DiscountSheet } from './DiscountSheet'
+import { EmptyCartState } from './EmptyCartState'
 import { AgentSheet, DateSheet, NoteSheet } from './FieldSheets'
 import { LineSheet } from './LineSheet'
 import { RefusalBanner } from './RefusalBanner'
@@ -63,7 +64,8 @@ function Cart() {
       }
     />
   )
-  const footer = sale.lines.length > 0 && <CartFooter sale={sale} error={fieldErrors.total} />
+  const hasLines = sale.lines.length > 0
+  const footer = hasLines && <CartFooter sale={sale} error={fieldErrors.total} />
   return (
     <Screen header={header} footer={footer}>
       <CardList
@@ -78,16 +80,9 @@ function Cart() {
         renderRow={(line) => (
           <CartLine line={line} error={lineErrors[line.key]} onEdit={setEditedLine} />
         )}
-        emptyState={
-          <EmptyState
-            icon="cart-outline"
-            title={t('cart.emptyTitle')}
-            message={t('cart.emptyMessage')}
-            action={{ label: t('cart.addItems'), onPress: returnToSell }}
-          />
-        }
+        emptyState={<EmptyCartState />}
         footer={
-          footer ? <CartDetails cart={cart} errors={fieldErrors} onEdit={setSheetName} /> : null
+          hasLines ? <CartDetails cart={cart} errors={fieldErrors} onEdit={setSheetName} /> : null
         }
       />
       {OpenSheet && (

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Button, Column, FieldError, MenuSheet, Row } from '@/src/components/common'
 import { buildEditorRoute } from '@/src/components/documents/documentRoutes'
-import { MIN_TOUCH_SIZE, spacing } from '@/src/config/theme'
+import { spacing } from '@/src/config/theme'
 import { useFormat, useSession } from '@/src/context/SessionContext'
 import { useDisclosure } from '@/src/hooks/useDisclosure'
 import { getErrorMessage } from '@/src/utils/errorMessages'
@@ -32,11 +32,11 @@ export function LineError({ line, error }) {
 
 function ErrorRow({ message, children }) {
   return (
-    <Row gap="xs" justify="flex-end" isWrapping style={styles.row}>
+    <Row justify="space-between" isWrapping style={styles.row}>
       <Column style={styles.message}>
         <FieldError message={message} />
       </Column>
-      <Row gap="sm">{children}</Row>
+      <Row style={styles.actions}>{children}</Row>
     </Row>
   )
 }
@@ -59,10 +59,10 @@ function Shortage({ line, availableQuantity, missingQuantity }) {
   return (
     <>
       <ErrorRow message={message}>
+        <Button variant="link" label={reduceLabel} onPress={() => changeLine(reducedLine)} />
         {can('manage') && (
           <Button variant="link" label={t('shortage.addStock')} onPress={stockMenu.open} />
         )}
-        <Button variant="link" label={reduceLabel} onPress={() => changeLine(reducedLine)} />
       </ErrorRow>
       {stockMenu.isOpen && (
         <AddStockMenu productId={line.productId} posId={pos.id} onClose={stockMenu.close} />
@@ -90,6 +90,8 @@ function AddStockMenu({ productId, posId, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: MIN_TOUCH_SIZE, marginBottom: -spacing.xs },
-  message: { flexGrow: 1, flexBasis: 90 },
+  row: { rowGap: 0, paddingTop: spacing.xs },
+  message: { flexShrink: 1, paddingVertical: spacing.xs },
+  // Offsets the padding that gives the links their touch size.
+  actions: { marginHorizontal: -spacing.xs - 1, marginVertical: -spacing.sm },
 })

@@ -5,7 +5,7 @@ import { useFormat } from '@/src/context/SessionContext'
 import { createStylesHook } from '@/src/hooks/useTheme'
 import { Keypad } from './Keypad'
 import { applyKey, createPayment, suggestCashAmounts } from './payment'
-import { describeRemainder } from './paymentLabels'
+import { describeRemainder } from './paymentAppearance'
 
 export function CashPayment({ total, hasCustomer, payment, settlement, onChange }) {
   const { t } = useTranslation('sales')

@@ -1,11 +1,11 @@
-import { Redirect } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
 import { Banner, Column, Figure, Header, HeaderAction, Screen, Text } from '@/src/components/common'
 import { spacing } from '@/src/config/theme'
 import { useFormat } from '@/src/context/SessionContext'
-import { SaleGuard } from '../SaleGuard'
+import { EmptyCartState } from '../cart/EmptyCartState'
+import { SaleGuard, StatusScreen } from '../SaleGuard'
 import { useLineErrors, useSale, useSaleCustomer } from '../state/useSale'
 import { createPayment, restorePayment, settlePayment } from './payment'
 import { PaymentFooter } from './PaymentFooter'
@@ -32,7 +32,13 @@ function Payment() {
   const sale = submittedSale ?? currentSale
   const isPosting = Boolean(submittedSale)
   const [payment, setPayment] = useState(() => restorePayment(sale.cart.tenders, sale.total))
-  if (sale.lines.length === 0) return <Redirect href="/sale" />
+  if (sale.lines.length === 0) {
+    return (
+      <StatusScreen title={t('payment.title')}>
+        <EmptyCartState />
+      </StatusScreen>
+    )
+  }
 
   const { isSplit } = payment
   const settlement = settlePayment(payment, sale.total)

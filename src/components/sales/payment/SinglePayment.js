@@ -3,7 +3,7 @@ import { EmptyState, SegmentedControl } from '@/src/components/common'
 import { CustomerCard } from '../cart/CustomerCard'
 import { CashPayment } from './CashPayment'
 import { createPayment, PAY_LATER, TENDER_METHODS } from './payment'
-import { APPEARANCE_BY_METHOD } from './paymentLabels'
+import { APPEARANCE_BY_METHOD } from './paymentAppearance'
 
 /** The whole amount by one method. */
 export function SinglePayment(props) {

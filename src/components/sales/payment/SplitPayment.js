@@ -5,7 +5,7 @@ import { createStylesHook } from '@/src/hooks/useTheme'
 import { parseDecimal } from '@/src/utils/money'
 import { Keypad } from './Keypad'
 import { applyKey, selectSplitMethod, TENDER_METHODS } from './payment'
-import { APPEARANCE_BY_METHOD, describeRemainder } from './paymentLabels'
+import { APPEARANCE_BY_METHOD, describeRemainder } from './paymentAppearance'
 
 /** An amount for each method. The keypad types into the selected one. */
 export function SplitPayment({ total, hasCustomer, payment, settlement, onChange }) {

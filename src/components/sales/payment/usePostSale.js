@@ -48,6 +48,8 @@ export function usePostSale() {
   }
 
   function handleError(error) {
+    // The session has ended. The sale stays unconfirmed, and is checked after the next sign-in.
+    if (error.status === 401) return
     haptics.signalError()
     if (error.code === 'outcome_unknown') {
       returnToSell()

@@ -58,8 +58,8 @@ export function SaleLoader({ draftId, duplicateId, contactId }) {
 
   const openSale = useEffectEvent(() => {
     clearParams()
-    if (draftId && !localCart && query.data.status !== 'draft') {
-      router.push(`/documents/${draftId}`)
+    if (!localCart && (query.data.type !== 'sale' || (draftId && query.data.status !== 'draft'))) {
+      router.push(`/documents/${query.data.id}`)
       return
     }
     const loadedCart = localCart ?? buildRemoteCart()

@@ -1,5 +1,5 @@
-import { useIsFocused, useLocalSearchParams } from 'expo-router'
-import { useDeferredValue, useState } from 'react'
+import { useFocusEffect, useIsFocused, useLocalSearchParams } from 'expo-router'
+import { useCallback, useDeferredValue, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useCatalog } from '@/src/api/catalog'
 import { ScannerSheet, Screen, SearchField } from '@/src/components/common'
@@ -60,6 +60,8 @@ function ProductBrowser({ headerProps }) {
   const deferredSearch = useDeferredValue(search)
   const scanner = useDisclosure()
   const { addProduct, editProduct, editedLine, closeEditor } = useProductEntry()
+  // The next item, or the next sale, starts from the whole catalog.
+  useFocusEffect(useCallback(() => setSearch(''), []))
 
   // A hardware scanner types the code and then Enter.
   function addTypedCode() {

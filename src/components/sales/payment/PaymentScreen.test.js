@@ -1,0 +1,149 @@
+import { screen } from '@testing-library/react-native'
+import { advanceTime, pressButton, typeText } from '@/dev/testing/renderApp'
+import {
+  getButton,
+  listCreatedDocuments,
+  postCashSale,
+  renderCart,
+  restartApp,
+  setIsOnline,
+} from '@/dev/testing/saleSteps'
+
+const POST_ROUTE = 'POST /documents/{id}/post'
+
+test('shows the change after posting', async () => {
+  await renderCart()
+  await pressButton(/^Charge/)
+
+  await pressButton('$40')
+  await pressButton('Post sale')
+
+  expect(await screen.findByText('$13.60 change')).toBeOnTheScreen()
+})
+
+test('sends the total that the user saw', async () => {
+  const { api } = await renderCart()
+
+  await postCashSale()
+
+  expect(api.listRequests(POST_ROUTE)).toMatchObject([{ body: { expectedTotal: '26.40' } }])
+})
+
+test('refuses pay later without a customer', async () => {
+  const { api } = await renderCart()
+  await pressButton(/^Charge/)
+
+  await pressButton('Pay later', 'tab')
+  await pressButton('Post sale')
+
+  expect(screen.getByText('Without a customer, the whole amount must be paid.')).toBeOnTheScreen()
+  expect(listCreatedDocuments(api)).toEqual([])
+})
+
+test('does not request the catalog after a sale', async () => {
+  const { api } = await renderCart()
+
+  await postCashSale()
+
+  expect(api.listRequests('GET /catalog/changes')).toHaveLength(1)
+})
+
+test('stays on Payment while the post is in flight', async () => {
+  const { api, getPathname } = await renderCart()
+  api.setHandler(POST_ROUTE, () => new Promise(() => {}))
+  await postCashSale()
+
+  await pressButton('Back')
+
+  expect(getPathname()).toBe('/sale/payment')
+})
+
+describe('the receipt', () => {
+  async function openReceiptWithNote(note) {
+    const view = await renderCart()
+    await pressButton('Note')
+    await typeText('Note', note)
+    await pressButton('Save')
+    await postCashSale()
+    await pressButton('Receipt')
+    return view
+  }
+
+  test('prints markup in a note as text', async () => {
+    const { services } = await openReceiptWithNote('<b>Gift</b>')
+
+    await pressButton('Print')
+
+    expect(services.printing.printedPages[0]).toContain('<p>&#60;b&#62;Gift&#60;/b&#62;</p>')
+  })
+
+  test('is shared as a PDF named after the sale', async () => {
+    const { api, services } = await openReceiptWithNote('Gift')
+
+    await pressButton('Share receipt')
+
+    const name = `${api.state.documents[0].number}.pdf`
+    expect(services.sharing.sharedItems).toMatchObject([{ name, mimeType: 'application/pdf' }])
+  })
+})
+
+describe('posting offline', () => {
+  async function postOffline() {
+    const view = await renderCart()
+    await setIsOnline(view.services, false)
+    await postCashSale()
+    return view
+  }
+
+  test('says that posting needs a connection', async () => {
+    await postOffline()
+
+    expect(screen.getByText('Posting needs a connection')).toBeOnTheScreen()
+  })
+
+  test('syncs the sale as a draft with its payment after reconnecting', async () => {
+    const { api, services } = await postOffline()
+
+    await setIsOnline(services, true)
+
+    expect(api.state.documents[0]).toMatchObject({ status: 'draft', tenderTotal: '26.40' })
+  })
+})
+
+describe('a post that gets no reply', () => {
+  async function postWithoutReply() {
+    const view = await renderCart()
+    view.api.disconnectRoute(POST_ROUTE)
+    view.api.disconnectRoute('GET /documents/{id}')
+    await postCashSale()
+    return { ...view, sale: view.api.state.documents[0] }
+  }
+
+  test('withholds the cart until the outcome is known', async () => {
+    await postWithoutReply()
+
+    expect(screen.getByText('Checking your last sale')).toBeOnTheScreen()
+    expect(screen.queryByRole('button', { name: /^Charge/ })).toBeNull()
+  })
+
+  test('returns to the cart when the sale was not posted', async () => {
+    const { api } = await postWithoutReply()
+
+    api.restoreRoute('GET /documents/{id}')
+    await advanceTime(6000)
+
+    expect(await screen.findByText(/It is safe to post it now/)).toBeOnTheScreen()
+  })
+
+  test('empties the cart after a restart when the sale was posted', async () => {
+    const firstRun = await postWithoutReply()
+    const postedSale = { ...firstRun.sale, status: 'posted', postedAt: firstRun.sale.recordedAt }
+
+    await restartApp(firstRun, '/sale', {
+      arrange: ({ api }) => api.state.documents.push(postedSale),
+    })
+
+    expect(await screen.findByText(/^Sale posted/)).toBeOnTheScreen()
+    expect(getButton('Charge $0.00')).toBeDisabled()
+  })
+})
