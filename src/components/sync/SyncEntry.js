@@ -23,7 +23,7 @@ export function SyncEntry({ entry }) {
   const { requestConfirmation } = useFeedback()
   const row = useEntryRow(entry)
   const { id, kind, payload, items, error, dependsOn } = entry
-  const isBlocked = Boolean(outbox.findItem(dependsOn)?.error)
+  const prerequisite = outbox.findItem(dependsOn)
   const openDraft = () => router.push(buildDraftRoute({ id, type: payload.content.type }))
 
   async function discardEntry() {
@@ -50,9 +50,9 @@ export function SyncEntry({ entry }) {
           />
         )}
       </Row>
-      {isBlocked && !error && (
+      {prerequisite?.error && !error && (
         <Column style={styles.details}>
-          <Banner tone="warning" message={t('blocked')} />
+          <Banner tone="warning" message={t('blocked', { context: prerequisite.kind })} />
         </Column>
       )}
       {error && (

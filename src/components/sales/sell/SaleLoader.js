@@ -1,5 +1,5 @@
 import { router, useNavigation } from 'expo-router'
-import { useEffect, useEffectEvent, useState } from 'react'
+import { useDeferredValue, useEffect, useEffectEvent, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useDocument } from '@/src/api/documents'
 import { useQueueDraft } from '@/src/api/drafts'
@@ -70,9 +70,11 @@ export function SaleLoader({ draftId, duplicateId, contactId }) {
     replaceCart(loadedCart)
     if (!contactId) router.push('/sale/cart')
   })
+  // After a deep link the navigator mounts with this screen, and ignores `setParams` until it has.
+  const isReady = useDeferredValue(isLoaded, false)
   useEffect(() => {
-    if (isLoaded) openSale()
-  }, [isLoaded])
+    if (isReady) openSale()
+  }, [isReady])
 
   return (
     <>
