@@ -1,6 +1,7 @@
 """The demo's shifts, agents' routes, salaries and payouts."""
 
 from datetime import date, datetime, time, timedelta
+from uuid import uuid4
 from zoneinfo import ZoneInfo
 
 from sqlalchemy.orm import Session
@@ -86,6 +87,7 @@ def seed_closed_shift(session: Session, demo: Demo, login: str, day: date, age_d
     if flag is AttendanceFlag.AUTO_CLOSED:
         auto_close_record(session, business, member, record, record.auto_close_time)
         return
+    record.clock_out_id = uuid4()
     assign_clock_out(record, member, clock_out)
     write_wage_difference(session, demo.members[login], business, member, record)
     if record.latitude and age_days <= ROUTE_DAY_COUNT:

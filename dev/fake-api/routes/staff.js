@@ -39,6 +39,7 @@ export function addCompensationEntry(state, member, fields) {
     method: null,
     note: null,
     sourceDocumentId: null,
+    sourceDocumentNumber: null,
     attendanceRecordId: null,
     salaryEndDate: null,
     reversedEntryId: null,

@@ -147,3 +147,20 @@ def test_deactivation_closes_the_open_record(admin, employee, clock):
 
     record = admin.get(f"/attendance/{record_id}")
     assert (record["hours"], record["flags"]) == ("3.00", ["auto_closed"])
+
+
+def test_review_list_omits_the_managers_own_records(manager):
+    manager.post("/attendance/clock-in", occurredAt="2027-03-15T08:00:00Z")
+
+    assert manager.list_items("/attendance", needsReview=True) == []
+
+
+def test_late_clock_out_returns_an_approved_record_to_the_review_list(agent, manager, clock):
+    record = agent.post("/attendance/clock-in")
+    manager.patch(f"/attendance/{record['id']}", reason="Approved as recorded")
+    clock.move_to("2027-03-15T15:00:00+00:00")
+
+    agent.post("/attendance/clock-out", occurredAt="2027-03-15T14:00:00Z")
+
+    review_records = manager.list_items("/attendance", needsReview=True)
+    assert [record["flags"] for record in review_records] == [["no_location", "synced_late"]]

@@ -55,3 +55,9 @@ def test_cancellation_adds_a_negative_entry(admin, agent, sale):
     cancel_document(admin, sale)
 
     assert list_dated_amounts(agent, agent) == [("2027-03-15", "1.00"), ("2027-03-15", "-1.00")]
+
+
+def test_commission_entry_names_its_sale(agent, sale):
+    (entry,) = agent.list_items("/compensation")
+
+    assert entry["sourceDocumentNumber"] == sale["number"]

@@ -59,6 +59,8 @@ def list_records(
         conditions.append(is_open if filters.is_open else ~is_open)
     if filters.needs_review:
         conditions.append(build_review_filter())
+    if filters.needs_review and not principal.is_admin:
+        conditions.append(AttendanceRecord.member_id != principal.member_id)
     query = select(AttendanceRecord).where(*conditions)
     sort_keys = (AttendanceRecord.date, AttendanceRecord.clock_in, AttendanceRecord.id)
     rows, next_cursor = fetch_page(session, query, filters, sort_keys, is_descending=True)
@@ -122,8 +124,6 @@ def auto_close_record(
     with audit_changes(session, actor, record):
         assign_clock_out(record, member, min(instant, record.auto_close_time))
         record.add_flag(AttendanceFlag.AUTO_CLOSED)
-        # An earlier correction covered the clock-in only, so the record needs another review.
-        record.correction_reason = None
     propagate_time_change(session, actor, business, member, record)
 
 

@@ -62,6 +62,8 @@ class AttendanceRecord(Record):
 
     def add_flag(self, flag: AttendanceFlag) -> None:
         self.flags = sorted({*self.flags, flag.value})
+        # A review of the open record covered its clock-in only, so it needs another.
+        self.correction_reason = None
 
     def remove_flag(self, flag: AttendanceFlag) -> None:
         self.flags = [other for other in self.flags if other != flag]

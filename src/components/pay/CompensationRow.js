@@ -23,7 +23,8 @@ export function CompensationRow({ entry, onPress }) {
   const { t } = useTranslation('people')
   const { formatDay, formatMoney } = useFormat()
   const change = getBalanceChange(entry)
-  const details = [formatDay(entry.date), entry.method && t(`codes:${entry.method}`)]
+  const source = entry.method ? t(`codes:${entry.method}`) : entry.sourceDocumentNumber
+  const details = [formatDay(entry.date), source]
 
   return (
     <ListRow

@@ -37,7 +37,11 @@ export function CompensationSheet({ entry, member, onClose }) {
       </Card>
       {entry.sourceDocumentId && canOpenDocument && (
         <ListCard>
-          <ListRow icon="receipt-outline" title={t('entry.openDocument')} onPress={openDocument} />
+          <ListRow
+            icon="receipt-outline"
+            title={t('entry.openDocument', { number: entry.sourceDocumentNumber })}
+            onPress={openDocument}
+          />
         </ListCard>
       )}
     </Sheet>
