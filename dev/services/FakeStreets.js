@@ -52,7 +52,7 @@ function listBlocks({ south, north, west, east, project }, step) {
 
 function listRiverPoints({ south, north, west, east, project }, step) {
   const spacing = step.latitude * RIVER_SPACING_BLOCKS
-  const baseLatitude = Math.round((south + north) / 2 / spacing - 0.5) * spacing + spacing / 2
+  const baseLatitude = (Math.floor((south + north) / 2 / spacing) + 0.3) * spacing
   const sampleStep = step.longitude / 3
   return listIndexes(west, east, sampleStep).map((index) => {
     const offsetBlocks = Math.sin(index / 11) * 2.5 + Math.sin(index / 4.5) * 0.6
@@ -82,7 +82,7 @@ export function FakeStreets({ viewport }) {
     longitude: BLOCK_DEGREES.longitude * scale,
   }
   const blocks = listBlocks(viewport, step)
-  const parks = blocks.filter((block) => block.hash < 0.09)
+  const parks = blocks.filter((block) => block.hash < 0.06)
   const river = { points: formatPoints(listRiverPoints(viewport, step)), fill: 'none' }
 
   return (

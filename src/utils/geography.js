@@ -2,7 +2,6 @@
 
 const EARTH_RADIUS_METERS = 6_371_000
 const MIN_REGION_DEGREES = 0.008
-const REGION_MARGIN_FACTOR = 1.5
 
 const toRadians = (degrees) => (degrees * Math.PI) / 180
 const calculateHaversine = (degrees) => Math.sin(toRadians(degrees) / 2) ** 2
@@ -17,18 +16,18 @@ export function calculateDistanceMeters(start, end) {
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(haversine))
 }
 
-function fitAxis(values, maxDelta) {
+function fitAxis(values, spanFactor, maxDelta) {
   const [min, max] = [Math.min(...values), Math.max(...values)]
-  const delta = (max - min) * REGION_MARGIN_FACTOR + MIN_REGION_DEGREES
+  const delta = (max - min) * spanFactor + MIN_REGION_DEGREES
   return [(min + max) / 2, Math.min(delta, maxDelta)]
 }
 
-/** Returns a region that shows all `coordinates` with a margin. There must be at least one. */
-export function fitRegion(coordinates) {
+/** Returns a region around the non-empty `coordinates`, enlarged by `spanFactor`. */
+export function fitRegion(coordinates, spanFactor) {
   const latitudes = coordinates.map((coordinate) => coordinate.latitude)
   const longitudes = coordinates.map((coordinate) => coordinate.longitude)
-  const [latitude, latitudeDelta] = fitAxis(latitudes, 180)
-  const [longitude, longitudeDelta] = fitAxis(longitudes, 360)
+  const [latitude, latitudeDelta] = fitAxis(latitudes, spanFactor, 180)
+  const [longitude, longitudeDelta] = fitAxis(longitudes, spanFactor, 360)
   return { latitude, longitude, latitudeDelta, longitudeDelta }
 }
 

@@ -8,6 +8,8 @@ import { createStylesHook } from '@/src/hooks/useTheme'
 import { fitRegion, isInRegion } from '@/src/utils/geography'
 
 const NO_LINES = []
+// A pin covers more of a small map, which therefore needs wider margins.
+const SPAN_FACTORS = { full: 1.3, preview: 2 }
 
 /**
  * A map that shows all `coordinates`, by default those of its pins. It moves only when one leaves
@@ -23,8 +25,9 @@ export function FittedMap({
   const { t } = useTranslation('tracking')
   const styles = useStyles()
   const { map } = useServices()
-  const [region, setRegion] = useState(() => fitRegion(coordinates))
-  const fitMap = () => setRegion(fitRegion(coordinates))
+  const getRegion = () => fitRegion(coordinates, SPAN_FACTORS[isPreview ? 'preview' : 'full'])
+  const [region, setRegion] = useState(getRegion)
+  const fitMap = () => setRegion(getRegion())
   if (!coordinates.every((coordinate) => isInRegion(coordinate, region))) fitMap()
 
   return (

@@ -59,6 +59,8 @@ export function PayTermsSheet({ member, onClose }) {
     setValue('payStartDate', isCurrentType ? member.payStartDate : today)
   }
 
+  // Saving replaces an hourly rate at once, so a later start would leave shifts unpaid until then.
+  const latestStartDate = member.payType === 'hourly' ? today : undefined
   const options = PAY_TYPES.map((value) => ({ value, label: t(`codes:${value}`) }))
   return (
     <FormSheet {...apiForm} title={t('terms.title')} onClose={onClose}>
@@ -71,6 +73,7 @@ export function PayTermsSheet({ member, onClose }) {
           <DateField
             name="payStartDate"
             label={t('terms.startDate')}
+            maximumDate={latestStartDate}
             hint={t(`terms.startHint.${payType}`)}
           />
         </>
