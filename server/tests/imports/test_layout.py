@@ -27,6 +27,7 @@ ROWS_BY_VARIATION = {
     "other headings": [[" *ITEM_NAME", "Selling price (USD)"], TEA, HONEY],
     "unknown column": [[*HEADER, "Shelf"], [*TEA, "A1"], HONEY],
     "repeated header": [HEADER, TEA, HEADER, HONEY],
+    "units": [HEADER, [None, "$"], TEA, HONEY],
     "total": [HEADER, TEA, HONEY, ["Total", 16.4]],
     "rich text": [HEADER, [RICH_TEXT, 7.4], HONEY],
 }

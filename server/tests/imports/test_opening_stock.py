@@ -2,10 +2,13 @@ import pytest
 
 from tests.support.client import get_error
 from tests.support.factories import (
+    build_line,
     cancel_document,
     create_product,
     create_warehouse,
     enable_financial_mode,
+    post_document,
+    post_sale,
 )
 from tests.support.invariants import list_failed_checks
 from tests.support.queries import get_ledger_balances, get_stock
@@ -51,6 +54,29 @@ def test_sku_column_takes_precedence_over_the_name(admin, flour):
     commit_import(admin, "opening-stock", workbook)
 
     assert get_stock(admin, flour) == ("10.000", "20.00")
+
+
+def test_imported_stock_equals_the_adjustment_that_the_form_posts_next(admin, flour):
+    import_stock(admin, ["Flour", 10, 3])
+    imported = admin.get(f"/documents/{admin.list_items('/documents')[0]['id']}")
+    lines = [build_line(flour, "10", direction="in", unitPrice="3.00")]
+
+    posted = post_document(admin, "adjustment", reason="opening", lines=lines)
+
+    posted["lines"][0]["id"] = imported["lines"][0]["id"]
+    differing_keys = {key for key in posted if posted[key] != imported[key]}
+    assert differing_keys == {"id", "number", "recordedAt", "postedAt"}
+
+
+def test_stock_imported_after_overselling_reconciles(admin, flour):
+    enable_financial_mode(admin)
+    admin.patch(f"/pos/{admin.pos_id}", allowNegativeStock=True)
+    post_sale(admin, flour, "4")
+
+    import_stock(admin, ["Flour", 10, 3])
+
+    assert get_stock(admin, flour) == ("6.000", "18.00")
+    assert list_failed_checks(admin) == []
 
 
 def test_second_import_does_not_double_the_stock(admin, flour):

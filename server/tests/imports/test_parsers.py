@@ -135,8 +135,9 @@ def test_identifier_that_a_spreadsheet_rounded_is_an_error(value):
     assert parse_column(FieldType.IDENTIFIER, value, number_format="0.00E+00") == ["digits_lost"]
 
 
-def test_identifier_that_a_spreadsheet_converted_to_a_date_is_an_error():
-    assert parse_column(FieldType.IDENTIFIER, dt.date(2027, 1, 2)) == ["unexpected_date"]
+@pytest.mark.parametrize("value", [dt.date(2027, 1, 2), dt.time(10, 30)])
+def test_identifier_that_a_spreadsheet_converted_to_a_date_or_time_is_an_error(value):
+    assert parse_column(FieldType.IDENTIFIER, value) == ["unexpected_date"]
 
 
 def test_text_is_read_as_it_looks():

@@ -22,7 +22,7 @@ class SkipReason(StrEnum):
     # The row differs from its stored record, and `updateExisting` is false.
     EXISTING = "existing"
     UNCHANGED = "unchanged"
-    # A total, a section title or a repeated header.
+    # A total, a section title, a row of units or a repeated header.
     NOT_DATA = "not_data"
     ZERO_QUANTITY = "zero_quantity"
     HAS_OPENING_STOCK = "has_opening_stock"

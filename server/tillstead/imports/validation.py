@@ -33,7 +33,7 @@ def validate_body(
     `field_keys` gives the import field of each schema field that has another name.
     """
     try:
-        return dict(schema.model_validate(body))
+        return vars(schema.model_validate(body))
     except ValidationError as error:
         for item in error.errors(include_url=False):
             name = to_snake(str(item["loc"][0]))

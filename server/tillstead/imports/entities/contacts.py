@@ -10,8 +10,8 @@ from tillstead.contacts.models import Contact, ContactType
 from tillstead.contacts.schemas import ContactCreate, ContactUpdate
 from tillstead.core.database import build_id_filter
 from tillstead.core.principal import Role
+from tillstead.documents.bulk_posting import OpeningBalance, post_opening_balances
 from tillstead.documents.enums import DocumentType
-from tillstead.documents.opening_balances import OpeningBalance, post_opening_balances
 from tillstead.documents.schemas import DocumentContent
 from tillstead.events.models import CatalogEntity
 from tillstead.events.publishing import publish_catalog_changes

@@ -7,7 +7,8 @@ from tillstead.catalog.models import ProductKind
 from tillstead.core.errors import InactiveRecordError, InvalidRequestError
 from tillstead.core.money import require_amounts_in_range
 from tillstead.core.pagination import AnyRow
-from tillstead.documents.adjustments import post_adjustment
+from tillstead.documents.bulk_posting import post_opening_stock
+from tillstead.documents.content import build_line
 from tillstead.documents.enums import Direction, DocumentStatus, DocumentType, Reason
 from tillstead.documents.models import Document, DocumentLine
 from tillstead.documents.references import select_warehouse
@@ -67,26 +68,33 @@ def plan_line(row: ImportRow, product: AnyRow) -> None:
             message = f"product_id={product.id} has kind=service"
             raise InvalidRequestError("service_holds_no_stock", message)
     check_quantity_unit(row, "quantity", product.unit)
-    row.changes = {
+    body = {
         "product_id": product.id,
         "direction": Direction.IN,
         "unit_price": row.values.get("unit_cost"),
         **row.select_values("quantity"),
     }
-    if validate_body(row, LineContent, row.changes, {"unit_price": "unit_cost"}):
+    if validate_body(row, LineContent, body, {"unit_price": "unit_cost"}):
+        row.changes = {"content": LineContent(**body), "product": product}
         unit_cost = row.values.get("unit_cost", product.cost)
         with row.capture_error("quantity"):
             require_amounts_in_range([row.values["quantity"] * unit_cost])
 
 
-def post_opening_stock(context: ImportContext, rows: Sequence[ImportRow]) -> None:
+def write_opening_stock(context: ImportContext, rows: Sequence[ImportRow]) -> None:
     warehouse = load_target_warehouse(context)
-    lines = [LineContent(**row.changes) for row in rows]
-    for start_index in range(0, len(lines), MAX_LINE_COUNT):
-        document_lines = lines[start_index : start_index + MAX_LINE_COUNT]
-        post_adjustment(
-            context.session, context.principal, warehouse, Reason.OPENING, document_lines
-        )
+    for start_index in range(0, len(rows), MAX_LINE_COUNT):
+        lines = [
+            build_opening_line(position, **row.changes)
+            for position, row in enumerate(rows[start_index : start_index + MAX_LINE_COUNT])
+        ]
+        post_opening_stock(context.session, context.principal, context.business, warehouse, lines)
+
+
+def build_opening_line(position: int, content: LineContent, product: AnyRow) -> DocumentLine:
+    line = build_line(position, content)
+    line.product_name, line.product_kind, line.unit = product.name, product.kind, product.unit
+    return line
 
 
 OPENING_STOCK_IMPORTER = Importer(
@@ -99,5 +107,5 @@ OPENING_STOCK_IMPORTER = Importer(
     required_groups=[("product", "sku"), ("quantity",)],
     sheet_keywords=("stock", "inventory"),
     plan_rows=plan_opening_stock,
-    write_rows=post_opening_stock,
+    write_rows=write_opening_stock,
 )

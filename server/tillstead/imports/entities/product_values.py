@@ -82,8 +82,8 @@ class TaxRateLookup:
         self.tax_rates = tax_rates
         self.name_index = RecordIndex(tax_rates, "name")
 
-    def resolve_id(self, text: str, current_id: UUID | None) -> UUID | None:
-        """Return the id of the rate with this name or percentage, or None for "no tax"."""
+    def find_rate(self, text: str, current_id: UUID | None) -> AnyRow | None:
+        """Return the rate with this name or percentage, or None for "no tax"."""
         percents = list_possible_percents(text)
         matches = self.name_index.list_matches(text) or [
             tax_rate for tax_rate in self.tax_rates if tax_rate.percent in percents
@@ -93,8 +93,7 @@ class TaxRateLookup:
         tax_rate = select_reference(matches, current_id)
         if not tax_rate.active and tax_rate.id != current_id:
             raise InactiveRecordError("tax_rate", tax_rate.name)
-        tax_rate_id: UUID = tax_rate.id
-        return tax_rate_id
+        return tax_rate
 
 
 def list_possible_percents(text: str) -> list[Decimal]:

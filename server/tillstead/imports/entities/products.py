@@ -92,18 +92,21 @@ class ProductPlanner:
         self.duplicates.check_key(row, "barcode", ("barcode", barcode))
 
     def resolve_listed_values(self, row: ImportRow) -> dict[str, Any]:
+        """Also replace each spelling in `row.values`, so the preview shows how it was read."""
         stored_values = row.existing._asdict() if row.existing else {}
         body: dict[str, Any] = {}
         if text := row.values.get("kind"):
             with row.capture_error("kind"):
-                body["kind"] = parse_kind(text)
-        if text := row.values.get("tax_rate"):
+                body["kind"] = row.values["kind"] = parse_kind(text)
+        if text := row.values.pop("tax_rate", None):
             with row.capture_error("tax_rate"):
-                current_id = stored_values.get("tax_rate_id")
-                body["tax_rate_id"] = self.tax_rates.resolve_id(text, current_id)
-        category = normalize_label(row.values.get("category"))
-        if category and category != normalize_label(stored_values.get("category")):
-            body["category"] = self.categories[category]
+                body["tax_rate_id"] = None
+                if tax_rate := self.tax_rates.find_rate(text, stored_values.get("tax_rate_id")):
+                    body["tax_rate_id"], row.values["tax_rate"] = tax_rate.id, tax_rate.name
+        if category := normalize_label(row.values.get("category")):
+            row.values["category"] = self.categories[category]
+            if category != normalize_label(stored_values.get("category")):
+                body["category"] = row.values["category"]
         unit = normalize_unit(row.values.get("unit"))
         if "unit" in row.values and unit != normalize_unit(stored_values.get("unit")):
             body["unit"] = self.units[unit] if unit else None

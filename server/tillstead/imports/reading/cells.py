@@ -37,6 +37,8 @@ def convert_cell(value: object, number_format: str | None) -> Cell | None:
     if isinstance(value, dt.date):
         date = value.date() if isinstance(value, dt.datetime) else value
         return Cell(date.isoformat(), date=date)
+    if isinstance(value, dt.time | dt.timedelta):
+        return Cell(str(value), error_code="unexpected_date")
     if isinstance(value, int | float) and not isinstance(value, bool):
         return convert_number(value, FORMAT_LITERALS.sub("", number_format or "").split(";")[0])
     text = clean_text(unescape(str(value).lstrip()[:MAX_TEXT_LENGTH]))

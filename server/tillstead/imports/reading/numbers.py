@@ -44,12 +44,14 @@ def split_number(text: str) -> NumberText | None:
     return NumberText(sign, match["digits"], SIGN_MARKS.sub("", affixes).strip(" '"))
 
 
+def is_currency_sign(text: str) -> bool:
+    """Match "$", and also "US$"."""
+    return re.fullmatch(r"[A-Z]{0,2}\W", text) is not None and category(text[-1]) == "Sc"
+
+
 def is_currency(unit: str, currency: str) -> bool:
-    """Accept the code of `currency`, an abbreviation, and a sign with or without its country."""
-    letters = normalize_keyword(unit)
-    if letters == currency.casefold() or letters in CURRENCY_ABBREVIATIONS:
-        return True
-    return re.fullmatch(r"[A-Z]{0,2}\W", unit) is not None and category(unit[-1]) == "Sc"
+    words = {currency.casefold(), *CURRENCY_ABBREVIATIONS}
+    return is_currency_sign(unit) or normalize_keyword(unit) in words
 
 
 def interpret_money(cell: Cell, currency: str) -> dict[str, Decimal]:

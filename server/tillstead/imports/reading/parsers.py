@@ -42,7 +42,7 @@ def create_parser(
 
     def parse_cell(cell: Cell) -> object:
         if cell.error_code:
-            raise InvalidRequestError(cell.error_code, "the cell's formula has no usable value")
+            raise InvalidRequestError(cell.error_code, "the cell has no usable value")
         return parse_value(cell)
 
     return parse_cell

@@ -9,6 +9,7 @@ from openpyxl.utils import column_index_from_string
 from tillstead.core.errors import AppError, InvalidRequestError
 from tillstead.imports.importer import Importer, ImportField, get_api_name
 from tillstead.imports.reading.mapping import find_heading_rank
+from tillstead.imports.reading.numbers import is_currency_sign
 from tillstead.imports.reading.parsers import create_parser
 from tillstead.imports.reading.workbook import Sheet, SheetRow
 from tillstead.imports.rows import ImportRow
@@ -19,6 +20,7 @@ MAX_ROW_COUNT = 5000
 EMPTY_PLACEHOLDERS = frozenset({"-", "--", "\N{EN DASH}", "\N{EM DASH}", "n/a", "N/A", "NULL"})
 TOTAL_LABEL = re.compile(r"(grand |sub-?)?totals?( for .+)?:?|sum:?", re.IGNORECASE)
 AMOUNT_TEXT = re.compile(r"\W*\d[\d\s.,]*[.,]\d\d\W*")
+UNIT_LABEL = re.compile(r"USD|EUR|GBP|%|\(\D+\)|\[\D+]")
 
 # Each mapped field with its column number.
 MappedFields = Sequence[tuple[ImportField, int]]
@@ -89,8 +91,9 @@ def read_rows(sheet: Sheet, layout: SheetLayout, mapped_fields: MappedFields) ->
 
 
 def find_non_data_label(row: SheetRow, mapped_fields: MappedFields) -> str | None:
-    """Return the first text of a total, a title or a repeated header, and None for a data row."""
-    if is_total(row) or is_title(row, mapped_fields) or is_header(row, mapped_fields):
+    """Return the first text of a row that only structures the table, and None for a data row."""
+    checks = (is_title, is_header, is_units_row)
+    if is_total(row) or any(check(row, mapped_fields) for check in checks):
         return row.cells[min(row.cells)].text
     return None
 
@@ -119,4 +122,13 @@ def is_header(row: SheetRow, mapped_fields: MappedFields) -> bool:
     return all(
         number in row.cells and find_heading_rank(field, row.cells[number].text) is not None
         for field, number in mapped_fields
+    )
+
+
+def is_units_row(row: SheetRow, mapped_fields: MappedFields) -> bool:
+    """Match a row without a name that has only units, such as "$" or "(kg)", and placeholders."""
+    _, name_column_number = mapped_fields[0]
+    return name_column_number not in row.cells and all(
+        text in EMPTY_PLACEHOLDERS or is_currency_sign(text) or UNIT_LABEL.fullmatch(text)
+        for text in (cell.text for cell in row.cells.values())
     )
