@@ -10,8 +10,9 @@ const ROUTES = Object.keys(HANDLERS_BY_ROUTE)
   }))
 
 async function readBody(request) {
-  const isJson = request.headers.get('Content-Type') === 'application/json'
-  return isJson ? request.json() : undefined
+  const contentType = request.headers.get('Content-Type')
+  if (contentType?.startsWith('multipart/')) return Object.fromEntries(await request.formData())
+  return contentType === 'application/json' ? request.json() : undefined
 }
 
 /**

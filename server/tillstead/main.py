@@ -4,6 +4,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 
+import tillstead.models  # noqa: F401  (resolves the foreign keys between features)
 from tillstead.accounting.routers import accounts, journals
 from tillstead.audit import router as audit
 from tillstead.auth.routers import account, invites, sessions

@@ -1,6 +1,8 @@
 import { View } from 'react-native'
 import { radius } from '@/src/config/theme'
 import { createStylesHook, useColors } from '@/src/hooks/useTheme'
+import { Column } from './Layout'
+import { Text } from './Text'
 
 /** `fraction` is from 0 to 1. A bar without a `label` is decoration for screen readers. */
 export function ProgressBar({ fraction, label, color = 'primary' }) {
@@ -20,6 +22,17 @@ export function ProgressBar({ fraction, label, color = 'primary' }) {
     >
       <View style={[styles.bar, { width: `${percent}%`, backgroundColor }]} />
     </View>
+  )
+}
+
+export function CaptionedProgressBar({ fraction, label }) {
+  return (
+    <Column gap="sm">
+      <Text variant="caption" color="textMuted" numberOfLines={1} aria-hidden>
+        {label}
+      </Text>
+      <ProgressBar fraction={fraction} label={label} />
+    </Column>
   )
 }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { Column, ProgressBar, Text } from '@/src/components/common'
+import { CaptionedProgressBar } from '@/src/components/common'
 
 // With no row count to go by, the bar is half full at this many rows and never reaches the end.
 const HALFWAY_ROW_COUNT = 1000
@@ -15,12 +15,5 @@ export function ExportProgress({ progress }) {
   const { loadedCount, rowCount } = progress
   const label = t(`progress.${getStage(progress)}`, progress)
   const fraction = loadedCount / (rowCount || loadedCount + HALFWAY_ROW_COUNT)
-  return (
-    <Column gap="sm">
-      <Text variant="caption" color="textMuted" aria-hidden>
-        {label}
-      </Text>
-      <ProgressBar fraction={fraction} label={label} />
-    </Column>
-  )
+  return <CaptionedProgressBar fraction={fraction} label={label} />
 }

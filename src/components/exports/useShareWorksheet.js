@@ -10,6 +10,8 @@ export function useShareWorksheet() {
 
   return async function shareWorksheet(worksheet, { fileName: name, format }) {
     const { mimeType, writeContent } = FILE_FORMATS[format]
+    // Writing blocks the JavaScript thread, so the progress must render first.
+    await new Promise((resolve) => setTimeout(resolve))
     try {
       const content = await writeContent(worksheet, { toLocalTime })
       await sharing.shareFile({ uri: files.saveTemporaryFile({ name, content }), name, mimeType })

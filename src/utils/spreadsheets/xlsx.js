@@ -72,9 +72,13 @@ export async function writeXlsx({ name, columns, rows, totalRows }, { toLocalTim
     cell.style = { font: BOLD_FONT, fill: HEADER_FILL }
   })
 
-  const appendRow = (row) =>
-    sheet.addRow(row.map((value, index) => toCellValue(value, columns[index].type, toLocalTime)))
-  rows.forEach(appendRow)
-  for (const row of totalRows) appendRow(row).font = BOLD_FONT
+  const toCellValues = (row) =>
+    row.map((value, index) => toCellValue(value, columns[index].type, toLocalTime))
+  for (const row of rows) sheet.addRow(toCellValues(row))
+  for (const [label, ...totals] of totalRows) {
+    const totalRow = sheet.addRow(toCellValues([null, ...totals]))
+    totalRow.getCell(1).value = label
+    totalRow.font = BOLD_FONT
+  }
   return new Uint8Array(await workbook.xlsx.writeBuffer())
 }

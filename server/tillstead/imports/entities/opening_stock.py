@@ -9,7 +9,7 @@ from tillstead.core.money import require_amounts_in_range
 from tillstead.core.pagination import AnyRow
 from tillstead.documents.bulk_posting import post_opening_stock
 from tillstead.documents.content import build_line
-from tillstead.documents.enums import Direction, DocumentStatus, DocumentType, Reason
+from tillstead.documents.enums import Direction, DocumentStatus, DocumentType
 from tillstead.documents.models import Document, DocumentLine
 from tillstead.documents.references import select_warehouse
 from tillstead.documents.schemas import MAX_LINE_COUNT, LineContent
