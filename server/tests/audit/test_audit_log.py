@@ -10,6 +10,7 @@ from tests.support.factories import (
     create_tax_rate,
     register_business,
 )
+from tests.support.staff import POSITION, build_ping, record_shift
 
 
 def list_actions(admin, **query):
@@ -82,3 +83,14 @@ def test_log_holds_no_password_hash_token_or_invite_code(admin, anonymous):
     assert login["member"]["id"] in log
     secrets = [code, "correct horse", "$2b$", "Hash", login["token"], admin.login["token"]]
     assert [secret for secret in secrets if secret in log] == []
+
+
+def test_log_holds_no_coordinate(admin):
+    agent = create_member(admin, "agent")
+    record_shift(agent, "2027-03-15T08:00:00Z", "2027-03-15T10:00:00Z", **POSITION)
+    agent.post("/locations", pings=[build_ping("2027-03-15T09:00:00Z")])
+
+    log = json.dumps(admin.list_items("/audit-events", memberId=agent.member_id))
+
+    assert "clockOut" in log
+    assert [text for text in ("latitude", "longitude", "-2.5987") if text in log] == []

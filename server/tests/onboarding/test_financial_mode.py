@@ -25,6 +25,7 @@ from tests.support.factories import (
 )
 from tests.support.invariants import list_failed_checks
 from tests.support.queries import get_ledger_balances
+from tests.support.staff import record_compensation
 
 
 def disable_financial_mode(admin):
@@ -128,6 +129,12 @@ def test_start_date_cannot_precede_the_latest_document(admin):
     response = send_start_date(admin, "2027-03-09")
 
     assert get_error(response) == (409, "start_date_too_early", "startDate")
+
+
+def test_start_date_cannot_precede_the_latest_compensation_entry(admin):
+    record_compensation(admin, create_member(admin, "employee"), "earned", "40", date="2027-03-10")
+
+    assert send_start_date(admin, "2027-03-09").json()["details"]["earliestDate"] == "2027-03-10"
 
 
 def test_start_date_cannot_precede_the_latest_journal_entry(admin):

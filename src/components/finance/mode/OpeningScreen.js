@@ -85,7 +85,10 @@ function OpeningForm({ header, preview: { items, earliestStartDate } }) {
     },
   })
   // Stores keep trading while the form is open. Figures that the admin has not changed follow them.
-  useEffect(() => form.reset(defaultValues, { keepDirtyValues: true }), [defaultValues, form])
+  useEffect(
+    () => form.reset(defaultValues, { keepDirtyValues: true, keepErrors: true }),
+    [defaultValues, form],
+  )
 
   return (
     <FormScreen form={form} submit={submit} submitLabel={t('opening.confirm')} header={header}>
