@@ -3,24 +3,23 @@ import { environment } from './environment.mjs'
 
 // The logins that seed/records.py creates.
 const DEMO_PASSWORD = 'harbor-demo'
-const apiUrl = `http://127.0.0.1:${environment.API_PORT}`
+const DEVELOPMENT_API_URL = `http://127.0.0.1:${environment.API_PORT}`
 
-async function fetchJson(route, options) {
-  const response = await fetch(apiUrl + route, options)
-  if (!response.ok)
-    throw new Error(`${route} returned ${response.status}: ${await response.text()}`)
+async function fetchJson(url, options) {
+  const response = await fetch(url, options)
+  if (!response.ok) throw new Error(`${url} returned ${response.status}: ${await response.text()}`)
   return response.json()
 }
 
-/** Signs in to the demo business of the running development server. */
-export async function signInToDemo(role = 'admin') {
-  const login = await fetchJson('/auth/login', {
+/** Signs in to the demo business of a running server. */
+export async function signInToDemo(role = 'admin', apiUrl = DEVELOPMENT_API_URL) {
+  const login = await fetchJson(`${apiUrl}/auth/login`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify({ email: `${role}@example.com`, password: DEMO_PASSWORD }),
   })
   const getJson = (route) =>
-    fetchJson(route, { headers: { Authorization: `Bearer ${login.token}` } })
+    fetchJson(apiUrl + route, { headers: { Authorization: `Bearer ${login.token}` } })
   const getFirstId = async (route) => (await getJson(route)).items[0].id
   const placeholders = {
     from: () => format(subDays(new Date(), 29), 'yyyy-MM-dd'),

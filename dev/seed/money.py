@@ -11,9 +11,13 @@ from seed.demo import Demo, Store, post_new_document
 from seed.sales import LAPSED_CUSTOMER
 from tillstead.accounting.models import Account
 from tillstead.balances.contact_balances import get_pos_balances
+from tillstead.reports.pos.cash import summarize_cash
 
 # (account code, monthly amount for each daily sale of the store)
 MONTHLY_EXPENSES = (("6200", 150), ("6300", 28))
+CASH_FLOAT = 400
+# Monday and Friday.
+DEPOSIT_WEEKDAYS = (0, 4)
 
 
 def post_cash_adjustment(
@@ -27,7 +31,7 @@ def post_cash_adjustment(
 
 def post_opening_balances(session: Session, demo: Demo) -> None:
     for store in demo.stores:
-        post_cash_adjustment(session, store, "cash", 400, reason="opening", direction="in")
+        post_cash_adjustment(session, store, "cash", CASH_FLOAT, reason="opening", direction="in")
         post_cash_adjustment(
             session, store, "bank_transfer", 15_000, reason="owner", direction="in"
         )
@@ -74,6 +78,13 @@ def pay_monthly_expenses(session: Session, store: Store) -> None:
         )
 
 
+def deposit_cash(session: Session, store: Store, day: date) -> None:
+    amount = int(summarize_cash(session, store.manager, store.id, day).closing) - CASH_FLOAT
+    if amount > 0:
+        fields = {"reason": "transfer", "direction": "out", "destination_method": "bank_transfer"}
+        post_cash_adjustment(session, store, "cash", amount, **fields)
+
+
 def seed_money_day(session: Session, demo: Demo, day: date, day_index: int) -> None:
     demo.set_time(day, 16)
     if day_index == 0:
@@ -88,14 +99,5 @@ def seed_money_day(session: Session, demo: Demo, day: date, day_index: int) -> N
     for store in demo.stores:
         if day.day == 1:
             pay_monthly_expenses(session, store)
-        if day_index % 14 == 13:
-            deposit = round(store.daily_sale_count * 240)
-            post_cash_adjustment(
-                session,
-                store,
-                "cash",
-                deposit,
-                reason="transfer",
-                direction="out",
-                destination_method="bank_transfer",
-            )
+        if day.weekday() in DEPOSIT_WEEKDAYS:
+            deposit_cash(session, store, day)

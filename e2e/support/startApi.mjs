@@ -1,7 +1,7 @@
-// Starts the API on a new, empty database.
+// Starts the API on a new database. Further arguments go to prepare_database.py.
 import { environment, runPython } from '../../dev/environment.mjs'
 
-const [apiUrl, previewUrl] = process.argv.slice(2)
+const [apiUrl, previewUrl, ...databaseOptions] = process.argv.slice(2)
 const databaseUrl = new URL(environment.DATABASE_URL)
 databaseUrl.pathname = 'tillstead_e2e'
 
@@ -11,7 +11,7 @@ const env = {
   CORS_ORIGINS: JSON.stringify([previewUrl]),
   PASSWORD_HASH_ROUNDS: '4',
 }
-runPython(['../dev/prepare_database.py', '--recreate'], { env })
+runPython(['../dev/prepare_database.py', '--recreate', ...databaseOptions], { env })
 runPython(
   ['-m', 'uvicorn', 'tillstead.main:app', '--port', new URL(apiUrl).port, '--log-level', 'warning'],
   { env },
