@@ -44,17 +44,18 @@ async def read_limited_body(request: Request) -> bytes:
     return bytes(body)
 
 
-def measure_json_depth(body: bytes) -> int:
-    """Return the deepest bracket nesting outside of strings, without recursion."""
+def exceeds_json_depth(body: bytes, max_depth: int) -> bool:
+    """Follow the nesting of the brackets outside of strings, and stop once it passes the limit."""
     without_escapes = body.replace(b"\\\\", b"").replace(b'\\"', b"")
     without_strings = b"".join(without_escapes.split(b'"')[::2])
     brackets = without_strings.translate(None, delete=NON_BRACKET_BYTES)
-    return max(accumulate(DEPTH_CHANGE_BY_BYTE[byte] for byte in brackets), default=0)
+    depths = accumulate(DEPTH_CHANGE_BY_BYTE[byte] for byte in brackets)
+    return max_depth + 1 in depths
 
 
 def require_limited_nesting(request: Request, body: bytes) -> None:
     media_type = request.headers.get("content-type", "").partition(";")[0].lower()
-    if "json" in media_type and measure_json_depth(body) > MAX_JSON_DEPTH:
+    if "json" in media_type and exceeds_json_depth(body, MAX_JSON_DEPTH):
         message = f"the JSON body is nested deeper than {MAX_JSON_DEPTH} levels"
         raise InvalidRequestError("body_too_deep", message, max_depth=MAX_JSON_DEPTH)
 
