@@ -18,6 +18,7 @@ import { ReceiptActions } from '@/src/components/sales/ReceiptActions'
 import { spacing } from '@/src/config/theme'
 import { useDisclosure } from '@/src/hooks/useDisclosure'
 import { CancelSheet } from './CancelSheet'
+import { DocumentContact } from './DocumentContact'
 import { DocumentHistory, DocumentNote, RelatedDocuments } from './DocumentHistory'
 import { DocumentLines } from './DocumentLines'
 import { DocumentSummary } from './DocumentSummary'
@@ -56,6 +57,7 @@ function DocumentDetail({ document, query }) {
       <ScreenContent onRefresh={query.refetch}>
         {query.isError && <RefreshErrorBanner query={query} />}
         <DocumentSummary document={document} />
+        {document.contactId && <DocumentContact document={document} />}
         <DocumentLines document={document} shortages={posting.shortages} />
         <DocumentTotals document={document} />
         <DocumentTenders document={document} />

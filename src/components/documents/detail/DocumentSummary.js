@@ -1,7 +1,5 @@
-import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import {
-  Avatar,
   Badge,
   Banner,
   Card,
@@ -9,21 +7,18 @@ import {
   DetailRow,
   Divider,
   Figure,
-  ListCard,
-  ListRow,
   Row,
   Text,
 } from '@/src/components/common'
 import { useFormat } from '@/src/context/SessionContext'
-import { describeBalance, useDocumentContact } from '../balances'
 import { isStockType, TONES_BY_STATUS } from '../documentTypes'
 import { getAmountLabel, listDocumentFacts } from './documentFacts'
 
-/** The status, the main figure, the header fields and the contact. */
+/** The status, the main figure and the header fields. */
 export function DocumentSummary({ document }) {
   const { t } = useTranslation('documents')
   const formatters = useFormat()
-  const { type, status, total, lines, contactId, cancellationNote } = document
+  const { type, status, total, lines, cancellationNote } = document
   const hasValue = status !== 'draft' || !isStockType(type)
   return (
     <>
@@ -50,22 +45,6 @@ export function DocumentSummary({ document }) {
           ))}
         </Column>
       </Card>
-      {contactId && <ContactCard document={document} />}
     </>
-  )
-}
-
-function ContactCard({ document: { contactId, contactName } }) {
-  const formatters = useFormat()
-  const contact = useDocumentContact(contactId).data
-  return (
-    <ListCard>
-      <ListRow
-        leading={<Avatar name={contactName} />}
-        title={contactName}
-        subtitle={contact && describeBalance(contact, formatters)}
-        onPress={contact && (() => router.push(`/contacts/${contactId}`))}
-      />
-    </ListCard>
   )
 }
