@@ -1,5 +1,5 @@
-import Joi from 'joi'
 import { Big } from 'big.js'
+import Joi from 'joi'
 import { rules } from '@/src/utils/validation'
 
 export const PRODUCT_KINDS = ['good', 'service', 'material']
@@ -8,16 +8,18 @@ export const PRODUCT_KINDS = ['good', 'service', 'material']
 const ignoreForService = (rule) =>
   Joi.when('kind', { is: 'service', then: Joi.any().strip(), otherwise: rule })
 
+// Opening stock is valued at the cost, so the cost must not default to 0 unnoticed.
+const stockCostRule = rules.money.when('openingQuantity', {
+  is: Joi.string().invalid('0').required(),
+  then: Joi.required(),
+})
+
 export const productSchema = Joi.object({
   name: rules.name.required(),
   kind: rules.selection.required(),
   category: rules.shortText,
   basePrice: rules.money.required(),
-  // Opening stock is valued at the cost, so the cost can't default to 0 unnoticed.
-  cost: rules.money.when('openingQuantity', {
-    is: Joi.string().invalid('0').required(),
-    then: Joi.required(),
-  }),
+  cost: Joi.when('kind', { is: 'service', then: rules.money, otherwise: stockCostRule }),
   taxRateId: rules.selection,
   unit: rules.shortText,
   sku: rules.shortText,
