@@ -7,7 +7,11 @@ async function countProduct(app, name, quantity) {
   await app.pressButton('Done')
 }
 
-test('a count survives a restart and allows for a sale made since', async ({ admin, app, page }) => {
+test('a count survives a restart and allows for a sale made since', async ({
+  admin,
+  app,
+  page,
+}) => {
   const product = await createStockedProduct(admin, { quantity: '10' })
   await app.openAs(await createMember(admin, 'manager'), '/stock/count')
   await countProduct(app, 'Espresso beans', '8')

@@ -46,18 +46,19 @@ export function useProductStock({ productId, warehouseId }) {
 
 /** `data` maps product ids to quantities in one warehouse. A refetch asks only for what changed. */
 export function useStockQuantities(warehouseId) {
-  return useQuantities({ warehouseId, enabled: Boolean(warehouseId) })
+  const queryKey = buildQuantitiesKey(warehouseId)
+  return useQuantities({ warehouseId, queryKey, enabled: Boolean(warehouseId) })
 }
 
 /** Like `useStockQuantities`, summed over the member's warehouses. */
 export function useTotalStockQuantities() {
-  return useQuantities({ enabled: true })
+  return useQuantities({ queryKey: buildQuantitiesKey('all') })
 }
 
-function useQuantities({ warehouseId, enabled }) {
+function useQuantities({ warehouseId, ...options }) {
   const api = useApi()
   return useQuery({
-    queryKey: buildQuantitiesKey(warehouseId),
+    ...options,
     queryFn: async ({ client, queryKey }) => {
       const previous = client.getQueryData(queryKey)
       const query = { warehouseId, since: previous?.revision }
@@ -65,7 +66,6 @@ function useQuantities({ warehouseId, enabled }) {
       return { quantities: { ...previous?.quantities, ...quantities }, revision }
     },
     select: selectQuantities,
-    enabled,
     structuralSharing: false,
     gcTime: Infinity,
     meta: { entities: ['stock'] },

@@ -8,9 +8,7 @@ import {
   EmailField,
   FormScreen,
   Header,
-  QueryFallback,
-  Screen,
-  ScreenContent,
+  PendingScreen,
   SelectField,
   TextField,
 } from '@/src/components/common'
@@ -50,13 +48,7 @@ function NewContactForm({ type }) {
   }
 
   const title = t('common:contactPicker.create', { context: type })
-  return (
-    <ContactForm
-      header={<Header title={title} navigation="close" />}
-      contact={{ type, ...EMPTY_FIELDS }}
-      onSubmit={addContact}
-    />
-  )
+  return <ContactForm title={title} contact={{ type, ...EMPTY_FIELDS }} onSubmit={addContact} />
 }
 
 function ExistingContactForm({ id }) {
@@ -71,26 +63,19 @@ function ExistingContactForm({ id }) {
     goBack()
   }
 
-  const header = <Header title={t('form.edit')} navigation="close" />
-  if (contact.data)
-    return <ContactForm header={header} contact={contact.data} onSubmit={saveContact} />
-  return (
-    <Screen header={header}>
-      <ScreenContent>
-        <QueryFallback query={contact} />
-      </ScreenContent>
-    </Screen>
-  )
+  const title = t('form.edit')
+  if (!contact.data) return <PendingScreen title={title} navigation="close" query={contact} />
+  return <ContactForm title={title} contact={contact.data} onSubmit={saveContact} />
 }
 
-function ContactForm({ header, contact, onSubmit }) {
+function ContactForm({ title, contact, onSubmit }) {
   const { t } = useTranslation('contacts')
   const agentOptions = useAgentOptions(contact)
   const { name, phone, email, taxNumber, agentId } = contact
   const defaultValues = { name, phone, email, taxNumber, agentId }
   const apiForm = useApiForm({ schema, defaultValues, onSubmit })
   return (
-    <FormScreen {...apiForm} header={header}>
+    <FormScreen {...apiForm} header={<Header title={title} navigation="close" />}>
       <Card gap="md">
         <TextField name="name" label={t('fields.name')} autoCapitalize="words" autoFocus={!name} />
         <TextField name="phone" label={t('fields.phone')} inputMode="tel" isOptional />

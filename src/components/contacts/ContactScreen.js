@@ -5,14 +5,12 @@ import { useContact, useDeleteContact, useUpdateContact } from '@/src/api/contac
 import {
   Banner,
   Button,
-  DetailSkeleton,
   Header,
   HeaderAction,
   MenuSheet,
-  QueryFallback,
+  PendingScreen,
   Row,
   Screen,
-  ScreenContent,
   SegmentedControl,
 } from '@/src/components/common'
 import { DocumentList } from '@/src/components/documents/DocumentList'
@@ -34,13 +32,7 @@ export function ContactScreen() {
   const storedContact = findById(useOwnStoredContacts(), id)
   const contact = query.error?.status === 404 ? storedContact : (query.data ?? storedContact)
   if (contact) return <ContactOverview contact={contact} onRefresh={query.refetch} />
-  return (
-    <Screen header={<Header title={t('detail.title')} />}>
-      <ScreenContent>
-        <QueryFallback query={query} skeleton={<DetailSkeleton />} />
-      </ScreenContent>
-    </Screen>
-  )
+  return <PendingScreen title={t('detail.title')} query={query} />
 }
 
 function ContactOverview({ contact, onRefresh }) {

@@ -7,10 +7,9 @@ import {
   CARD_PADDING,
   Column,
   DetailRow,
-  Figure,
+  LabeledFigure,
   ListCard,
   Row,
-  Text,
 } from '@/src/components/common'
 import { useFormat, useSession } from '@/src/context/SessionContext'
 import { findById } from '@/src/utils/records'
@@ -32,12 +31,11 @@ export function ContactSummary({ contact, actions }) {
     <ListCard>
       <Column gap="sm" style={styles.balance}>
         <Row>
-          <Column isFlexible accessible>
-            <Text variant="label" color={status === 'settled' ? 'success' : 'textMuted'}>
-              {t(`balance.${status}`)}
-            </Text>
-            <Figure variant="hero">{formatValue(balance && Big(balance).abs(), 'money')}</Figure>
-          </Column>
+          <LabeledFigure
+            label={t(`balance.${status}`)}
+            value={formatValue(balance && Big(balance).abs(), 'money')}
+            isFlexible
+          />
           <Avatar name={contact.name} size={52} />
         </Row>
         {posUnits.length > 1 &&

@@ -32,6 +32,7 @@ export function ContactsScreen() {
   const { query, contacts } = useContactList({ type, filterName, search })
   const summary = useBalanceSummary(type)
   const isFiltered = Boolean(search) || filterName !== 'all'
+  const isEmpty = !isFiltered && contacts.length === 0 && Boolean(query.data)
 
   function clearFilters() {
     setFilterName('all')
@@ -59,7 +60,6 @@ export function ContactsScreen() {
       icon="people-outline"
       title={t('list.emptyTitle', { context: type })}
       message={t('list.emptyMessage', { context: type })}
-      secondaryAction={importAction}
       action={addAction}
     />
   )
@@ -79,14 +79,14 @@ export function ContactsScreen() {
         onRefresh={() => Promise.all([query.refetch(), summary.refetch()])}
         header={
           <>
-            {!search && <BalanceSummary type={type} summary={summary.data} />}
+            {!search && !isEmpty && <BalanceSummary type={type} summary={summary.data} />}
             <FilterChips value={filterName} onChange={setFilterName} />
           </>
         }
         renderRow={(contact) => <ContactRow contact={contact} />}
         emptyState={isFiltered ? <NoMatchesState onClear={clearFilters} /> : emptyState}
       />
-      {(isFiltered || query.data?.length !== 0) && <FloatingButton {...addAction} />}
+      {!isEmpty && <FloatingButton {...addAction} />}
     </Screen>
   )
 }

@@ -6,12 +6,14 @@ import { useStockLevels, useStockSummary } from '@/src/api/stock'
 import {
   Chip,
   EmptyState,
+  FloatingButton,
   NoMatchesState,
   PagedList,
   ProductAvatar,
   Row,
   SearchField,
 } from '@/src/components/common'
+import { buildEditorRoute } from '@/src/components/documents/documentRoutes'
 import { useDebouncedValue } from '@/src/hooks/useDebouncedValue'
 import { useDisclosure } from '@/src/hooks/useDisclosure'
 import { useIsOnline } from '@/src/hooks/useIsOnline'
@@ -26,8 +28,9 @@ const SHRINKING = { flexShrink: 1 }
 
 const getLevelKey = (level) => `${level.warehouseId}:${level.productId}`
 
-/** The stock levels of one POS, or of the whole scope, under `header` and the list's filters. */
-export function StockLevelList({ posId, header, initialFilters }) {
+/** The stock levels of one POS, or of the whole scope, under their totals and filters. */
+export function StockLevelList({ posId, initialFilters }) {
+  const { t } = useTranslation('stock')
   const warehouses = useWarehouses(posId)
   const [filters, setFilters] = useState({ ...NO_FILTERS, ...initialFilters })
   // A warehouse that was chosen in another POS no longer applies.
@@ -38,38 +41,47 @@ export function StockLevelList({ posId, header, initialFilters }) {
   const levels = useStockLevels({ posId, warehouseId, search, isLow }, { placeholderData })
   const summary = useStockSummary({ posId, warehouseId })
   const showsWarehouse = !warehouseId && warehouses.length > 1
+  const isEmpty = levels.data?.length === 0 && !levels.isPlaceholderData && !search && !isLow
+  const countAction = {
+    label: t('count.start'),
+    onPress: () => router.push({ pathname: '/stock/count', params: { posId, warehouseId } }),
+  }
 
+  const header = (
+    <>
+      <StockSummary summary={summary.data} />
+      <StockFilters
+        warehouses={warehouses}
+        filters={{ ...filters, warehouseId }}
+        onChange={(changes) => setFilters({ ...filters, ...changes })}
+      />
+    </>
+  )
   return (
-    <PagedList
-      query={levels}
-      getKey={getLevelKey}
-      onRefresh={() => Promise.all([levels.refetch(), summary.refetch()])}
-      header={
-        <>
-          {header}
-          <StockSummary summary={summary.data} />
-          <StockFilters
-            warehouses={warehouses}
-            filters={{ ...filters, warehouseId }}
-            onChange={(changes) => setFilters({ ...filters, ...changes })}
+    <>
+      <PagedList
+        query={levels}
+        getKey={getLevelKey}
+        onRefresh={() => Promise.all([levels.refetch(), summary.refetch()])}
+        header={isEmpty && !warehouseId ? null : header}
+        renderRow={(level) => (
+          <StockLevelRow
+            level={level}
+            leading={<ProductAvatar name={level.productName} />}
+            title={level.productName}
+            subtitle={showsWarehouse ? findById(warehouses, level.warehouseId)?.label : level.sku}
           />
-        </>
-      }
-      renderRow={(level) => (
-        <StockLevelRow
-          level={level}
-          leading={<ProductAvatar name={level.productName} />}
-          title={level.productName}
-          subtitle={showsWarehouse ? findById(warehouses, level.warehouseId)?.label : level.sku}
-        />
-      )}
-      emptyState={
-        <EmptyStockState
-          filters={{ posId, warehouseId, search, isLow }}
-          onClear={() => setFilters(NO_FILTERS)}
-        />
-      }
-    />
+        )}
+        emptyState={
+          <EmptyStockState
+            filters={{ posId, search, isLow }}
+            countAction={countAction}
+            onClear={() => setFilters(NO_FILTERS)}
+          />
+        }
+      />
+      {!isEmpty && <FloatingButton icon="barcode-outline" {...countAction} />}
+    </>
   )
 }
 
@@ -113,7 +125,7 @@ function StockFilters({ warehouses, filters: { search, warehouseId, isLow }, onC
   )
 }
 
-function EmptyStockState({ filters: { search, isLow, ...params }, onClear }) {
+function EmptyStockState({ filters: { posId, search, isLow }, countAction, onClear }) {
   const { t } = useTranslation('stock')
   if (search) return <NoMatchesState onClear={onClear} />
   if (isLow) {
@@ -134,13 +146,9 @@ function EmptyStockState({ filters: { search, isLow, ...params }, onClear }) {
       message={t('levels.emptyMessage')}
       secondaryAction={{
         label: t('buy'),
-        onPress: () =>
-          router.push({ pathname: '/documents/edit', params: { type: 'purchase', ...params } }),
+        onPress: () => router.push(buildEditorRoute({ type: 'purchase', posId })),
       }}
-      action={{
-        label: t('count.start'),
-        onPress: () => router.push({ pathname: '/stock/count', params }),
-      }}
+      action={countAction}
     />
   )
 }

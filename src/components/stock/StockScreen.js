@@ -1,6 +1,6 @@
-import { router, useLocalSearchParams } from 'expo-router'
+import { useLocalSearchParams } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { FloatingButton, Header, PosFilter, Screen } from '@/src/components/common'
+import { Header, PosFilter, Screen } from '@/src/components/common'
 import { useSession } from '@/src/context/SessionContext'
 import { usePosFilter } from '@/src/hooks/usePosFilter'
 import { findById } from '@/src/utils/records'
@@ -20,11 +20,6 @@ export function StockScreen() {
   return (
     <Screen header={header}>
       <StockLevelList posId={posId} initialFilters={{ isLow: params.isLow === 'true' }} />
-      <FloatingButton
-        icon="barcode-outline"
-        label={t('count.start')}
-        onPress={() => router.push({ pathname: '/stock/count', params: { posId } })}
-      />
     </Screen>
   )
 }

@@ -88,6 +88,25 @@ describe('stock count', () => {
     expect(screen.getByLabelText('On the shelf')).toHaveDisplayValue('')
   })
 
+  test('keeps a counted quantity when its sheet is closed without typing', async () => {
+    await renderApp('/stock/count')
+    await countProduct('Almond tart', '7')
+
+    await countProduct('Almond tart', '')
+
+    expect(screen.getByText('7')).toBeOnTheScreen()
+  })
+
+  test('clears a product that was counted by mistake', async () => {
+    await renderApp('/stock/count')
+    await countProduct('Almond tart', '7')
+    await pressButton('Almond tart')
+
+    await pressButton('Clear')
+
+    expect(screen.getByText('0 of 58')).toBeOnTheScreen()
+  })
+
   test('rejects a negative quantity', async () => {
     await renderApp('/stock/count')
 

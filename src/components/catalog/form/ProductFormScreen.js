@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { useCatalog } from '@/src/api/catalog'
 import { useCreateProduct, useProduct, useUpdateProduct } from '@/src/api/products'
-import { FormScreen, Header, QueryFallback, Screen, ScreenContent } from '@/src/components/common'
+import { FormScreen, Header, PendingScreen } from '@/src/components/common'
 import { useFeedback } from '@/src/context/FeedbackContext'
 import { useApiForm } from '@/src/hooks/useApiForm'
 import { useGeneratedId } from '@/src/hooks/useGeneratedId'
@@ -20,7 +20,7 @@ export function ProductFormScreen() {
   const catalog = useCatalog()
   const product = useProduct(id ?? duplicateId)
   const query = id || duplicateId ? product : catalog
-  const header = <Header title={t(id ? 'form.edit' : 'products.add')} navigation="close" />
+  const title = t(id ? 'form.edit' : 'products.add')
 
   function getInitialProduct() {
     if (id) return product.data
@@ -28,17 +28,11 @@ export function ProductFormScreen() {
     return { taxRateId: findUsualTaxRateId(catalog.data.products) }
   }
 
-  if (query.data) return <ProductForm header={header} product={getInitialProduct()} />
-  return (
-    <Screen header={header}>
-      <ScreenContent>
-        <QueryFallback query={query} />
-      </ScreenContent>
-    </Screen>
-  )
+  if (!query.data) return <PendingScreen title={title} navigation="close" query={query} />
+  return <ProductForm title={title} product={getInitialProduct()} />
 }
 
-function ProductForm({ header, product }) {
+function ProductForm({ title, product }) {
   const { t } = useTranslation('catalog')
   const { showSuccess } = useFeedback()
   const { pos } = useWorkingPos()
@@ -49,7 +43,7 @@ function ProductForm({ header, product }) {
 
   async function addProduct(body) {
     await createProduct.mutateAsync({ id: newId, ...body })
-    showSuccess(t('form.added', { name: body.name }), {
+    showSuccess(t('form.added'), {
       label: t('form.addAnother'),
       onPress: () => router.push('/catalog/edit/product'),
     })
@@ -71,7 +65,11 @@ function ProductForm({ header, product }) {
   })
 
   return (
-    <FormScreen {...apiForm} header={header} submitLabel={isNew ? t('form.add') : undefined}>
+    <FormScreen
+      {...apiForm}
+      header={<Header title={title} navigation="close" />}
+      submitLabel={isNew ? t('form.add') : undefined}
+    >
       <NameFields isNew={isNew} />
       <PriceFields />
       <StockFields isNew={isNew} />

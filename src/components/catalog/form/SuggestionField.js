@@ -1,5 +1,5 @@
-import { ScrollView, StyleSheet } from 'react-native'
-import { Chip, Column, LabeledInput, useFieldBinding } from '@/src/components/common'
+import { StyleSheet } from 'react-native'
+import { ChipBar, Column, LabeledInput, useFieldBinding } from '@/src/components/common'
 import { spacing } from '@/src/config/theme'
 import { normalizeSearchText } from '@/src/utils/search'
 
@@ -14,27 +14,20 @@ export function SuggestionField({ name, suggestions, ...props }) {
     .filter((suggestion) => normalizeSearchText(suggestion).includes(search))
     .slice(0, MAX_SUGGESTION_COUNT)
   return (
-    <Column gap="xs">
+    <Column>
       <LabeledInput isOptional {...binding} {...props} />
       {matches.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.suggestions}
-        >
-          {matches.map((match) => (
-            <Chip
-              key={match}
-              label={match}
-              isSelected={match === value}
-              onPress={() => onChange(match === value ? '' : match)}
-            />
-          ))}
-        </ScrollView>
+        <Column style={styles.fullWidth}>
+          <ChipBar
+            options={matches.map((match) => ({ value: match, label: match }))}
+            value={value}
+            onChange={(match) => onChange(match === value ? '' : match)}
+          />
+        </Column>
       )}
     </Column>
   )
 }
 
-const styles = StyleSheet.create({ suggestions: { gap: spacing.sm } })
+// The bar has its own margins, and scrolls from edge to edge of the enclosing card.
+const styles = StyleSheet.create({ fullWidth: { marginHorizontal: -spacing.lg } })

@@ -5,11 +5,10 @@ import { useDeleteProduct, useProduct, useUpdateProduct } from '@/src/api/produc
 import { useProductStock } from '@/src/api/stock'
 import {
   Banner,
-  DetailSkeleton,
   Header,
   HeaderAction,
   MenuSheet,
-  QueryFallback,
+  PendingScreen,
   Screen,
   ScreenContent,
 } from '@/src/components/common'
@@ -26,13 +25,7 @@ export function ProductScreen() {
   const { t } = useTranslation('catalog')
   const product = useProduct(useLocalSearchParams().id)
   if (product.data) return <ProductOverview product={product.data} onRefresh={product.refetch} />
-  return (
-    <Screen header={<Header title={t('product.title')} />}>
-      <ScreenContent>
-        <QueryFallback query={product} skeleton={<DetailSkeleton />} />
-      </ScreenContent>
-    </Screen>
-  )
+  return <PendingScreen title={t('product.title')} query={product} />
 }
 
 function ProductOverview({ product, onRefresh }) {

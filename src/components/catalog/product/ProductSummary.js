@@ -1,7 +1,18 @@
 import { useTranslation } from 'react-i18next'
-import { Card, Column, Divider, Figure, ProductAvatar, Row, Text } from '@/src/components/common'
+import {
+  Card,
+  Column,
+  Divider,
+  Figure,
+  LabeledFigure,
+  ProductAvatar,
+  Row,
+  Text,
+} from '@/src/components/common'
 import { useFormat, useSession } from '@/src/context/SessionContext'
 import { useMargin, useTaxRate } from '../useMargin'
+
+const MIN_CHARACTER_WIDTH = 10
 
 /** The price, cost and margin. The cost is the average of `stock` while there is any. */
 export function ProductSummary({ product, stock }) {
@@ -17,19 +28,18 @@ export function ProductSummary({ product, stock }) {
   return (
     <Card gap="md">
       <Row>
-        <Column isFlexible accessible>
-          <Text variant="label" color="textMuted">
-            {unit ? t('product.pricePerUnit', { unit }) : t('fields.price')}
-          </Text>
-          <Figure variant="hero">{formatMoney(basePrice)}</Figure>
-          <Text variant="caption" color="textMuted">
-            {taxRate ? t(taxKey, { percent: formatPercent(taxRate.percent) }) : t('fields.noTax')}
-          </Text>
-        </Column>
+        <LabeledFigure
+          label={unit ? t('product.pricePerUnit', { unit }) : t('fields.price')}
+          value={formatMoney(basePrice)}
+          caption={
+            taxRate ? t(taxKey, { percent: formatPercent(taxRate.percent) }) : t('fields.noTax')
+          }
+          isFlexible
+        />
         <ProductAvatar name={product.name} size={64} />
       </Row>
       <Divider />
-      <Row align="flex-end">
+      <Row align="flex-end" isWrapping>
         <Statistic
           label={t(stock?.averageCost ? 'product.averageCost' : 'fields.cost')}
           value={formatMoney(cost)}
@@ -50,8 +60,10 @@ export function ProductSummary({ product, stock }) {
 }
 
 function Statistic({ label, value, color }) {
+  // A long figure moves to the next line before it becomes too small to read.
+  const minWidth = value.length * MIN_CHARACTER_WIDTH
   return (
-    <Column isFlexible accessible>
+    <Column isFlexible accessible style={{ minWidth }}>
       <Text variant="label" color="textMuted">
         {label}
       </Text>

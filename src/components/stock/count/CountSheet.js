@@ -15,22 +15,20 @@ const schema = Joi.object({ quantity: rules.quantity })
 
 /**
  * Takes the quantity of each product of `queue` in turn, without closing the keyboard. Leaving a
- * product in any way keeps what was typed, and an empty field leaves it uncounted.
+ * product in any way keeps what was typed, and an empty field changes nothing.
  */
 export function CountSheet({ queue, count, quantities, onClose }) {
   const { t } = useTranslation('stock')
   const { haptics } = useServices()
-  const { formatQuantity } = useFormat()
+  const { formatDateTime, formatQuantity } = useFormat()
   const [index, setIndex] = useState(0)
   const [product, nextProduct] = queue.slice(index, index + 2)
-  const getValues = ({ id }) => ({ quantity: count.entriesByProductId[id]?.quantity ?? '' })
-  const { form, submitWith } = useApiForm({ schema, defaultValues: getValues(product) })
+  const { form, submitWith } = useApiForm({ schema, defaultValues: { quantity: '' } })
+  const entry = count.entriesByProductId[product.id]
   const expectedQuantity = parseDecimal(quantities?.[product.id])
 
   function saveQuantity(quantity) {
-    if (quantity === null) count.removeEntry(product.id)
-    // An unchanged quantity keeps the time at which it was counted.
-    else if (quantity !== getValues(product).quantity) count.setQuantity(product.id, quantity)
+    if (quantity !== null) count.setQuantity(product.id, quantity)
   }
 
   function saveAndClose({ quantity }) {
@@ -43,7 +41,7 @@ export function CountSheet({ queue, count, quantities, onClose }) {
     haptics.signalSelection()
     if (!nextProduct) return onClose()
     setIndex(index + 1)
-    form.reset(getValues(nextProduct))
+    form.reset()
   }
 
   const closeSheet = () => submitWith(saveAndClose)
@@ -67,6 +65,8 @@ export function CountSheet({ queue, count, quantities, onClose }) {
           name="quantity"
           label={t('count.quantity')}
           suffix={product.unit}
+          placeholder={entry && formatQuantity(entry.quantity)}
+          hint={entry && t('count.countedAt', { time: formatDateTime(entry.countedAt) })}
           autoFocus
           style={styles.quantity}
         />
@@ -81,6 +81,7 @@ export function CountSheet({ queue, count, quantities, onClose }) {
             />
           )}
           <Chip label={t('count.noneLeft')} onPress={() => saveAndAdvance({ quantity: '0' })} />
+          {entry && <Chip label={t('count.clear')} onPress={() => count.removeEntry(product.id)} />}
         </Row>
       </Sheet>
     </FormProvider>

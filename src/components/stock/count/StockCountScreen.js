@@ -6,6 +6,7 @@ import { useStockQuantities } from '@/src/api/stock'
 import {
   Button,
   ChipBar,
+  EmptyState,
   Header,
   HeaderAction,
   NoMatchesState,
@@ -13,6 +14,7 @@ import {
   ProgressBar,
   Row,
   Screen,
+  ScreenContent,
   SearchField,
 } from '@/src/components/common'
 import { NoProductsState } from '@/src/components/catalog/NoProductsState'
@@ -28,9 +30,25 @@ import { useStockCount } from './useStockCount'
 
 export function StockCountScreen() {
   const { t } = useTranslation('stock')
+  const selection = useCountedWarehouse(useLocalSearchParams())
+  if (selection.warehouseId) return <WarehouseCount {...selection} />
+  return (
+    <Screen header={<Header title={t('count.title')} />}>
+      <ScreenContent>
+        <EmptyState
+          icon="cube-outline"
+          title={t('count.noWarehouseTitle')}
+          message={t('count.noWarehouseMessage')}
+        />
+      </ScreenContent>
+    </Screen>
+  )
+}
+
+function WarehouseCount({ warehouses, warehouseId, selectWarehouse }) {
+  const { t } = useTranslation('stock')
   const { requestConfirmation } = useFeedback()
   const catalog = useCatalog()
-  const { warehouses, warehouseId, selectWarehouse } = useCountedWarehouse(useLocalSearchParams())
   const count = useStockCount(warehouseId)
   const filters = useCountFilters(count)
   const quantities = useStockQuantities(warehouseId).data
