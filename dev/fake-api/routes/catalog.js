@@ -96,6 +96,6 @@ export const handlers = {
   'POST /stock-counts/preview': ({ state, body }) => ({
     lines: body.lines.map((line) => compareCountLine(state, line)),
   }),
-  'POST /stock-counts': ({ state }) => ({ documentIds: [state.documents[0].id] }),
+  'POST /stock-counts': ({ state }) => ({ documentId: state.documents[0].id }),
   'GET /stock-movements': ({ state, query }) => buildPage(state.stockMovements, query),
 }

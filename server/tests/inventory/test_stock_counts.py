@@ -32,9 +32,9 @@ def send_count(client, *lines, path="/stock-counts", **fields):
 
 
 def post_count(client, *lines):
-    """Return the adjustments that the count posts."""
+    """Return the adjustment that the count posts, or None."""
     reply = client.post("/stock-counts", warehouseId=client.warehouse_id, lines=lines)
-    return [client.get(f"/documents/{document_id}") for document_id in reply["documentIds"]]
+    return reply["documentId"] and client.get(f"/documents/{reply['documentId']}")
 
 
 def preview_line(client, line):
@@ -64,7 +64,7 @@ def test_count_posts_only_the_differences_as_one_adjustment(admin, product):
     tea = create_stocked_product(admin, "5", name="Tea")
     cocoa = create_stocked_product(admin, "5", name="Cocoa")
 
-    (adjustment,) = post_count(
+    adjustment = post_count(
         admin, build_line(product, "0"), build_line(tea, "5"), build_line(cocoa, "6")
     )
 
@@ -76,7 +76,7 @@ def test_count_posts_only_the_differences_as_one_adjustment(admin, product):
 
 
 def test_matching_count_posts_nothing(admin, product):
-    assert post_count(admin, build_line(product, "10")) == []
+    assert post_count(admin, build_line(product, "10")) is None
 
 
 def test_sale_after_the_count_is_not_a_difference(admin, product):
@@ -92,7 +92,7 @@ def test_each_line_is_compared_at_its_own_count_time(admin, product, clock):
     clock.shift(timedelta(minutes=10))
     earlier_line = build_line(create_product(admin), "0", elapsedMs=30 * MINUTE_MS)
 
-    assert post_count(admin, earlier_line, build_line(product, "7", elapsedMs=MINUTE_MS)) == []
+    assert post_count(admin, earlier_line, build_line(product, "7", elapsedMs=MINUTE_MS)) is None
 
 
 def test_mistaken_sale_that_is_cancelled_after_the_count_is_no_difference(admin, product, clock):
@@ -100,7 +100,7 @@ def test_mistaken_sale_that_is_cancelled_after_the_count_is_no_difference(admin,
     clock.shift(timedelta(minutes=10))
     cancel_document(admin, sale)
 
-    assert post_count(admin, build_line(product, "10", elapsedMs=MINUTE_MS)) == []
+    assert post_count(admin, build_line(product, "10", elapsedMs=MINUTE_MS)) is None
 
 
 def test_concurrent_repeats_of_a_count_adjust_the_stock_once(admin, product):
@@ -115,7 +115,7 @@ def test_first_count_is_opening_stock_at_the_given_unit_cost(admin):
     enable_financial_mode(admin)
     line = build_line(create_product(admin, cost="1.00"), "6", unitCost="2.50")
 
-    (adjustment,) = post_count(admin, line)
+    adjustment = post_count(admin, line)
 
     assert adjustment["reason"] == "opening"
     assert get_ledger_balances(admin) == {"1200": "15.00", "3100": "-15.00"}
@@ -125,7 +125,7 @@ def test_repeated_first_count_posts_nothing(admin):
     line = build_line(create_product(admin), "6", unitCost="2.50", elapsedMs=MINUTE_MS)
     post_count(admin, line)
 
-    assert post_count(admin, line) == []
+    assert post_count(admin, line) is None
 
 
 def test_first_count_defaults_to_the_product_cost(admin):
@@ -140,15 +140,20 @@ def test_unit_cost_is_ignored_after_the_first_stock_receipt(admin, product):
     assert get_stock(admin, product) == ("11.000", "44.00")
 
 
-def test_differences_beyond_the_line_limit_continue_in_another_adjustment(admin, monkeypatch):
-    monkeypatch.setattr("tillstead.documents.stock_counts.MAX_LINE_COUNT", 2)
+def test_concurrent_sales_are_not_differences(admin, product):
     enable_financial_mode(admin)
-    lines = [build_line(create_product(admin, cost="1.00")) for _ in range(3)]
+    line = build_line(product, "8", elapsedMs=MINUTE_MS)
 
-    adjustments = post_count(admin, *lines)
+    run_concurrently(lambda: post_count(admin, line), *[lambda: post_sale(admin, product)] * 3)
 
-    assert [len(adjustment["lines"]) for adjustment in adjustments] == [2, 1]
+    assert get_stock(admin, product) == ("5.000", "20.00")
     assert list_failed_checks(admin) == []
+
+
+def test_more_than_500_lines_return_422(admin, product):
+    response = send_count(admin, *[build_line(product)] * 501)
+
+    assert get_error(response) == (422, "validation_error", "lines")
 
 
 def test_count_below_the_later_sales_returns_409_and_leaves_no_draft(admin, product):

@@ -24,9 +24,10 @@ from tillstead.core.records import get_record
 from tillstead.documents.adjustments import post_adjustment
 from tillstead.documents.enums import Direction, DocumentStatus, Reason
 from tillstead.documents.models import Document
-from tillstead.documents.schemas import MAX_LINE_COUNT, LineContent
+from tillstead.documents.schemas import LineContent
 from tillstead.inventory.costing import CostedLevel, UnitCost
 from tillstead.inventory.models import StockLevel, StockMovement
+from tillstead.inventory.movements import lock_stock_levels
 from tillstead.inventory.schemas import StockCount, StockCountComparison, StockCountLine
 from tillstead.pos.models import Warehouse
 
@@ -147,17 +148,28 @@ def build_adjustment_line(comparison: StockCountComparison) -> LineContent:
     )
 
 
-def post_stock_count(session: Session, principal: Principal, count: StockCount) -> list[Document]:
-    """Post one adjustment for each `MAX_LINE_COUNT` differences."""
-    # The exclusive lock keeps the levels unchanged between the comparison and the posting.
-    lock_business(session, principal.business_id, is_shared=False)
-    warehouse = get_counted_warehouse(session, principal, count)
+def lock_differences(
+    session: Session, warehouse: Warehouse, count: StockCount
+) -> list[StockCountComparison]:
+    """Lock the levels that differ from the count, and compare them again under that lock."""
     comparisons = compare_stock_count(session, warehouse, count)
-    differences = [comparison for comparison in comparisons if comparison.difference]
+    product_ids = {comparison.product_id for comparison in comparisons if comparison.difference}
+    lock_stock_levels(session, [warehouse], product_ids)
+    return [
+        comparison
+        for comparison in compare_stock_count(session, warehouse, count)
+        if comparison.difference and comparison.product_id in product_ids
+    ]
+
+
+def post_stock_count(session: Session, principal: Principal, count: StockCount) -> Document | None:
+    """Post the differences as one adjustment. Return None if there are none."""
+    lock_business(session, principal.business_id, is_shared=True)
+    warehouse = get_counted_warehouse(session, principal, count)
+    differences = lock_differences(session, warehouse, count)
+    if not differences:
+        return None
     is_opening = all(comparison.is_opening for comparison in differences)
     reason = Reason.OPENING if is_opening else Reason.COUNT
     lines = [build_adjustment_line(comparison) for comparison in differences]
-    return [
-        post_adjustment(session, principal, warehouse, reason, lines[start:][:MAX_LINE_COUNT])
-        for start in range(0, len(lines), MAX_LINE_COUNT)
-    ]
+    return post_adjustment(session, principal, warehouse, reason, lines)

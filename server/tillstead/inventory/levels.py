@@ -25,6 +25,8 @@ IS_LOW_STOCK = (
     & Product.reorder_level.is_not(None)
     & (POS_QUANTITY.scalar_subquery() <= Product.reorder_level)
 )
+# A POS that is low has at least one such level. The first comparison spares most rows the subquery.
+IS_LOW_LEVEL = (StockLevel.quantity <= Product.reorder_level) & IS_LOW_STOCK
 
 
 def load_receipt_unit_costs(

@@ -14,7 +14,7 @@ from tillstead.core.records import get_record
 from tillstead.core.scope import build_scope_filter
 from tillstead.documents import stock_counts
 from tillstead.documents.models import Document
-from tillstead.inventory.levels import IS_LOW_STOCK, RECEIPT_UNIT_COST, list_changed_quantities
+from tillstead.inventory.levels import IS_LOW_LEVEL, RECEIPT_UNIT_COST, list_changed_quantities
 from tillstead.inventory.models import StockLevel, StockMovement
 from tillstead.inventory.schemas import (
     StockCount,
@@ -60,7 +60,7 @@ def list_stock_levels(
     query: AnySelect = (
         select(StockLevel.pos_id, StockLevel.warehouse_id, StockLevel.product_id)
         .add_columns(Product.name.label("product_name"), Product.sku, Product.unit)
-        .add_columns(StockLevel.quantity, IS_LOW_STOCK.label("is_low"))
+        .add_columns(StockLevel.quantity, IS_LOW_LEVEL.label("is_low"))
         .join(Product, Product.id == StockLevel.product_id)
         .where(
             *build_stock_filters(session, principal, StockLevel, filters),
@@ -73,7 +73,7 @@ def list_stock_levels(
     if not filters.product_id:
         query = query.where(Product.active | (StockLevel.quantity != 0))
     if filters.is_low:
-        query = query.where(IS_LOW_STOCK)
+        query = query.where(IS_LOW_LEVEL)
     sort_keys = (func.lower(Product.name, type_=Text), Product.id, StockLevel.warehouse_id)
     rows, next_cursor = fetch_page(session, query, filters, sort_keys)
     items = [StockLevelResponse.model_validate(row) for row in rows]
@@ -88,7 +88,7 @@ def get_stock_level_summary(
     query = (
         select(
             func.coalesce(func.sum(StockLevel.value), 0).label("value"),
-            func.count(pos_product.distinct()).filter(IS_LOW_STOCK).label("low_stock_count"),
+            func.count(pos_product.distinct()).filter(IS_LOW_LEVEL).label("low_stock_count"),
         )
         .join(Product, Product.id == StockLevel.product_id)
         .where(*build_stock_filters(session, principal, StockLevel, filters))
@@ -139,5 +139,5 @@ def post_stock_count(
     session: RequestSession, principal: ManagerPrincipal, body: StockCount
 ) -> StockCountResult:
     """Post the count's differences as an adjustment. A repeated request finds none."""
-    documents = stock_counts.post_stock_count(session, principal, body)
-    return StockCountResult(document_ids=[document.id for document in documents])
+    document = stock_counts.post_stock_count(session, principal, body)
+    return StockCountResult(document_id=document.id if document else None)

@@ -9,7 +9,8 @@ from tillstead.core.pagination import PageQuery
 from tillstead.core.schemas import RequestModel, ResponseModel
 from tillstead.inventory.models import MovementKind
 
-MAX_COUNT_LINE_COUNT = 10_000
+# The differences of one request must fit in one document.
+MAX_COUNT_LINE_COUNT = 500
 MAX_ELAPSED_MS = 10 * 365 * 24 * 60 * 60 * 1000
 
 
@@ -104,4 +105,4 @@ class StockCountPreview(ResponseModel):
 
 
 class StockCountResult(ResponseModel):
-    document_ids: list[UUID] = Field(description="The adjustments. Empty without a difference.")
+    document_id: UUID | None = Field(description="The adjustment. Null without a difference.")

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native'
 import { findByName, getProductId } from '@/dev/testing/catalogRecords'
 import { advanceTime, pressButton, renderApp, typeText } from '@/dev/testing/renderApp'
 import { scanBarcode } from '@/dev/testing/scanBarcode'
+import { createMemberStorage } from '@/src/offline/storage'
 
 const CHEDDAR_ID = getProductId('Aged cheddar')
 const TART_ID = getProductId('Almond tart')
@@ -153,6 +154,36 @@ describe('stock count', () => {
     await pressButton('Post count')
 
     expect(listPostedLines(api)).toMatchObject([{ quantity: '6', unitCost: '2.5' }])
+  })
+
+  test('posts 501 differences in two requests', async () => {
+    function arrange({ api: { state }, services }) {
+      const [template] = state.products
+      state.products = Array.from({ length: 501 }, () => ({ ...template, id: crypto.randomUUID() }))
+      const entries = state.products.map(({ id }) => [
+        id,
+        { productId: id, quantity: '1', countedAt: Date.now() },
+      ])
+      const storage = createMemberStorage(services.keyValueStore, state.member.id)
+      storage.write(`stockCount:${state.posUnits[0].warehouseIds[0]}`, Object.fromEntries(entries))
+    }
+    const { api } = await renderApp('/stock/count', { arrange })
+
+    await postCount()
+
+    const requests = api.listRequests('POST /stock-counts')
+    expect(requests.map(({ body }) => body.lines.length)).toEqual([500, 1])
+  })
+
+  test('finishes a count without differences and posts nothing', async () => {
+    const { api } = await renderApp('/stock/count')
+    await countProduct('Almond tart', '100')
+    await pressButton('Review')
+
+    await pressButton('Finish count')
+
+    expect(screen.getByText('Count finished. Everything matches.')).toBeOnTheScreen()
+    expect(api.listRequests('POST /stock-counts')).toEqual([])
   })
 
   test('keeps the count when posting fails', async () => {

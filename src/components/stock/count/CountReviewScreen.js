@@ -9,6 +9,7 @@ import {
   EmptyState,
   Header,
   KpiCard,
+  ProgressBar,
   QueryFallback,
   Row,
   Screen,
@@ -33,13 +34,15 @@ export function CountReviewScreen() {
   const warehouse = findById(useWarehouses(), warehouseId)
   const count = useStockCount(warehouseId)
   const { entries, products } = count
-  const preview = useStockCountPreview({ warehouseId, entries })
-  const posting = usePostStockCount()
-  const review = buildCountReview(preview.data?.lines ?? [], count.entriesByProductId)
+  const [progress, setProgress] = useState(0)
+  const posting = usePostStockCount(setProgress)
+  const preview = useStockCountPreview({ warehouseId, entries }, { isPaused: posting.isPending })
+  const review = buildCountReview(preview.data ?? [], count.entriesByProductId)
   const [editedLine, setEditedLine] = useState(null)
   const hasLines = review.lines.length > 0
 
-  function finishCount({ documentIds: [documentId] }) {
+  function finishCount(replies) {
+    const documentId = replies.find((reply) => reply.documentId)?.documentId
     const viewAction = documentId && {
       label: t('review.view'),
       onPress: () => router.push(`/documents/${documentId}`),
@@ -54,8 +57,15 @@ export function CountReviewScreen() {
     <ReviewFooter
       review={review}
       posting={posting}
+      progress={progress}
+      isOutdated={preview.isPlaceholderData}
       onAddCost={() => setEditedLine(review.uncostedLines[0])}
-      onPost={() => posting.mutate({ warehouseId, entries }, { onSuccess: finishCount })}
+      onPost={() =>
+        posting.mutate(
+          { warehouseId, entries: review.differingEntries },
+          { onSuccess: finishCount },
+        )
+      }
     />
   )
   const emptyState = (
@@ -103,7 +113,7 @@ function LineSheet({ line, count, onClose }) {
   return <UnitCostSheet product={product} line={line} count={count} onClose={onClose} />
 }
 
-function ReviewSummary({ review: { differenceCount, lines, value }, uncountedCount }) {
+function ReviewSummary({ review: { differingEntries, lines, value }, uncountedCount }) {
   const { t } = useTranslation('stock')
   const { formatQuantity, formatSignedMoney } = useFormat()
   return (
@@ -111,7 +121,7 @@ function ReviewSummary({ review: { differenceCount, lines, value }, uncountedCou
       <Row align="stretch">
         <KpiCard
           label={t('review.differences')}
-          value={formatQuantity(differenceCount)}
+          value={formatQuantity(differingEntries.length)}
           caption={t('review.countedCount', { count: lines.length })}
         />
         <KpiCard
@@ -130,8 +140,10 @@ function ReviewSummary({ review: { differenceCount, lines, value }, uncountedCou
   )
 }
 
-function ReviewFooter({ review: { differenceCount, uncostedLines }, posting, onAddCost, onPost }) {
+/** `isOutdated` is true while `review` still shows the count as it was before an edit. */
+function ReviewFooter({ review, posting, progress, isOutdated, onAddCost, onPost }) {
   const { t } = useTranslation('stock')
+  const { differingEntries, uncostedLines } = review
   const { error } = posting
   const shortage = error?.details.shortages?.[0]
   if (uncostedLines.length > 0) {
@@ -148,8 +160,12 @@ function ReviewFooter({ review: { differenceCount, uncostedLines }, posting, onA
           }
         />
       )}
+      {posting.isPending && progress > 0 && (
+        <ProgressBar fraction={progress} label={t('review.post')} />
+      )}
       <Button
-        label={t(differenceCount > 0 ? 'review.post' : 'review.finish')}
+        isDisabled={isOutdated}
+        label={t(differingEntries.length > 0 ? 'review.post' : 'review.finish')}
         isLoading={posting.isPending}
         onPress={onPost}
       />

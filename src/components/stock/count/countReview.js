@@ -22,7 +22,9 @@ export function buildCountReview(comparisons, entriesByProductId) {
   return {
     lines: SECTIONS.flatMap((section) => lines.filter((line) => line.section === section)),
     uncostedLines: lines.filter((line) => line.needsCost),
-    differenceCount: lines.filter((line) => line.section !== 'matching').length,
+    differingEntries: lines
+      .filter((line) => line.section !== 'matching')
+      .map((line) => entriesByProductId[line.productId]),
     value: sumDecimals(lines.map((line) => line.value)),
   }
 }
