@@ -8,7 +8,7 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from tillstead.accounting.models import (
@@ -23,6 +23,10 @@ from tillstead.audit.log import Actor
 from tillstead.core.bulk import insert_rows
 from tillstead.core.money import ZERO
 from tillstead.core.totals import increment_totals
+
+ACCOUNT_ID_QUERY = select(Account.key, Account.id).where(
+    Account.business_id == bindparam("business_id")
+)
 
 
 class PendingLine(NamedTuple):
@@ -112,5 +116,5 @@ def write_entries(session: Session, actor: Actor, pending_entries: Iterable[Pend
 
 
 def load_account_ids(session: Session, business_id: UUID) -> dict[AccountKey, UUID]:
-    query = select(Account.key, Account.id).where(Account.business_id == business_id)
-    return {key: account_id for key, account_id in session.execute(query) if key}
+    rows = session.connection().execute(ACCOUNT_ID_QUERY, {"business_id": business_id})
+    return {key: account_id for key, account_id in rows if key}

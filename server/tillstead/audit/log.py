@@ -60,17 +60,8 @@ def write_audit_event(
     after: Snapshot | None = None,
 ) -> None:
     (entity_id,) = record.__mapper__.primary_key_from_instance(record)
-    session.add(
-        AuditEvent(
-            business_id=actor.business_id,
-            member_id=actor.member_id,
-            action=action,
-            entity=get_entity_name(type(record)),
-            entity_id=entity_id,
-            before=before,
-            after=after,
-        )
-    )
+    change = AuditedChange(action, entity_id, before, after)
+    write_audit_events(session, actor, type(record), [change])
 
 
 class AuditedChange(NamedTuple):

@@ -1,9 +1,14 @@
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from tillstead.business.models import Business
 from tillstead.core.database import acquire_advisory_lock
+
+BUSINESS_QUERY = (
+    select(Business).where(Business.id == bindparam("id")).execution_options(populate_existing=True)
+)
 
 
 def lock_business(session: Session, business_id: UUID, *, is_shared: bool) -> Business:
@@ -14,4 +19,4 @@ def lock_business(session: Session, business_id: UUID, *, is_shared: bool) -> Bu
     posts in flight.
     """
     acquire_advisory_lock(session, f"business:{business_id}", is_shared=is_shared)
-    return session.get_one(Business, business_id, populate_existing=True)
+    return session.scalars(BUSINESS_QUERY, {"id": business_id}).one()

@@ -9,20 +9,22 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tillstead.catalog.models import PriceOverride, PriceScope
-from tillstead.core.database import build_id_filter
+from tillstead.core.database import build_id_parameter_filter
 
 ScopeIds = Mapping[PriceScope, UUID | None]
+
+OVERRIDE_QUERY = select(PriceOverride).where(
+    build_id_parameter_filter(PriceOverride.scope_id, "scope_ids"),
+    build_id_parameter_filter(PriceOverride.product_id, "product_ids"),
+)
 
 
 def load_price_overrides(
     session: Session, product_ids: Iterable[UUID], scope_ids: ScopeIds
 ) -> defaultdict[UUID, list[PriceOverride]]:
-    query = select(PriceOverride).where(
-        build_id_filter(PriceOverride.scope_id, filter(None, scope_ids.values())),
-        build_id_filter(PriceOverride.product_id, product_ids),
-    )
+    parameters = {"scope_ids": list(scope_ids.values()), "product_ids": list(product_ids)}
     overrides_by_product_id = defaultdict(list)
-    for override in session.scalars(query):
+    for override in session.scalars(OVERRIDE_QUERY, parameters):
         overrides_by_product_id[override.product_id].append(override)
     return overrides_by_product_id
 

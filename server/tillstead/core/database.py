@@ -17,6 +17,7 @@ from sqlalchemy import (
     SQLColumnExpression,
     Uuid,
     any_,
+    bindparam,
     create_engine,
     event,
     literal,
@@ -100,3 +101,11 @@ def acquire_advisory_lock(session: Session, key: str, *, is_shared: bool = False
 def build_id_filter(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
     """Return `column = ANY(ids)`: one parameter and one prepared statement for any id count."""
     return column == any_(literal(list(ids), ARRAY(Uuid)))
+
+
+def build_id_parameter_filter(column: SQLColumnExpression[Any], name: str) -> ColumnElement[bool]:
+    """Like `build_id_filter`, for a statement that is built once and takes the ids as `name`.
+
+    Building a statement takes about as long as running it, so posting builds its own on import.
+    """
+    return column == any_(bindparam(name, type_=ARRAY(Uuid)))

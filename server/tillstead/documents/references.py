@@ -2,18 +2,18 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, joinedload
 
 from tillstead.accounting.models import Account, AccountClass
 from tillstead.catalog.models import Product, ProductKind
 from tillstead.contacts.models import Contact
 from tillstead.contacts.visibility import build_contact_filter, build_sale_contact_filter
-from tillstead.core.database import build_id_filter
+from tillstead.core.database import build_id_parameter_filter
 from tillstead.core.errors import InactiveRecordError, InvalidRequestError, NotFoundError
 from tillstead.core.principal import Principal
 from tillstead.core.records import get_record
-from tillstead.core.scope import build_scope_filter, require_pos_in_scope
+from tillstead.core.scope import require_pos_in_scope
 from tillstead.documents.enums import DocumentType
 from tillstead.documents.models import Document
 from tillstead.documents.rules.registry import RULES_BY_TYPE
@@ -21,9 +21,19 @@ from tillstead.inventory.movements import require_active_warehouse
 from tillstead.members.visibility import get_agent
 from tillstead.pos.models import Pos, Warehouse
 
+POS_QUERY = select(Pos).where(Pos.id == bindparam("id")).options(joinedload(Pos.warehouses))
+PRODUCT_QUERY = (
+    select(Product)
+    .where(
+        Product.business_id == bindparam("business_id"),
+        build_id_parameter_filter(Product.id, "ids"),
+    )
+    .options(joinedload(Product.tax_rate))
+)
+
 
 def load_active_pos(session: Session, principal: Principal, pos_id: UUID, field: str) -> Pos:
-    pos = session.get(Pos, pos_id, options=[joinedload(Pos.warehouses)])
+    pos = session.scalars(POS_QUERY, {"id": pos_id}).unique().one_or_none()
     if pos is None or pos.business_id != principal.business_id:
         raise NotFoundError("pos", pos_id, field)
     if not pos.active:
@@ -120,11 +130,8 @@ def resolve_expense_account(session: Session, principal: Principal, document: Do
 def resolve_products(session: Session, principal: Principal, document: Document) -> None:
     if not document.lines:
         return
-    query = select(Product).where(
-        build_scope_filter(principal, Product),
-        build_id_filter(Product.id, (line.product_id for line in document.lines)),
-    )
-    products = session.scalars(query.options(joinedload(Product.tax_rate)))
+    ids = [line.product_id for line in document.lines]
+    products = session.scalars(PRODUCT_QUERY, {"business_id": principal.business_id, "ids": ids})
     products_by_id = {product.id: product for product in products}
     for line in document.lines:
         field = f"lines.{line.position}.productId"

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, selectinload
 
 from tillstead.core.errors import (
@@ -29,16 +29,21 @@ COPIED_LINE_COLUMNS = (
     *("product_id", "product_name", "product_kind", "unit"),
     *("unit_price", "discount_percent", "tax_rate_id", "tax_percent"),
 )
+POSTED_RETURN_QUERY = (
+    select(Document)
+    .where(
+        Document.original_document_id == bindparam("original_id"),
+        Document.status == DocumentStatus.POSTED,
+    )
+    .options(selectinload(Document.lines))
+    .order_by(Document.sequence_number)
+)
 
 
 def load_posted_returns(session: Session, original: Document) -> Sequence[Document]:
     if original.status is not DocumentStatus.POSTED or original.type not in ORIGINAL_TYPES.values():
         return []
-    query = select(Document).where(
-        Document.original_document_id == original.id, Document.status == DocumentStatus.POSTED
-    )
-    query = query.options(selectinload(Document.lines)).order_by(Document.sequence_number)
-    return session.scalars(query).all()
+    return session.scalars(POSTED_RETURN_QUERY, {"original_id": original.id}).all()
 
 
 def group_return_lines(returns: Sequence[Document]) -> defaultdict[UUID | None, list[DocumentLine]]:

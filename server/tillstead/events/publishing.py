@@ -10,7 +10,7 @@ from tillstead.core.database import acquire_advisory_lock
 from tillstead.events.models import CatalogChange, CatalogEntity
 
 EVENT_CHANNEL = "tillstead_events"
-NOTIFY_STATEMENT = text("SELECT pg_notify(:channel, :payload)")
+NOTIFY_STATEMENT = text("SELECT pg_notify(:channel, unnest(CAST(:payloads AS text[])))")
 
 
 class LiveEvent(BaseModel):
@@ -29,8 +29,8 @@ class LiveEvent(BaseModel):
 
 def publish_events(session: Session, *events: LiveEvent) -> None:
     """Queue `events` for delivery when the transaction commits."""
-    rows = [{"channel": EVENT_CHANNEL, "payload": event.model_dump_json()} for event in events]
-    session.connection().execute(NOTIFY_STATEMENT, rows)
+    payloads = [event.model_dump_json() for event in events]
+    session.connection().execute(NOTIFY_STATEMENT, {"channel": EVENT_CHANNEL, "payloads": payloads})
 
 
 def publish_catalog_changes(

@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 from tillstead.balances.totals_models import MovementTotal
 from tillstead.catalog.models import Product
 from tillstead.core.bulk import build_insert, execute_with_rows, insert_rows
-from tillstead.core.database import build_id_filter
+from tillstead.core.database import build_id_parameter_filter
 from tillstead.core.errors import InactiveRecordError
 from tillstead.core.money import require_amounts_in_range
 from tillstead.core.totals import increment_totals
@@ -26,6 +26,14 @@ LEVEL_STATE_COLUMNS = ("quantity", "value", "receipt_quantity", "receipt_value")
 # the missing levels and locks all of them in the order given.
 LOCK_LEVELS = build_insert(StockLevel, LEVEL_KEY_COLUMNS).on_conflict_do_update(
     "pk_stock_levels", set_={"quantity": StockLevel.quantity}, where=false()
+)
+LEVEL_QUERY = (
+    select(StockLevel.__table__, Product.name, Product.cost)
+    .join(Product, Product.id == StockLevel.product_id)
+    .where(
+        build_id_parameter_filter(StockLevel.warehouse_id, "warehouse_ids"),
+        build_id_parameter_filter(StockLevel.product_id, "product_ids"),
+    )
 )
 INSERT_LEVELS = build_insert(
     StockLevel, (*LEVEL_KEY_COLUMNS, *LEVEL_STATE_COLUMNS, "last_movement_date")
@@ -74,14 +82,8 @@ def lock_stock_levels(
         for product_id in sorted(product_ids)
     ]
     execute_with_rows(session, LOCK_LEVELS, key_rows)
-    rows = session.connection().execute(
-        select(StockLevel.__table__, Product.name, Product.cost)
-        .join(Product, Product.id == StockLevel.product_id)
-        .where(
-            build_id_filter(StockLevel.warehouse_id, warehouses_by_id),
-            build_id_filter(StockLevel.product_id, product_ids),
-        )
-    )
+    parameters = {"warehouse_ids": list(warehouses_by_id), "product_ids": list(product_ids)}
+    rows = session.connection().execute(LEVEL_QUERY, parameters)
     levels: LockedLevels = {}
     for row in rows:
         receipt = UnitCost(row.receipt_value, row.receipt_quantity)
