@@ -64,19 +64,23 @@ function LineRow({ document: { type, status }, line, shortage }) {
       style={styles.row}
     >
       <ProductAvatar name={line.productName} />
-      <Column isFlexible>
-        <Text variant="strong">{line.productName}</Text>
-        <Row gap="xs" isWrapping>
-          {hasAmounts && (
-            <Text variant="caption" color="textMuted">
-              {`${quantity} × ${formatMoney(line.unitPrice)}`}
-            </Text>
-          )}
-          <LineBadges type={type} line={line} />
-        </Row>
-        <FieldError message={shortage && describeShortage(shortage, formatters)} />
-      </Column>
-      <Text variant="amount">{hasAmounts ? formatMoney(getLineAmount(type, line)) : quantity}</Text>
+      <Row justify="flex-end" isFlexible isWrapping style={styles.content}>
+        <Column style={styles.description}>
+          <Text variant="strong">{line.productName}</Text>
+          <Row gap="xs" isWrapping>
+            {hasAmounts && (
+              <Text variant="caption" color="textMuted">
+                {`${quantity} × ${formatMoney(line.unitPrice)}`}
+              </Text>
+            )}
+            <LineBadges type={type} line={line} />
+          </Row>
+          <FieldError message={shortage && describeShortage(shortage, formatters)} />
+        </Column>
+        <Text variant="amount">
+          {hasAmounts ? formatMoney(getLineAmount(type, line)) : quantity}
+        </Text>
+      </Row>
     </Container>
   )
 }
@@ -89,4 +93,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: spacing.md,
   },
+  content: { rowGap: spacing.xs },
+  // A long amount wraps below the description instead of narrowing it.
+  description: { flexGrow: 1, flexBasis: 120 },
 })

@@ -16,6 +16,7 @@ import {
 import { DocumentEntries } from '@/src/components/finance/DocumentEntries'
 import { ReceiptActions } from '@/src/components/sales/ReceiptActions'
 import { spacing } from '@/src/config/theme'
+import { useOutboxItems } from '@/src/context/OutboxContext'
 import { useDisclosure } from '@/src/hooks/useDisclosure'
 import { CancelSheet } from './CancelSheet'
 import { DocumentContact } from './DocumentContact'
@@ -38,24 +39,32 @@ export function DocumentScreen() {
 }
 
 function DocumentDetail({ document, query }) {
+  const { t } = useTranslation('documents')
   const { id, type, status } = document
   const posting = useDraftPosting(document)
+  const hasQueuedChanges = useOutboxItems().some((item) => item.id === id)
   const cancelSheet = useDisclosure()
   const actions = useDocumentActions(document, {
-    onPost: posting.postDraft,
+    // Posting now would book the server's older content.
+    onPost: hasQueuedChanges ? undefined : posting.postDraft,
     onCancel: cancelSheet.open,
   })
   const footerActions = actions.filter((action) => action.tone !== 'danger')
   const footer = footerActions.length > 0 && (
     <>
       {posting.errorMessage && <Banner message={posting.errorMessage} />}
-      <ActionButtons actions={footerActions} isLoading={posting.isPending} />
+      <ActionButtons
+        actions={footerActions}
+        isDraft={status === 'draft'}
+        isLoading={posting.isPending}
+      />
     </>
   )
   return (
     <Screen header={<DocumentHeader document={document} actions={actions} />} footer={footer}>
       <ScreenContent onRefresh={query.refetch}>
         {query.isError && <RefreshErrorBanner query={query} />}
+        {hasQueuedChanges && <Banner tone="warning" message={t('detail.queuedChanges')} />}
         <DocumentSummary document={document} />
         {document.contactId && <DocumentContact document={document} />}
         <DocumentLines document={document} shortages={posting.shortages} />
@@ -93,19 +102,20 @@ function DocumentHeader({ document: { type, number, posName }, actions }) {
   )
 }
 
-function ActionButtons({ actions: [mainAction, otherAction], isLoading }) {
-  const getProps = ({ title, onPress }) => ({
-    label: title,
-    onPress,
-    isFlexible: true,
-    style: { paddingHorizontal: spacing.sm },
-  })
+function ActionButtons({ actions: [mainAction, otherAction], isDraft, isLoading }) {
+  // Duplicate alone is an option, not the next step.
+  const mainVariant = isDraft || otherAction ? 'primary' : 'secondary'
   return (
     <Row gap="sm" align="stretch">
       {otherAction && (
-        <Button variant="secondary" isDisabled={isLoading} {...getProps(otherAction)} />
+        <ActionButton action={otherAction} variant="secondary" isDisabled={isLoading} />
       )}
-      <Button isLoading={isLoading} {...getProps(mainAction)} />
+      <ActionButton action={mainAction} variant={mainVariant} isLoading={isLoading} />
     </Row>
   )
+}
+
+function ActionButton({ action: { title, icon, onPress }, ...props }) {
+  const style = { paddingHorizontal: spacing.sm }
+  return <Button label={title} icon={icon} onPress={onPress} style={style} isFlexible {...props} />
 }

@@ -145,6 +145,18 @@ describe('a draft', () => {
     expect(screen.getByText('Posting needs a connection.')).toBeOnTheScreen()
   })
 
+  test('cannot be posted while changes to it wait in the outbox', async () => {
+    const { api } = await renderDocument(addTransfer)
+    api.disconnectRoute('PUT /documents/{id}')
+    await pressButton('Edit')
+    await pressButton('One more Baguette')
+
+    await pressButton('Save draft')
+
+    expect(screen.getByText(/^Your changes haven’t synced yet/)).toBeOnTheScreen()
+    expect(screen.queryByText('Post')).not.toBeOnTheScreen()
+  })
+
   test('is deleted after a confirmation', async () => {
     const { api } = await renderDocument(addTransfer)
     await pressButton('More actions')

@@ -24,7 +24,8 @@ export function useDocumentActions(document, { onPost, onCancel }) {
   if (status === 'draft') {
     return [
       // A sale is posted from its payment screen.
-      type !== 'sale' && { title: t('actions.post'), icon: 'checkmark-outline', onPress: onPost },
+      type !== 'sale' &&
+        onPost && { title: t('actions.post'), icon: 'checkmark-outline', onPress: onPost },
       defineLink(t('actions.edit', { context: type }), 'create-outline', buildDraftRoute(document)),
       {
         title: t('deleteDraft.action'),

@@ -41,7 +41,7 @@ export function EditorLayout({
 
   const header = (
     <Header
-      title={title ?? t(`editor.newTitle.${values.type}`)}
+      title={title ?? t(`editor.titles.${values.type}`)}
       subtitle={subtitle ?? (draft.isSaved && t('codes:draft'))}
       navigation="close"
       actions={!subtitle && <PosField editor={editor} />}

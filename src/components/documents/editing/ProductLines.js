@@ -1,5 +1,5 @@
 import { Big } from 'big.js'
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useCatalog } from '@/src/api/catalog'
 import { useStockQuantities } from '@/src/api/stock'
@@ -34,7 +34,7 @@ export function ProductLines({
   const { formatMoney, formatQuantity } = useFormat()
   const { products } = useCatalog().data
   const quantities = useStockQuantities(warehouseId).data
-  const { lines, listError, getCurrentLines, setLine, findProblem } = useLines(shortages)
+  const { lines, listError, getCurrentLines, changeLine, findProblem } = useLines(shortages)
   const [editedIndex, setEditedIndex] = useState(null)
   const isListed = (line) => !isFiltered || line.direction === direction
   const listedCount = lines.filter(isListed).length
@@ -48,7 +48,7 @@ export function ProductLines({
     const line = currentLines.find((other) => other.productId === id && isListed(other))
     const index = line ? currentLines.indexOf(line) : currentLines.length
     const quantity = line ? Big(line.quantity).plus(increment).toFixed() : '1'
-    setLine(index, { productId: id, direction, ...line, quantity })
+    changeLine(index, { productId: id, direction, ...line, quantity })
     return index
   }
 
@@ -60,18 +60,20 @@ export function ProductLines({
   }
 
   const renderLine = (line, index) => (
-    <EditableLine
+    <ProductLine
       key={index}
+      index={index}
+      type={values.type}
       name={getProduct(line).name}
       amount={pricedLines?.[index].subtotal}
       caption={describeLine(line, index)}
       quantity={line.quantity}
+      direction={line.direction}
+      discountPercent={line.discountPercent}
       problem={findProblem(index)}
-      onChange={(quantity) => setLine(index, { ...line, quantity })}
-      onEdit={() => setEditedIndex(index)}
-    >
-      <LineBadges type={values.type} line={line} />
-    </EditableLine>
+      onChange={changeLine}
+      onEdit={setEditedIndex}
+    />
   )
   const editedLine = lines[editedIndex]
   return (
@@ -93,7 +95,7 @@ export function ProductLines({
           name={getProduct(editedLine).name}
           unit={getProduct(editedLine).unit}
           line={editedLine}
-          onSave={(line) => setLine(editedIndex, line)}
+          onSave={(line) => changeLine(editedIndex, line)}
           onClose={() => setEditedIndex(null)}
         >
           {renderFields?.(editedIndex)}
@@ -102,3 +104,24 @@ export function ProductLines({
     </Section>
   )
 }
+
+// Its props are plain values and stable functions, so that a change renders only its own line.
+const ProductLine = memo(function ProductLine({
+  index,
+  type,
+  direction,
+  discountPercent,
+  onChange,
+  onEdit,
+  ...props
+}) {
+  return (
+    <EditableLine
+      onChange={(quantity) => onChange(index, { quantity })}
+      onEdit={() => onEdit(index)}
+      {...props}
+    >
+      <LineBadges type={type} line={{ direction, discountPercent }} />
+    </EditableLine>
+  )
+})

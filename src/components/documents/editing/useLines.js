@@ -1,4 +1,5 @@
 import { Big } from 'big.js'
+import { useCallback } from 'react'
 import { useController, useFormContext } from 'react-hook-form'
 import { useFormat } from '@/src/context/SessionContext'
 import { sumDecimals } from '@/src/utils/money'
@@ -9,14 +10,17 @@ export function useLines(shortages, resolveLine = (line) => line) {
   const formatters = useFormat()
   const { getValues } = useFormContext()
   const { field, fieldState } = useController({ name: 'lines' })
-  const lines = field.value
+  const { value: lines, onChange } = field
 
   /** An `index` past the last line appends, and a quantity of zero or less removes. */
-  function setLine(index, line) {
-    const changedLines = [...getValues('lines')]
-    changedLines[index] = line
-    field.onChange(changedLines.filter(({ quantity }) => Big(quantity).gt(0)))
-  }
+  const changeLine = useCallback(
+    (index, changes) => {
+      const changedLines = [...getValues('lines')]
+      changedLines[index] = { ...changedLines[index], ...changes }
+      onChange(changedLines.filter(({ quantity }) => Big(quantity).gt(0)))
+    },
+    [getValues, onChange],
+  )
 
   // The stock check sums a product's outbound lines.
   function findStockProblem(line) {
@@ -41,7 +45,7 @@ export function useLines(shortages, resolveLine = (line) => line) {
     lines,
     listError: fieldState.error?.message,
     getCurrentLines: () => getValues('lines'),
-    setLine,
+    changeLine,
     findProblem,
   }
 }

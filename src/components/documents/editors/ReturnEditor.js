@@ -2,6 +2,7 @@ import { Big } from 'big.js'
 import { useTranslation } from 'react-i18next'
 import { useDocument } from '@/src/api/documents'
 import { Card, DetailRow, ListCard, ListRow, PendingScreen, Text } from '@/src/components/common'
+import { HomeRedirect } from '@/src/components/navigation/HomeRedirect'
 import { useFormat } from '@/src/context/SessionContext'
 import { describeBalance, useDocumentContact } from '../balances'
 import { getDocumentTitle } from '../documentLabels'
@@ -25,8 +26,9 @@ export function ReturnEditor({ draft }) {
   const { t } = useTranslation('documents')
   const { type, originalDocumentId } = draft.content
   const original = useDocument(originalDocumentId)
+  if (!originalDocumentId) return <HomeRedirect />
   if (original.data) return <ReturnForm draft={draft} original={original.data} />
-  return <PendingScreen title={t(`editor.newTitle.${type}`)} navigation="close" query={original} />
+  return <PendingScreen title={t(`editor.titles.${type}`)} navigation="close" query={original} />
 }
 
 /** A new return is refunded as the original was paid, or on account if that left a debt. */

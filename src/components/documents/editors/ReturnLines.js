@@ -41,7 +41,7 @@ export function ReturnLines({ editor, original }) {
   )
 }
 
-function ReturnLine({ originalLine, binding: { lines, setLine, findProblem } }) {
+function ReturnLine({ originalLine, binding: { lines, changeLine, findProblem } }) {
   const { t } = useTranslation('documents')
   const { formatMoney, formatQuantity } = useFormat()
   const sheet = useDisclosure()
@@ -50,7 +50,7 @@ function ReturnLine({ originalLine, binding: { lines, setLine, findProblem } }) 
   const index = line ? lines.indexOf(line) : lines.length
   const maxQuantity = getReturnableQuantity(originalLine)
   const returnableQuantity = maxQuantity.toFixed()
-  const setQuantity = (quantity) => setLine(index, { originalLineId: id, quantity })
+  const setQuantity = (quantity) => changeLine(index, { originalLineId: id, quantity })
 
   function findLineProblem() {
     if (maxQuantity.gte(line.quantity)) return findProblem(index)
