@@ -32,7 +32,6 @@ test('a draft and a clock-in made offline survive a reload and sync once', async
 }) => {
   await createStockedProduct(admin)
   const agent = await createMember(admin, 'agent')
-  await admin.patch(`/members/${agent.login.member.id}`, { trackLocation: false })
   await app.openAs(agent, '/sell')
   await expect(app.getText('Espresso beans')).toBeVisible()
 
@@ -42,6 +41,7 @@ test('a draft and a clock-in made offline survive a reload and sync once', async
   await app.pressButton('Save draft')
   await app.pressTab('Home')
   await app.pressButton('Clock in')
+  await app.pressButton('Clock in without location')
   await expect(app.getText('Offline · 2 waiting to sync')).toBeVisible()
   await page.reload()
   await app.pressButton('Offline · 2 waiting to sync')

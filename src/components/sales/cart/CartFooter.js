@@ -8,7 +8,7 @@ import { useIsOnline } from '@/src/hooks/useIsOnline'
 import { getErrorMessage } from '@/src/utils/errorMessages'
 import { ReceiptSection } from '../receipt/ReceiptCard'
 import { listTotalRows } from '../receipt/receiptRows'
-import { convertCartToDraft } from '../state/cartDrafts'
+import { convertSaleToDraft } from '../state/cartDrafts'
 import { isChargeable } from '../state/cartErrors'
 import { useCartActions } from '../state/useCart'
 import { useReturnToSell } from '../useSaleNavigation'
@@ -25,7 +25,7 @@ export function CartFooter({ sale, error }) {
 
   // The next customer does not wait for the server. A refused draft stays on the Sync screen.
   function saveDraft() {
-    queueDraft(convertCartToDraft(sale.cart))
+    queueDraft(convertSaleToDraft(sale))
     returnToSell()
     clearCart()
     showSuccess(t(isOnline ? 'drafts.saved' : 'drafts.savedOffline'))

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { MenuSheet } from '@/src/components/common'
+import { useDraftDeletion } from '@/src/components/documents/useDraftDeletion'
 import { useFeedback } from '@/src/context/FeedbackContext'
 import { useSession } from '@/src/context/SessionContext'
 import { useCartActions } from '../state/useCart'
-import { useDeleteSaleDraft } from '../useDeleteSaleDraft'
 import { useReturnToSell } from '../useSaleNavigation'
 import { useFieldRows } from './useFieldRows'
 
@@ -12,7 +12,7 @@ export function CartMenu({ sale: { cart }, onOpenSheet, onClose }) {
   const { can } = useSession()
   const { requestConfirmation } = useFeedback()
   const { clearCart } = useCartActions()
-  const deleteSaleDraft = useDeleteSaleDraft()
+  const deleteDraft = useDraftDeletion()
   const returnToSell = useReturnToSell()
   const rows = useFieldRows(cart)
 
@@ -25,7 +25,7 @@ export function CartMenu({ sale: { cart }, onOpenSheet, onClose }) {
     })
 
   async function discardSale() {
-    const isConfirmed = await (cart.isSaved ? deleteSaleDraft(cart.id) : confirmClearing())
+    const isConfirmed = await (cart.isSaved ? deleteDraft(cart.id) : confirmClearing())
     if (!isConfirmed) return
     returnToSell()
     clearCart()
@@ -39,7 +39,7 @@ export function CartMenu({ sale: { cart }, onOpenSheet, onClose }) {
     cart.id && {
       icon: 'trash-outline',
       tone: 'danger',
-      title: t(cart.isSaved ? 'drafts.delete' : 'cart.clear'),
+      title: t(cart.isSaved ? 'documents:deleteDraft.action' : 'cart.clear'),
       onPress: discardSale,
     },
   ]

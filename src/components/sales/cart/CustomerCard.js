@@ -1,7 +1,7 @@
-import { Big } from 'big.js'
 import { useTranslation } from 'react-i18next'
 import { useContact } from '@/src/api/contacts'
 import { Avatar, ContactPickerSheet, ListCard } from '@/src/components/common'
+import { describeBalance } from '@/src/components/documents/balances'
 import { useOutboxItems } from '@/src/context/OutboxContext'
 import { useFormat, useSession } from '@/src/context/SessionContext'
 import { useDisclosure } from '@/src/hooks/useDisclosure'
@@ -11,7 +11,7 @@ import { FieldRow } from './FieldRow'
 
 function useCustomerSubtitle(customer) {
   const { t } = useTranslation('sales')
-  const { formatMoney } = useFormat()
+  const format = useFormat()
   const { can, member } = useSession()
   const isUnsynced = useOutboxItems().some((item) => item.id === customer?.id)
   // An agent may read the balance of their own customers only.
@@ -20,12 +20,7 @@ function useCustomerSubtitle(customer) {
 
   if (!customer) return t('customer.choose')
   if (isUnsynced) return t('customer.unsynced')
-  if (!contact) return customer.phone
-  const balance = Big(contact.balance)
-  if (balance.eq(0)) return t('customer.settled')
-  return t(balance.gt(0) ? 'customer.owes' : 'customer.credit', {
-    amount: formatMoney(balance.abs()),
-  })
+  return contact ? describeBalance(contact, format) : customer.phone
 }
 
 export function CustomerCard({ error }) {

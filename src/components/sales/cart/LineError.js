@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Button, Column, FieldError, MenuSheet, Row } from '@/src/components/common'
 import { buildEditorRoute } from '@/src/components/documents/documentRoutes'
+import { describeShortage } from '@/src/components/documents/shortages'
 import { spacing } from '@/src/config/theme'
 import { useFormat, useSession } from '@/src/context/SessionContext'
 import { useDisclosure } from '@/src/hooks/useDisclosure'
@@ -45,33 +46,30 @@ function Shortage({ line, availableQuantity, missingQuantity }) {
   const { t } = useTranslation('sales')
   const { formatQuantity } = useFormat()
   const { can } = useSession()
-  const { pos, warehouse } = useSaleLocation()
+  const { warehouse } = useSaleLocation()
   const { changeLine } = useCartActions()
   const stockMenu = useDisclosure()
   const reducedLine = addQuantity(line.cartLine, missingQuantity.neg())
   const reduceLabel = Big(reducedLine.quantity).gt(0)
     ? t('shortage.reduce', { quantity: formatQuantity(reducedLine.quantity) })
     : t('common:remove')
-  const message = t(availableQuantity.gt(0) ? 'shortage.some' : 'shortage.none', {
-    quantity: formatQuantity(availableQuantity, line.product.unit),
-    warehouse: warehouse.name,
-  })
+  const shortage = { availableQuantity, warehouseName: warehouse.name }
   return (
     <>
-      <ErrorRow message={message}>
+      <ErrorRow message={describeShortage(shortage, { formatQuantity })}>
         <Button variant="link" label={reduceLabel} onPress={() => changeLine(reducedLine)} />
         {can('manage') && (
           <Button variant="link" label={t('shortage.addStock')} onPress={stockMenu.open} />
         )}
       </ErrorRow>
       {stockMenu.isOpen && (
-        <AddStockMenu productId={line.productId} posId={pos.id} onClose={stockMenu.close} />
+        <AddStockMenu productId={line.productId} warehouse={warehouse} onClose={stockMenu.close} />
       )}
     </>
   )
 }
 
-function AddStockMenu({ productId, posId, onClose }) {
+function AddStockMenu({ productId, warehouse: { id: warehouseId, posId }, onClose }) {
   const { t } = useTranslation('sales')
   const defineAction = (name, icon, route) => ({
     icon,
@@ -80,10 +78,11 @@ function AddStockMenu({ productId, posId, onClose }) {
     subtitle: t(`shortage.${name}.subtitle`),
     onPress: () => router.push(route),
   })
-  const buildRoute = (type) => buildEditorRoute({ type, productId, posId })
+  const purchase = { type: 'purchase', productId, posId, warehouseId }
+  const transfer = { type: 'transfer', productId, destinationWarehouseId: warehouseId }
   const actions = [
-    defineAction('purchase', 'bag-handle-outline', buildRoute('purchase')),
-    defineAction('transfer', 'swap-horizontal-outline', buildRoute('transfer')),
+    defineAction('purchase', 'bag-handle-outline', buildEditorRoute(purchase)),
+    defineAction('transfer', 'swap-horizontal-outline', buildEditorRoute(transfer)),
     defineAction('count', 'clipboard-outline', `/stock/count?posId=${posId}`),
   ]
   return <MenuSheet title={t('shortage.addStock')} actions={actions} onClose={onClose} />

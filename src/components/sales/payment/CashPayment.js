@@ -5,7 +5,7 @@ import { useFormat } from '@/src/context/SessionContext'
 import { createStylesHook } from '@/src/hooks/useTheme'
 import { Keypad } from './Keypad'
 import { applyKey, createPayment, suggestCashAmounts } from './payment'
-import { describeRemainder } from './paymentAppearance'
+import { describeRemainder } from './remainder'
 
 export function CashPayment({ total, hasCustomer, payment, settlement, onChange }) {
   const { t } = useTranslation('sales')

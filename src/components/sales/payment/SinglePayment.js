@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { EmptyState, SegmentedControl } from '@/src/components/common'
+import { APPEARANCE_BY_METHOD } from '@/src/components/documents/documentTypes'
 import { CustomerCard } from '../cart/CustomerCard'
 import { CashPayment } from './CashPayment'
 import { createPayment, PAY_LATER, TENDER_METHODS } from './payment'
-import { APPEARANCE_BY_METHOD } from './paymentAppearance'
+
+const PAY_LATER_APPEARANCE = { icon: 'hourglass-outline', tone: 'warning' }
 
 /** The whole amount by one method. */
 export function SinglePayment(props) {
@@ -27,7 +29,7 @@ export function SinglePayment(props) {
         <CashPayment {...props} />
       ) : (
         <EmptyState
-          {...APPEARANCE_BY_METHOD[method]}
+          {...(APPEARANCE_BY_METHOD[method] ?? PAY_LATER_APPEARANCE)}
           title={t(`payment.instructions.${instruction}.title`)}
           message={t(`payment.instructions.${instruction}.message`)}
         />

@@ -6,7 +6,7 @@ import { usePostDraft } from '@/src/api/drafts'
 import { invalidateEntities } from '@/src/api/queries'
 import { cacheShortages } from '@/src/api/stock'
 import { useServices } from '@/src/context/ServicesContext'
-import { convertCartToDraft } from '../state/cartDrafts'
+import { convertSaleToDraft } from '../state/cartDrafts'
 import { useCartActions } from '../state/useCart'
 import { useCompleteSale, useReturnToSell } from '../useSaleNavigation'
 
@@ -65,8 +65,9 @@ export function usePostSale() {
     const { posId, warehouseId } = sale.cart
     setSubmittedSale(sale)
     changeCart({ posId, warehouseId, tenders, isSaved: true, isPostUnconfirmed: true })
+    const draft = convertSaleToDraft({ ...sale, cart: { ...sale.cart, tenders } })
     postDraft.mutate(
-      { draft: convertCartToDraft({ ...sale.cart, tenders }), expectedTotal: sale.total },
+      { draft, expectedTotal: sale.total },
       { onSuccess: handleSuccess, onError: handleError },
     )
   }

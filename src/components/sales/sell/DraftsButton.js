@@ -10,15 +10,16 @@ import {
   Row,
   Sheet,
 } from '@/src/components/common'
+import { useDocumentSummaries } from '@/src/components/documents/useDocumentSummaries'
+import { useDraftDeletion } from '@/src/components/documents/useDraftDeletion'
 import { useFormat } from '@/src/context/SessionContext'
 import { useDisclosure } from '@/src/hooks/useDisclosure'
-import { useDeleteSaleDraft } from '../useDeleteSaleDraft'
-import { useDraftSales } from './useDraftSales'
 
 /** Counts the draft sales of a POS, and opens their list. */
 export function DraftsButton({ posId }) {
   const { t } = useTranslation('sales')
-  const { query, drafts } = useDraftSales(posId)
+  const filters = { type: 'sale', status: 'draft', posId }
+  const { query, documents: drafts } = useDocumentSummaries(filters, { isPersisted: true })
   const sheet = useDisclosure()
 
   function resumeDraft(draftId) {
@@ -59,10 +60,10 @@ export function DraftsButton({ posId }) {
 function DraftRow({ draft, onResume }) {
   const { t } = useTranslation('sales')
   const { formatDateTime, formatMoney } = useFormat()
-  const deleteSaleDraft = useDeleteSaleDraft()
+  const deleteDraft = useDraftDeletion()
   const name = draft.contactName ?? t('customer.walkIn')
   const { productName, lineCount } = draft.lineSummary ?? {}
-  const unsyncedBadge = { label: t('drafts.unsynced'), tone: 'warning' }
+  const unsyncedBadge = { label: t('documents:list.unsynced'), tone: 'warning' }
   return (
     <Row gap="xs">
       <ListRow
@@ -79,7 +80,7 @@ function DraftRow({ draft, onResume }) {
         size={20}
         color="textMuted"
         label={t('drafts.deleteNamed', { name })}
-        onPress={() => deleteSaleDraft(draft.id)}
+        onPress={() => deleteDraft(draft.id)}
       />
     </Row>
   )

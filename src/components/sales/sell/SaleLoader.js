@@ -9,7 +9,7 @@ import { useOutbox } from '@/src/context/OutboxContext'
 import { useServices } from '@/src/context/ServicesContext'
 import { EMPTY_CART } from '../state/cart'
 import {
-  convertCartToDraft,
+  convertSaleToDraft,
   convertDocumentToCart,
   convertDraftToCart,
   copyCart,
@@ -39,7 +39,7 @@ export function SaleLoader({ draftId, duplicateId, contactId }) {
   const { generateId } = useServices()
   const { showSuccess } = useFeedback()
   const queueDraft = useQueueDraft()
-  const { cart } = useSale()
+  const { cart, total } = useSale()
   const { replaceCart } = useCartActions()
   const [localCart] = useState(() =>
     findLocalCart({ draftId, contactId }, { cart, outbox, generateId }),
@@ -64,7 +64,7 @@ export function SaleLoader({ draftId, duplicateId, contactId }) {
     }
     const loadedCart = localCart ?? buildRemoteCart()
     if (cart.lines.length > 0 && cart.id !== loadedCart.id) {
-      queueDraft(convertCartToDraft(cart))
+      queueDraft(convertSaleToDraft({ cart, total }))
       showSuccess(t('drafts.previousSaved'))
     }
     replaceCart(loadedCart)

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useDocument } from '@/src/api/documents'
 import { useQueueDraft } from '@/src/api/drafts'
 import { EmptyState } from '@/src/components/common'
-import { convertCartToDraft } from '../state/cartDrafts'
+import { convertSaleToDraft } from '../state/cartDrafts'
 import { useCartActions } from '../state/useCart'
 import { useSale } from '../state/useSale'
 import { useCompleteSale } from '../useSaleNavigation'
@@ -17,7 +17,7 @@ const POLL_INTERVAL_MS = 5000
  */
 export function UnconfirmedSale() {
   const { t } = useTranslation('sales')
-  const { cart } = useSale()
+  const { cart, total } = useSale()
   const { changeCart, clearCart } = useCartActions()
   const completeSale = useCompleteSale()
   const queueDraft = useQueueDraft()
@@ -38,7 +38,7 @@ export function UnconfirmedSale() {
 
   // Saving a posted sale's own content changes nothing. An unposted one becomes a draft.
   function startNewSale() {
-    queueDraft(convertCartToDraft(cart))
+    queueDraft(convertSaleToDraft({ cart, total }))
     clearCart()
   }
 

@@ -4,12 +4,13 @@ import { EMPTY_CART } from './cart'
 
 const omitZero = (amount) => (Big(amount ?? 0).gt(0) ? amount : undefined)
 
-export function convertCartToDraft(cart) {
+/** `total` is not sent. Lists show it while the draft is in the outbox. */
+export function convertSaleToDraft({ cart, total }) {
   const { id, version, posId, warehouseId, contactId, agentId, date, note, tenders } = cart
   const header = { type: 'sale', posId, warehouseId, contactId, agentId, date, note }
   const lines = cart.lines.map(({ key, ...line }) => line)
   const fixedDiscount = omitZero(cart.fixedDiscount)
-  return { id, version, content: { ...header, fixedDiscount, lines, tenders } }
+  return { id, version, total, content: { ...header, fixedDiscount, lines, tenders } }
 }
 
 export function convertDraftToCart({ id, version, content: { type, ...content } }) {

@@ -1,10 +1,3 @@
-export const APPEARANCE_BY_METHOD = {
-  cash: { icon: 'cash-outline', tone: 'success' },
-  card: { icon: 'card-outline', tone: 'info' },
-  bank_transfer: { icon: 'business-outline', tone: 'accent' },
-  later: { icon: 'hourglass-outline', tone: 'warning' },
-}
-
 /** What a settlement leaves over: `{ labelKey, amount, color }`. */
 export function describeRemainder({ change, unpaid }, hasCustomer) {
   if (unpaid.lt(0)) return { labelKey: 'payment.excess', amount: unpaid.abs(), color: 'danger' }
