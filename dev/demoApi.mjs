@@ -23,6 +23,7 @@ export async function signInToDemo(role = 'admin', apiUrl = DEVELOPMENT_API_URL)
   const getFirstId = async (route) => (await getJson(route)).items[0].id
   const placeholders = {
     from: () => format(subDays(new Date(), 29), 'yyyy-MM-dd'),
+    weekFrom: () => format(subDays(new Date(), 6), 'yyyy-MM-dd'),
     to: () => format(new Date(), 'yyyy-MM-dd'),
     posId: () => login.posUnits[0].id,
     warehouseId: () => login.posUnits[0].warehouseIds[0],

@@ -22,7 +22,7 @@ export const CHART_HEIGHT = 164
 const CARD_INSET = 2 * (spacing.lg + CARD_PADDING + 1)
 const TOP_MARGIN = 8
 const RIGHT_MARGIN = 6
-const AXIS_GAP = 6
+const AXIS_GAP = 8
 // Label widths are estimates, so each label's box is wider than its estimate.
 const LABEL_SLACK = 16
 

@@ -5,6 +5,7 @@ import { Column, Row, Text } from '@/src/components/common'
 import { useFormat } from '@/src/context/SessionContext'
 import { useColors } from '@/src/hooks/useTheme'
 import { sumDecimals } from '@/src/utils/money'
+import { mergeTrailingItems } from './chartData'
 import { LegendMark } from './ChartLegend'
 
 const SIZE = 128
@@ -20,13 +21,6 @@ const buildArcPath = arc()
 const layOutSlices = pie()
   .sort(null)
   .value((item) => Math.max(Number(item.value), 0))
-
-/** Keeps the first items, and sums the rest into one, so that there are at most `maxCount`. */
-export function mergeTrailingItems(items, maxCount, label) {
-  if (items.length <= maxCount) return items
-  const value = sumDecimals(items.slice(maxCount - 1).map((item) => item.value)).toFixed(2)
-  return [...items.slice(0, maxCount - 1), { key: 'merged', label, value }]
-}
 
 /** `items` are `{ key, label, value }` of money, largest first. The center shows their sum. */
 export function DonutChart({ items, caption, otherLabel }) {

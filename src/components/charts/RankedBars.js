@@ -19,7 +19,7 @@ export function RankedBars({ items, type }) {
           <Container key={key} onPress={onPress} style={styles.item}>
             {leading}
             <Column gap="xs" isFlexible>
-              <Row gap="sm">
+              <Row gap="sm" isWrapping style={styles.figures}>
                 <Text variant="detail" numberOfLines={2} style={styles.label}>
                   {label}
                 </Text>
@@ -50,5 +50,7 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: 6,
   },
-  label: { flex: 1 },
+  figures: { rowGap: 0 },
+  // A long amount wraps to a line of its own before it squeezes the name any further.
+  label: { flex: 1, minWidth: '50%' },
 })

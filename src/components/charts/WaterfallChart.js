@@ -3,21 +3,12 @@ import { Line } from 'react-native-svg'
 import { useFormat } from '@/src/context/SessionContext'
 import { useColors } from '@/src/hooks/useTheme'
 import { CartesianChart } from './CartesianChart'
+import { stackSteps } from './chartData'
 import { ChartLabel } from './ChartLabel'
 import { AXIS_LINE_HEIGHT } from './chartLayout'
 import { Bar } from './marks'
 
 const BAR_FRACTION = 0.68
-
-/** Gives each step the `start` and `end` of its bar. A total starts at zero. */
-export function stackSteps(steps) {
-  const bars = []
-  for (const step of steps) {
-    const start = step.isTotal ? 0 : bars.at(-1).end
-    bars.push({ ...step, start, end: start + Number(step.value) })
-  }
-  return bars
-}
 
 /** `steps` are `{ label, value, color, isTotal? }`: totals, and the signed changes between them. */
 export function WaterfallChart({ steps, ...chartProps }) {

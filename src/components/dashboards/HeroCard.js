@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import {
   CARD_PADDING,
   Column,
@@ -16,9 +16,7 @@ import { shiftDate } from '@/src/utils/dates'
 import { ChangeIndicator } from './ChangeIndicator'
 import { DASHBOARDS } from './dashboardDefinitions'
 import { calculateKpiChange, findKpi, getKpiColor } from './kpis'
-
-// A longer figure takes a line of its own and shrinks to fit it.
-const MAX_INLINE_CHARACTER_COUNT = 13
+import { useLongFigureCheck } from './useLongFigureCheck'
 
 /** The dashboard's main figure, its change and its chart. */
 export function HeroCard({ dashboard, onOpenReport }) {
@@ -26,6 +24,10 @@ export function HeroCard({ dashboard, onOpenReport }) {
   const { formatDate, formatValue } = useFormat()
   const { Chart, heroKey, isBalance } = DASHBOARDS[dashboard.name]
   const kpi = findKpi(dashboard, heroKey)
+  const label = t(`kpis.${heroKey}`, {
+    date: formatDate(dashboard.endDate),
+    context: dashboard.name,
+  })
   const previousValue = formatValue(kpi.previousValue, kpi.type)
   const previousDate = formatDate(shiftDate(dashboard.startDate, -1))
 
@@ -33,10 +35,7 @@ export function HeroCard({ dashboard, onOpenReport }) {
     <ListCard>
       <Column gap="sm" style={styles.body}>
         <View accessible>
-          <Text variant="label" color="textMuted">
-            {t(`kpis.${heroKey}`, { date: formatDate(dashboard.endDate), context: dashboard.name })}
-          </Text>
-          <HeroFigure kpi={kpi} />
+          <HeroFigure label={label} kpi={kpi} />
           <Text variant="caption" color="textMuted">
             {isBalance
               ? t('comparison.balance', { previousValue, previousDate })
@@ -60,27 +59,41 @@ export function HeroCard({ dashboard, onOpenReport }) {
   )
 }
 
-function HeroFigure({ kpi }) {
-  const text = useFormat().formatValue(kpi.value, kpi.type)
-  const isInline = text.length * useWindowDimensions().fontScale <= MAX_INLINE_CHARACTER_COUNT
-  const FigureText = isInline ? Text : Figure
+/** The change sits beside the figure, or beside the label when the figure fills its line. */
+function HeroFigure({ label, kpi }) {
+  const { formatValue } = useFormat()
+  const isLong = useLongFigureCheck()(kpi)
   const change = calculateKpiChange(kpi)
+  const badge = change && <ChangeIndicator change={change} isBadge />
+  const figureProps = {
+    variant: 'hero',
+    color: getKpiColor(kpi),
+    children: formatValue(kpi.value, kpi.type),
+  }
   return (
-    <Row gap="sm" isWrapping style={styles.figureRow}>
-      <View style={!isInline && styles.fullWidth}>
-        <FigureText variant="hero" color={getKpiColor(kpi)}>
-          {text}
-        </FigureText>
-      </View>
-      {change && <ChangeIndicator change={change} isBadge />}
-    </Row>
+    <>
+      <Row justify="space-between">
+        <Text variant="label" color="textMuted" style={styles.label}>
+          {label}
+        </Text>
+        {isLong && badge}
+      </Row>
+      {isLong ? (
+        <Figure {...figureProps} />
+      ) : (
+        <Row gap="sm" isWrapping style={styles.figureRow}>
+          <Text {...figureProps} />
+          {badge}
+        </Row>
+      )}
+    </>
   )
 }
 
 const styles = StyleSheet.create({
   body: { padding: CARD_PADDING, paddingBottom: 10 },
   figureRow: { rowGap: 0 },
-  fullWidth: { width: '100%' },
+  label: { flexShrink: 1 },
   link: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -5,6 +5,15 @@ import { buildReportRoute } from '@/src/components/reports/reportRoutes'
 import { useFormat } from '@/src/context/SessionContext'
 import { INSIGHTS } from './insightDefinitions'
 
+const MAX_SUBJECT_LENGTH = 26
+
+/** A title has two lines, and a long name must leave room for what is said about it. */
+function truncateSubject(subject) {
+  const characters = [...subject]
+  if (characters.length <= MAX_SUBJECT_LENGTH) return subject
+  return `${characters.slice(0, MAX_SUBJECT_LENGTH).join('').trim()}…`
+}
+
 /** Each finding opens the report of its evidence. */
 export function InsightList({ insights, filters }) {
   const { t } = useTranslation('dashboards')
@@ -17,7 +26,7 @@ export function InsightList({ insights, filters }) {
     return {
       icon: INSIGHTS[name].icon ?? `trending-${direction}`,
       tone: direction === 'up' ? 'success' : 'danger',
-      title: t(`insights.${direction}.title`, { subject, context: name }),
+      title: t(`insights.${direction}.title`, { subject: truncateSubject(subject), context: name }),
       subtitle: t(`insights.${direction}.${detailKey}`, {
         amount: formatMoney(amount.replace('-', '')),
         share: formatPercent(sharePercent, 0),
@@ -27,7 +36,11 @@ export function InsightList({ insights, filters }) {
 
   function describeFinding({ name, count, subject, amount }) {
     const { icon, tone } = INSIGHTS[name]
-    const values = { count, subject, amount: amount && formatMoney(amount) }
+    const values = {
+      count,
+      subject: truncateSubject(subject),
+      amount: amount && formatMoney(amount),
+    }
     return {
       icon,
       tone,

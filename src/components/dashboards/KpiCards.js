@@ -3,25 +3,31 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Sparkline } from '@/src/components/charts/Sparkline'
 import { useShortFormat } from '@/src/components/charts/useShortFormat'
-import { Icon, KpiCard, Row, Text, Touchable } from '@/src/components/common'
+import { Column, Icon, KpiCard, Row, Text, Touchable } from '@/src/components/common'
 import { useFormat } from '@/src/context/SessionContext'
 import { ChangeIndicator } from './ChangeIndicator'
 import { DASHBOARDS } from './dashboardDefinitions'
 import { calculateKpiChange, findKpi, getKpiColor } from './kpis'
+import { useLongFigureCheck } from './useLongFigureCheck'
 import { selectPoints, usePeriods } from './usePeriods'
 
+/** The cards sit side by side, or one above the other if a figure would become too small. */
 export function KpiCardRow({ dashboard, posId }) {
+  const kpis = DASHBOARDS[dashboard.name].cardKeys.map((key) => findKpi(dashboard, key))
+  const isStacked = kpis.some(useLongFigureCheck())
+  const Layout = isStacked ? Column : Row
   return (
-    <Row align="stretch">
-      {DASHBOARDS[dashboard.name].cardKeys.map((key) => {
-        const Card = key === 'lowStockCount' ? LowStockCard : ComparedKpiCard
-        return (
-          <Row key={key} align="stretch" isFlexible>
-            <Card kpi={findKpi(dashboard, key)} posId={posId} />
-          </Row>
-        )
-      })}
-    </Row>
+    <Layout gap="md" align="stretch">
+      {kpis.map((kpi) => (
+        <Row key={kpi.key} align="stretch" isFlexible={!isStacked}>
+          {kpi.key === 'lowStockCount' ? (
+            <LowStockCard kpi={kpi} posId={posId} />
+          ) : (
+            <ComparedKpiCard kpi={kpi} />
+          )}
+        </Row>
+      ))}
+    </Layout>
   )
 }
 

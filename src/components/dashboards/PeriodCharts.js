@@ -46,7 +46,8 @@ export function MarginChart({ dashboard, kpi, ...chartProps }) {
   const percentLabel = t('kpis.grossMarginPercent')
   const points = selectPoints(usePeriods(dashboard), kpi.key).map((point) => ({
     ...point,
-    percent: point.row.grossMarginPercent,
+    // When returns exceed sales, two negative amounts would plot as a healthy margin.
+    percent: Number(point.row.netRevenue) > 0 ? point.row.grossMarginPercent : null,
   }))
   const legendItems = [
     { label: t('kpis.grossProfit'), color: 'primaryMuted' },

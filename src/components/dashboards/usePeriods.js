@@ -12,7 +12,7 @@ function hasActivity(row) {
 }
 
 /** Of a day's 24 `periods`, keeps the usual opening hours and any others up to the last activity. */
-export function trimInactiveHours(periods) {
+function trimInactiveHours(periods) {
   const activeHours = periods.flatMap(({ row, previousRow }, hour) =>
     hasActivity(row) || hasActivity(previousRow) ? [hour] : [],
   )

@@ -130,7 +130,7 @@ const useStyles = createStylesHook((colors) => ({
   cell: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', backgroundColor: colors.card },
   tinted: { backgroundColor: colors.field },
   pinned: { zIndex: 1, borderRightWidth: 1, borderColor: colors.border },
-  text: { paddingHorizontal: CELL_PADDING, paddingVertical: spacing.sm },
+  text: { paddingHorizontal: CELL_PADDING, marginVertical: spacing.sm },
   strong: { fontFamily: fonts.semibold },
   heading: {
     flexGrow: 1,
