@@ -54,6 +54,7 @@ test('an agent’s ping moves the pin for their manager only', async ({
   app,
   admin,
 }) => {
+  test.slow(true, 'It loads the app on three phones.')
   const otherPos = await admin.post('/pos', { name: 'Riverside' })
   const agent = await createMember(admin, 'agent')
   const manager = await createMember(admin, 'manager', { displayName: 'Marco Alvarez' })

@@ -1,3 +1,4 @@
+import { useFormat } from '@/src/context/SessionContext'
 import { useCompleteApiList } from './queries'
 
 /** The tracked members who are clocked in, each with the last `position` of the shift or null. */
@@ -6,8 +7,8 @@ export function useLatestLocations(posId) {
   return useCompleteApiList('/locations/latest', { query: { posId }, entities })
 }
 
-/** A member's pings on one day, oldest first. */
+/** A member's pings on one day, oldest first. Only today's follow live events. */
 export function usePings(memberId, date) {
-  const entities = ['location', 'attendance']
+  const entities = date === useFormat().getToday() ? ['location', 'attendance'] : []
   return useCompleteApiList('/locations', { query: { memberId, date }, entities })
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useOwnMember } from '@/src/api/members'
-import { CARD_PADDING, Column, Figure, ListCard, ListRow, Text } from '@/src/components/common'
+import { CARD_PADDING, Column, LabeledFigure, ListCard, ListRow } from '@/src/components/common'
 import { useFormat, useSession } from '@/src/context/SessionContext'
 import { describeBalance, describePayTerms } from './payLabels'
 
@@ -15,17 +15,11 @@ export function BalanceCard({ member, actions, onEditTerms }) {
   return (
     <ListCard>
       <Column gap="md" style={styles.balance}>
-        <Column accessible>
-          <Text variant="label" color="textMuted">
-            {t('balance.label', { context: isOwn ? 'own' : undefined })}
-          </Text>
-          <Figure variant="hero">{format.formatValue(member.balance, 'money')}</Figure>
-          {member.balance && (
-            <Text variant="caption" color="textMuted">
-              {describeBalance(member.balance, { isOwn })}
-            </Text>
-          )}
-        </Column>
+        <LabeledFigure
+          label={t('balance.label', { context: isOwn ? 'own' : undefined })}
+          value={format.formatValue(member.balance, 'money')}
+          caption={member.balance && describeBalance(member.balance, { isOwn })}
+        />
         {actions}
       </Column>
       <ListRow

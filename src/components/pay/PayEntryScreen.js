@@ -27,7 +27,7 @@ import { goBack } from '@/src/utils/navigation'
 import { findById } from '@/src/utils/records'
 import { rules } from '@/src/utils/validation'
 import { MethodField } from './MethodField'
-import { getBalanceChange, getEntryKind, PAYOUT_TYPES } from './payLabels'
+import { describeBalance, getBalanceChange, getEntryKind, PAYOUT_TYPES } from './payLabels'
 
 const ENTRY_TYPES = [...PAYOUT_TYPES, 'earned']
 
@@ -86,12 +86,8 @@ function PayEntryForm({ member }) {
       submitLabel={t(`pay.${type}.submit`)}
     >
       <Row align="stretch">
-        <KpiCard label={t('pay.balanceNow')} value={formatMoney(member.balance)} />
-        <KpiCard
-          label={t('pay.balanceAfter')}
-          value={formatMoney(newBalance)}
-          valueColor="primary"
-        />
+        <BalancePreview label={t('pay.balanceNow')} balance={member.balance} />
+        <BalancePreview label={t('pay.balanceAfter')} balance={newBalance} />
       </Row>
       <Card gap="md">
         <SegmentedField
@@ -116,5 +112,16 @@ function PayEntryForm({ member }) {
         <TextField name="note" label={t('pay.note')} isOptional />
       </Card>
     </FormScreen>
+  )
+}
+
+function BalancePreview({ label, balance }) {
+  return (
+    <KpiCard
+      label={label}
+      value={useFormat().formatMoney(balance)}
+      valueColor={Number(balance) < 0 ? 'warning' : 'text'}
+      caption={describeBalance(balance, { isOwn: false })}
+    />
   )
 }

@@ -88,7 +88,7 @@ function CorrectionForm({ record }) {
       </Row>
       <Card gap="md">
         <DateTimeField name="clockIn" />
-        <DateTimeField name="clockOut" fallbackValue={values.clockIn} />
+        <DateTimeField name="clockOut" startValue={values.clockIn} />
         <TextField
           name="reason"
           label={t('reason')}

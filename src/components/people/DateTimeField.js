@@ -11,19 +11,21 @@ import {
 import { useServices } from '@/src/context/ServicesContext'
 import { useFormat } from '@/src/context/SessionContext'
 import { useDisclosure } from '@/src/hooks/useDisclosure'
+import { getNextOccurrence } from './localDateTime'
 
-/** Edits a local date-time. While it is null, the first choice completes `fallbackValue`. */
-export function DateTimeField({ name, fallbackValue }) {
+/** Edits a local date-time. With `startValue`, a chosen time means its next occurrence after it. */
+export function DateTimeField({ name, startValue }) {
   const { t } = useTranslation('people', { keyPrefix: `correction.${name}` })
   const { DatePicker } = useServices()
   const { getToday } = useFormat()
   const { value, onChange, error } = useFieldBinding(name)
   const timePicker = useDisclosure()
-  const [date, time] = (value ?? fallbackValue).split('T')
+  const [date, time] = (value ?? startValue).split('T')
 
   function selectTime(selectedTime) {
     timePicker.close()
-    onChange(`${date}T${format(selectedTime, 'HH:mm')}`)
+    const newTime = format(selectedTime, 'HH:mm')
+    onChange(startValue ? getNextOccurrence(newTime, startValue) : `${date}T${newTime}`)
   }
 
   return (

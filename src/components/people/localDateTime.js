@@ -1,4 +1,5 @@
 /** A local date-time is a wall-clock time in the business's zone, such as "2027-03-15T09:30". */
+import { shiftDate } from '@/src/utils/dates'
 
 const padNumber = (number) => String(number).padStart(2, '0')
 
@@ -13,4 +14,10 @@ export function toInstant(localDateTime, toLocalTime) {
   // The first estimate can lie across a daylight saving change, so the offset is read again there.
   const estimatedTime = wallTime - getOffsetMs(wallTime)
   return new Date(wallTime - getOffsetMs(estimatedTime)).toISOString()
+}
+
+/** Returns the first local date-time from `startDateTime` on at which the clock shows `time`. */
+export function getNextOccurrence(time, startDateTime) {
+  const [startDate, startTime] = startDateTime.split('T')
+  return `${time < startTime ? shiftDate(startDate, 1) : startDate}T${time}`
 }
