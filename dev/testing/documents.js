@@ -1,16 +1,12 @@
 /** Arranges documents in the fake API, and drives the parts that the editors share. */
-import catalog from '../fake-api/fixtures/catalog.json'
 import session from '../fake-api/fixtures/session.json'
 import { buildFakeDocument } from '../fake-api/routes/documents'
+import { findByName, getProductId } from './catalogRecords'
 import { pressButton, renderApp, TEST_TIME, typeText } from './renderApp'
 
 export const DOCUMENT_ID = '00000000-0000-4000-8000-000000000001'
 export const [OLD_TOWN, RIVERSIDE] = session.reply.posUnits
 export const [SHOP_FLOOR_ID, BACK_ROOM_ID] = OLD_TOWN.warehouseIds
-
-const findIdByName = (records, name) => records.find((record) => record.name === name).id
-export const getProductId = (name) => findIdByName(catalog.reply.products, name)
-export const getContactId = (name) => findIdByName(catalog.reply.contacts, name)
 
 export function buildLine(productName, quantity, fields) {
   return { productId: getProductId(productName), quantity, ...fields }
@@ -30,7 +26,7 @@ export function addPostedDocument(api, content) {
 }
 
 export function setBalance({ state }, contactName, balance, pos = OLD_TOWN) {
-  const contact = state.contacts.find(({ name }) => name === contactName)
+  const contact = findByName(state.contacts, contactName)
   Object.assign(contact, { balance, posBalances: [{ posId: pos.id, balance }] })
 }
 

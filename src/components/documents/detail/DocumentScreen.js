@@ -103,8 +103,8 @@ function DocumentHeader({ document: { type, number, posName }, actions }) {
 }
 
 function ActionButtons({ actions: [mainAction, otherAction], isDraft, isLoading }) {
-  // Duplicate alone is an option, not the next step.
-  const mainVariant = isDraft || otherAction ? 'primary' : 'secondary'
+  // A posted document is finished, so none of its actions is shown as the next step.
+  const mainVariant = isDraft ? 'primary' : 'secondary'
   return (
     <Row gap="sm" align="stretch">
       {otherAction && (

@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native'
+import { getContactId } from '@/dev/testing/catalogRecords'
 import {
   addDraft,
   addPostedDocument,
   buildLine,
   DOCUMENT_ID,
-  getContactId,
   refuseForShortage,
   RIVERSIDE,
   setBalance,

@@ -7,7 +7,7 @@ import { EditableLine } from '../editing/EditableLine'
 import { LineSheet } from '../editing/LineSheet'
 import { changeFields } from '../editing/useDraftForm'
 import { useLines } from '../editing/useLines'
-import { calculateLineRefund, getReturnableQuantity } from './refunds'
+import { getReturnableQuantity } from './refunds'
 
 /** Every line of the `original`. The form holds only those with a quantity to return. */
 export function ReturnLines({ editor, original }) {
@@ -64,7 +64,6 @@ function ReturnLine({ originalLine, binding: { lines, changeLine, findProblem } 
     <>
       <EditableLine
         name={productName}
-        amount={line && calculateLineRefund(originalLine, line.quantity)}
         caption={t('returns.returnable', {
           quantity: formatQuantity(maxQuantity, unit),
           amount: formatMoney(unitPrice),

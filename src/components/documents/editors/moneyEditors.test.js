@@ -1,11 +1,6 @@
 import { screen } from '@testing-library/react-native'
-import {
-  getContactId,
-  getSavedContent,
-  renderEditor,
-  RIVERSIDE,
-  setBalance,
-} from '@/dev/testing/documents'
+import { getContactId } from '@/dev/testing/catalogRecords'
+import { getSavedContent, renderEditor, RIVERSIDE, setBalance } from '@/dev/testing/documents'
 import { pressButton, typeText } from '@/dev/testing/renderApp'
 
 describe('a payment', () => {

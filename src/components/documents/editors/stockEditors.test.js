@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
+import { getProductId } from '@/dev/testing/catalogRecords'
 import {
   BACK_ROOM_ID,
-  getProductId,
   getSavedContent,
   pickProduct,
   refuseForShortage,

@@ -1,16 +1,16 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
+import { getContactId, getProductId } from '@/dev/testing/catalogRecords'
 import {
   addDraft,
   addPostedDocument,
   buildLine,
   DOCUMENT_ID,
-  getContactId,
-  getProductId,
   getSavedContent,
   renderEditor,
   SHOP_FLOOR_ID,
 } from '@/dev/testing/documents'
 import { pressButton, typeText } from '@/dev/testing/renderApp'
+import { scanBarcode } from '@/dev/testing/scanBarcode'
 
 const SUPPLIER_ID = getContactId('Highland Roasters')
 // Its cost is 14.20 and its tax is 10%.
@@ -46,9 +46,8 @@ describe('a purchase', () => {
   test('adds a scanned product to its existing line', async () => {
     await renderPurchase()
     await pressButton('Scan')
-    await typeText('Type a barcode', '2000000000101')
 
-    fireEvent(screen.getByLabelText('Type a barcode'), 'submitEditing')
+    await scanBarcode('2000000000101')
     await pressButton('Done')
 
     expect(screen.getByLabelText('Quantity of Espresso beans 1 kg: 2')).toBeOnTheScreen()
