@@ -27,7 +27,7 @@ test('a purchase from a new supplier adds stock and a debt', async ({ admin, app
   expect(await getStock(admin, product)).toEqual({ quantity: '12.000', value: '42.00' })
 })
 
-test('a sale return refunds its share of a discounted sale', async ({ admin, app }) => {
+test('a sale return refunds its share of a discounted sale', async ({ admin, app, page }) => {
   const product = await createStockedProduct(admin, { quantity: '10' })
   const sale = await postCashSale(admin, product, {
     lines: [{ productId: product.id, quantity: '3' }],
@@ -35,7 +35,7 @@ test('a sale return refunds its share of a discounted sale', async ({ admin, app
     tenders: [{ method: 'cash', amount: '20.00' }],
   })
   await startOperation(app, admin, 'Customer return')
-  await app.pressButton(new RegExp(sale.number))
+  await page.getByRole('dialog').getByText(sale.number).click()
   await app.pressButton('One more Espresso beans')
 
   await postDraft(app, 'Post $6.67')
