@@ -641,6 +641,15 @@ def upgrade() -> None:
         sa.Column("tax_number", sa.Text(), nullable=True),
         sa.Column("agent_id", sa.Uuid(), nullable=True),
         sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(normalize(coalesce(name, '') || ' ' || coalesce(phone, '') || ' ' || coalesce(email, ''), NFD), '[\\u0300-\\u036f]', '', 'g'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["agent_id"], ["members.id"], name=op.f("fk_contacts_agent_id")),
         sa.ForeignKeyConstraint(
@@ -782,6 +791,15 @@ def upgrade() -> None:
         sa.Column("tax_rate_id", sa.Uuid(), nullable=True),
         sa.Column("reorder_level", sa.Numeric(precision=18, scale=3), nullable=True),
         sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(normalize(coalesce(name, '') || ' ' || coalesce(sku, '') || ' ' || coalesce(barcode, ''), NFD), '[\\u0300-\\u036f]', '', 'g'))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["business_id"], ["businesses.id"], name=op.f("fk_products_business_id")
@@ -1171,7 +1189,10 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_stock_levels_pos_id"), "stock_levels", ["pos_id"], unique=False)
     op.create_index(
-        op.f("ix_stock_levels_product_id"), "stock_levels", ["product_id"], unique=False
+        op.f("ix_stock_levels_product_id_pos_id"),
+        "stock_levels",
+        ["product_id", "pos_id"],
+        unique=False,
     )
     op.create_table(
         "balance_movements",

@@ -189,6 +189,7 @@ def test_list_pages_by_name_ignoring_case(admin):
         ({"kind": "service"}, ["Delivery"]),
         ({"active": False}, ["Old stock"]),
         ({"search": "PATE duck"}, ["Duck pâté"]),
+        ({"search": "délivery"}, ["Delivery"]),
         ({"search": "del-7"}, ["Duck pâté"]),
         ({"search": "40063"}, ["Cocoa 70%"]),
         ({"search": "%"}, ["Cocoa 70%"]),

@@ -150,6 +150,13 @@ def test_list_pages_by_name_ignoring_case(admin):
     assert list_page_values(admin, "/contacts", "name", limit=2) == [["Costa", "de Vries"], ["Ek"]]
 
 
+@pytest.mark.parametrize(("name", "search"), [("Чайная", "ЧАЙ"), ("한강 식당", "한강")])
+def test_search_matches_a_name_in_a_non_latin_script(admin, name, search):
+    create_customer(admin, name)
+
+    assert list_values(admin, "/contacts", "name", search=search) == [name]
+
+
 def test_list_filters_by_agent(admin, agent):
     create_customer(agent, "Own")
     create_customer(admin, "Unassigned")

@@ -6,6 +6,7 @@ from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, column, fu
 from sqlalchemy.orm import Mapped, MappedColumn, mapped_column, relationship
 
 from tillstead.audit.models import NOT_AUDITED
+from tillstead.core.accents import define_search_text
 from tillstead.core.models import MoneyColumn, PercentColumn, QuantityColumn, Record
 
 
@@ -52,6 +53,9 @@ class Product(Record):
     tax_rate_id: Mapped[UUID | None] = mapped_column(ForeignKey("tax_rates.id"))
     reorder_level: Mapped[QuantityColumn | None]
     active: Mapped[bool] = mapped_column(default=True)
+    search_text: Mapped[str] = mapped_column(
+        define_search_text("name", "sku", "barcode"), deferred=True, info=NOT_AUDITED
+    )
 
     tax_rate: Mapped[TaxRate | None] = relationship()
 

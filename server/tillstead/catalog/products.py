@@ -6,7 +6,6 @@ from sqlalchemy.orm import Session
 from tillstead.audit.log import audit_changes, delete_with_audit, insert_with_audit
 from tillstead.catalog.models import PriceOverride, Product, TaxRate
 from tillstead.catalog.schemas import ProductCreate, ProductResponse, ProductUpdate
-from tillstead.core.accents import strip_accents
 from tillstead.core.errors import InactiveRecordError
 from tillstead.core.principal import Principal
 from tillstead.core.records import find_created_record, get_record, reject_duplicates
@@ -15,7 +14,6 @@ from tillstead.events.models import CatalogEntity
 from tillstead.events.publishing import publish_catalog_changes
 
 UNIQUE_FIELDS = {"uq_products_sku": "sku", "uq_products_barcode": "barcode"}
-PRODUCT_SEARCH_COLUMNS = (Product.name, Product.sku, Product.barcode, strip_accents(Product.name))
 
 
 def serialize_product(principal: Principal, product: Product) -> ProductResponse:

@@ -4,6 +4,8 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, Index, column, func
 from sqlalchemy.orm import Mapped, mapped_column
 
+from tillstead.audit.models import NOT_AUDITED
+from tillstead.core.accents import define_search_text
 from tillstead.core.models import Record
 
 
@@ -23,3 +25,6 @@ class Contact(Record):
     tax_number: Mapped[str | None]
     agent_id: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"), index=True)
     active: Mapped[bool] = mapped_column(default=True)
+    search_text: Mapped[str] = mapped_column(
+        define_search_text("name", "phone", "email"), deferred=True, info=NOT_AUDITED
+    )

@@ -13,17 +13,15 @@ from tillstead.catalog.price_overrides import list_override_ids, publish_price_l
 from tillstead.contacts import editing, visibility
 from tillstead.contacts.models import Contact
 from tillstead.contacts.schemas import ContactCreate, ContactQuery, ContactResponse, ContactUpdate
-from tillstead.core.accents import strip_accents
+from tillstead.core.accents import build_search_text_filter
 from tillstead.core.database import RequestSession
 from tillstead.core.money import sum_amounts
-from tillstead.core.pagination import Page, build_search_filter, fetch_page
+from tillstead.core.pagination import Page, fetch_page
 from tillstead.core.principal import Principal
 from tillstead.core.schemas import DeletionResponse
 from tillstead.core.scope import build_scope_filter
 from tillstead.documents.usage import is_contact_in_use
 from tillstead.members.visibility import get_member
-
-SEARCH_COLUMNS = (Contact.name, Contact.phone, Contact.email, strip_accents(Contact.name))
 
 router = APIRouter(prefix="/contacts", tags=["contacts"])
 
@@ -46,7 +44,7 @@ def list_contacts(
     query = select(Contact).where(
         build_scope_filter(principal, Contact),
         visibility.build_contact_filter(principal),
-        build_search_filter(filters.search, *SEARCH_COLUMNS),
+        build_search_text_filter(filters.search, Contact.search_text),
     )
     if filters.type:
         query = query.where(Contact.type == filters.type)

@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session, contains_eager, selectinload
 from tillstead.catalog.models import Product
 from tillstead.contacts.models import Contact
 from tillstead.contacts.visibility import get_contact
-from tillstead.core.accents import strip_accents
+from tillstead.core.accents import build_search_text_filter, strip_accents
 from tillstead.core.database import build_id_filter
 from tillstead.core.pagination import Page, build_search_filter, fetch_page
 from tillstead.core.principal import Principal
@@ -38,6 +38,8 @@ def build_document_search_filter(
     contact_ids = session.scalars(
         select(Contact.id).where(
             build_scope_filter(principal, Contact),
+            # The stored text is quick to scan, but it also holds the phone and email.
+            build_search_text_filter(search, Contact.search_text),
             build_search_filter(search, Contact.name, strip_accents(Contact.name)),
         )
     )

@@ -20,13 +20,13 @@ POS_QUANTITY = select(func.sum(PosLevel.quantity)).where(
     PosLevel.product_id == StockLevel.product_id, PosLevel.pos_id == StockLevel.pos_id
 )
 # Stock is low when the level's POS, over all its warehouses, holds at most the reorder level.
+# Such a POS has a level that is this low too, and testing that first skips most subqueries.
 IS_LOW_STOCK = (
     Product.active
     & Product.reorder_level.is_not(None)
+    & (StockLevel.quantity <= Product.reorder_level)
     & (POS_QUANTITY.scalar_subquery() <= Product.reorder_level)
 )
-# A POS that is low has at least one such level. The first comparison spares most rows the subquery.
-IS_LOW_LEVEL = (StockLevel.quantity <= Product.reorder_level) & IS_LOW_STOCK
 
 
 def load_receipt_unit_costs(

@@ -29,12 +29,10 @@ class MovementKind(StrEnum):
 
 class StockLevel(BusinessRow):
     __tablename__ = "stock_levels"
-    __table_args__ = (Index(None, "business_id"),)
+    __table_args__ = (Index(None, "business_id"), Index(None, "product_id", "pos_id"))
 
     warehouse_id: Mapped[UUID] = mapped_column(ForeignKey("warehouses.id"), primary_key=True)
-    product_id: Mapped[UUID] = mapped_column(
-        ForeignKey("products.id"), primary_key=True, index=True
-    )
+    product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"), primary_key=True)
     pos_id: Mapped[UUID] = mapped_column(ForeignKey("pos_units.id"), index=True)
     quantity: Mapped[QuantityColumn] = mapped_column(server_default="0")
     value: Mapped[MoneyColumn] = mapped_column(server_default="0")

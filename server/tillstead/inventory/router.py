@@ -6,15 +6,15 @@ from sqlalchemy.orm import Session
 
 from tillstead.auth.dependencies import ManagerPrincipal, SellerPrincipal
 from tillstead.catalog.models import Product
-from tillstead.catalog.products import PRODUCT_SEARCH_COLUMNS
+from tillstead.core.accents import build_search_text_filter
 from tillstead.core.database import RequestSession
-from tillstead.core.pagination import AnySelect, Page, build_search_filter, fetch_page
+from tillstead.core.pagination import AnySelect, Page, fetch_page
 from tillstead.core.principal import Principal
 from tillstead.core.records import get_record
 from tillstead.core.scope import build_scope_filter
 from tillstead.documents import stock_counts
 from tillstead.documents.models import Document
-from tillstead.inventory.levels import IS_LOW_LEVEL, RECEIPT_UNIT_COST, list_changed_quantities
+from tillstead.inventory.levels import IS_LOW_STOCK, RECEIPT_UNIT_COST, list_changed_quantities
 from tillstead.inventory.models import StockLevel, StockMovement
 from tillstead.inventory.schemas import (
     StockCount,
@@ -60,12 +60,12 @@ def list_stock_levels(
     query: AnySelect = (
         select(StockLevel.pos_id, StockLevel.warehouse_id, StockLevel.product_id)
         .add_columns(Product.name.label("product_name"), Product.sku, Product.unit)
-        .add_columns(StockLevel.quantity, IS_LOW_LEVEL.label("is_low"))
+        .add_columns(StockLevel.quantity, IS_LOW_STOCK.label("is_low"))
         .join(Product, Product.id == StockLevel.product_id)
         .where(
             *build_stock_filters(session, principal, StockLevel, filters),
             build_scope_filter(principal, Product),
-            build_search_filter(filters.search, *PRODUCT_SEARCH_COLUMNS),
+            build_search_text_filter(filters.search, Product.search_text),
         )
     )
     if principal.can_read_costs:
@@ -73,7 +73,7 @@ def list_stock_levels(
     if not filters.product_id:
         query = query.where(Product.active | (StockLevel.quantity != 0))
     if filters.is_low:
-        query = query.where(IS_LOW_LEVEL)
+        query = query.where(IS_LOW_STOCK)
     sort_keys = (func.lower(Product.name, type_=Text), Product.id, StockLevel.warehouse_id)
     rows, next_cursor = fetch_page(session, query, filters, sort_keys)
     items = [StockLevelResponse.model_validate(row) for row in rows]
@@ -88,7 +88,7 @@ def get_stock_level_summary(
     query = (
         select(
             func.coalesce(func.sum(StockLevel.value), 0).label("value"),
-            func.count(pos_product.distinct()).filter(IS_LOW_LEVEL).label("low_stock_count"),
+            func.count(pos_product.distinct()).filter(IS_LOW_STOCK).label("low_stock_count"),
         )
         .join(Product, Product.id == StockLevel.product_id)
         .where(*build_stock_filters(session, principal, StockLevel, filters))

@@ -8,16 +8,16 @@ from tillstead.auth.dependencies import AdminPrincipal, SellerPrincipal
 from tillstead.business.locking import lock_business
 from tillstead.catalog import price_overrides
 from tillstead.catalog.models import PriceOverride, Product
-from tillstead.catalog.products import PRODUCT_SEARCH_COLUMNS
 from tillstead.catalog.schemas import (
     PriceOverrideCreate,
     PriceOverrideQuery,
     PriceOverrideResponse,
     PriceOverrideUpdate,
 )
+from tillstead.core.accents import build_search_text_filter
 from tillstead.core.database import RequestSession
 from tillstead.core.errors import MissingFieldError
-from tillstead.core.pagination import Page, build_search_filter, fetch_page
+from tillstead.core.pagination import Page, fetch_page
 from tillstead.core.records import get_record
 from tillstead.core.scope import build_scope_filter
 
@@ -36,7 +36,7 @@ def list_price_overrides(
         .where(
             build_scope_filter(principal, PriceOverride),
             price_overrides.build_override_filter(principal),
-            build_search_filter(filters.search, *PRODUCT_SEARCH_COLUMNS),
+            build_search_text_filter(filters.search, Product.search_text),
         )
     )
     if filters.product_id:

@@ -9,9 +9,10 @@ from tillstead.business.locking import lock_business
 from tillstead.catalog import products
 from tillstead.catalog.models import Product, ProductKind
 from tillstead.catalog.schemas import ProductCreate, ProductQuery, ProductResponse, ProductUpdate
+from tillstead.core.accents import build_search_text_filter
 from tillstead.core.database import RequestSession
 from tillstead.core.errors import ConflictError
-from tillstead.core.pagination import Page, build_search_filter, fetch_page
+from tillstead.core.pagination import Page, fetch_page
 from tillstead.core.records import get_record
 from tillstead.core.schemas import DeletionResponse
 from tillstead.core.scope import build_scope_filter
@@ -28,7 +29,7 @@ def list_products(
 ) -> Page[ProductResponse]:
     query = select(Product).where(
         build_scope_filter(principal, Product),
-        build_search_filter(filters.search, *products.PRODUCT_SEARCH_COLUMNS),
+        build_search_text_filter(filters.search, Product.search_text),
     )
     if filters.category:
         query = query.where(Product.category == filters.category)
