@@ -1,9 +1,8 @@
-import { useApiList, useApiMutation, useApiQuery, useApiTable } from './queries'
+import { MAX_PAGE_SIZE, useApiList, useApiMutation, useApiQuery, useApiTable } from './queries'
 
 /** Everything whose change can write a journal entry or rename what a ledger shows. */
 export const LEDGER_ENTITIES = ['account', 'journal', 'document', 'compensation', 'business', 'pos']
 
-const MAX_PAGE_SIZE = 500
 const LEDGER_PAGE_SIZE = 50
 
 /**

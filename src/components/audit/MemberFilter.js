@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next'
 import { useMembers } from '@/src/api/members'
+import { MAX_PAGE_SIZE } from '@/src/api/queries'
 import { Avatar, HeaderPill, PickerSheet } from '@/src/components/common'
 import { useDisclosure } from '@/src/hooks/useDisclosure'
-
-const MAX_PAGE_SIZE = 500
 
 export function MemberFilter({ memberId, onSelect }) {
   const { t } = useTranslation('audit')

@@ -1,7 +1,7 @@
 import { Big } from 'big.js'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { CARD_PADDING, Column, ListCard, Text, Touchable } from '@/src/components/common'
+import { CARD_PADDING, Column, ListCard, Row, Text, Touchable } from '@/src/components/common'
 import { MIN_TOUCH_SIZE, spacing } from '@/src/config/theme'
 import { useFormat } from '@/src/context/SessionContext'
 import { createStylesHook } from '@/src/hooks/useTheme'
@@ -29,15 +29,17 @@ export function DebitCreditTable({ lines, onLinePress }) {
       {lines.map((line, index) => (
         <LineRow key={index} line={line} onPress={onLinePress && (() => onLinePress(line))} />
       ))}
-      <View accessible style={[styles.row, styles.tinted, styles.totals]}>
+      <View accessible style={[styles.row, styles.tinted]}>
         <Text variant="amount" style={styles.label}>
           {t('total')}
         </Text>
+        <Row isWrapping justify="flex-end" style={styles.totals}>
         {SIDES.map((side) => (
           <Text key={side} variant="amount" style={styles.amount}>
             {formatAmount(sumDecimals(lines.map((line) => line[side])))}
           </Text>
         ))}
+        </Row>
       </View>
     </ListCard>
   )
@@ -57,7 +59,7 @@ function LineRow({ line, onPress }) {
       onPress={onPress}
       style={styles.row}
     >
-      <Column isFlexible>
+      <Column style={styles.account}>
         <Text variant="detail">{line.name}</Text>
         {line.code ? (
           <Text variant="caption" color="textMuted">
@@ -65,8 +67,9 @@ function LineRow({ line, onPress }) {
           </Text>
         ) : null}
       </Column>
-      <Text variant="figure">{amount}</Text>
-      {side === 'debit' && <View style={styles.emptyCredit} />}
+      <Text variant="figure" style={side === 'debit' && styles.debit}>
+        {amount}
+      </Text>
     </Container>
   )
 }
@@ -76,7 +79,10 @@ const AMOUNT_WIDTH = 88
 const useStyles = createStylesHook((colors) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
     columnGap: spacing.md,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: CARD_PADDING,
@@ -84,8 +90,10 @@ const useStyles = createStylesHook((colors) => ({
   },
   tinted: { backgroundColor: colors.field },
   heading: { minHeight: 36 },
-  totals: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
+  totals: { flexShrink: 1, rowGap: 0 },
   label: { flexGrow: 1 },
   amount: { minWidth: AMOUNT_WIDTH, textAlign: 'right' },
-  emptyCredit: { width: AMOUNT_WIDTH },
+  // An amount that would leave the name less than this moves to a line of its own.
+  account: { flexGrow: 1, flexBasis: 96 },
+  debit: { marginRight: AMOUNT_WIDTH + spacing.md },
 }))

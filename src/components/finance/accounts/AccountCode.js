@@ -18,6 +18,6 @@ export function AccountCode({ account: { code, accountClass, active } }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { minWidth: 50, maxWidth: 84, padding: 6, borderRadius: spacing.sm },
+  tile: { minWidth: 50, maxWidth: 64, padding: 6, borderRadius: spacing.sm },
   code: { fontVariant: ['tabular-nums'] },
 })

@@ -39,7 +39,7 @@ export function AggregatedStatement({ name, statement, emptyState, onRowPress })
         onChange={(value) => router.setParams({ name: value })}
       />
       <Row gap="sm" style={styles.hint}>
-        <Icon name="swap-horizontal" size={16} color="textMuted" />
+        <Icon name="information-circle-outline" size={16} color="textMuted" />
         <Text variant="caption" color="textMuted" style={styles.hintText}>
           {t('aggregatedHint', { context: name })}
         </Text>
