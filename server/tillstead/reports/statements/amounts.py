@@ -1,7 +1,7 @@
 """Every statement figure is kept per POS, so one calculation serves both layouts."""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from decimal import Decimal
 from typing import TypeVar
 from uuid import UUID
@@ -64,10 +64,14 @@ def sum_by_key_and_pos(
     return amounts_by_key
 
 
+def load_accounts(session: Session, principal: Principal) -> Sequence[Account]:
+    query = select(Account).where(build_scope_filter(principal, Account)).order_by(Account.code)
+    return session.scalars(query).all()
+
+
 def load_net_debits(
-    session: Session, principal: Principal, *conditions: ColumnElement[bool]
+    session: Session, accounts: Sequence[Account], *conditions: ColumnElement[bool]
 ) -> dict[Account, PosAmounts]:
-    """Return every account, in code order, with the net debits of its matching totals."""
+    """Return each of `accounts`, in order, with the net debits of its matching totals."""
     net_debits = sum_by_key_and_pos(session, AccountTotal.account_id, NET_DEBIT, *conditions)
-    accounts = select(Account).where(build_scope_filter(principal, Account)).order_by(Account.code)
-    return {account: net_debits[account.id] for account in session.scalars(accounts)}
+    return {account: net_debits[account.id] for account in accounts}

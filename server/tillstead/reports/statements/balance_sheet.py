@@ -11,6 +11,7 @@ from tillstead.reports.statements.amounts import (
     add_amounts,
     apply_sign,
     build_balance_filter,
+    load_accounts,
     load_net_debits,
 )
 from tillstead.reports.statements.filters import BalanceQuery
@@ -31,8 +32,9 @@ def build_balance_sheet(session: Session, principal: Principal, filters: Balance
     balance_filter = build_balance_filter(principal, filters)
     # A fiscal year starts on the first of a month, so no month row spans two years.
     is_in_current_year = balance_filter & (AccountTotal.date >= year_start)
-    current_profit = calculate_profit(load_net_debits(session, principal, is_in_current_year))
-    net_debits = load_net_debits(session, principal, balance_filter)
+    accounts = load_accounts(session, principal)
+    current_profit = calculate_profit(load_net_debits(session, accounts, is_in_current_year))
+    net_debits = load_net_debits(session, accounts, balance_filter)
     earlier_profit = add_amounts([calculate_profit(net_debits), apply_sign(-1, current_profit)])
 
     # There are no closing entries, so the profit of earlier years is credited here.

@@ -2,8 +2,8 @@
 
 import datetime as dt
 from collections import defaultdict
+from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
 from tillstead.accounting.models import (
@@ -15,7 +15,6 @@ from tillstead.accounting.models import (
 )
 from tillstead.accounting.scope import build_book_filter
 from tillstead.core.principal import Principal
-from tillstead.core.scope import build_scope_filter
 from tillstead.core.totals import build_period_filter
 from tillstead.reports.statements.amounts import (
     NET_DEBIT,
@@ -23,6 +22,7 @@ from tillstead.reports.statements.amounts import (
     add_amounts,
     apply_sign,
     build_range_filter,
+    load_accounts,
     load_net_debits,
     sum_by_key_and_pos,
 )
@@ -49,7 +49,8 @@ OPENING_SOURCES = (EntrySource.OPENING, EntrySource.OPENING_CASH)
 
 
 def build_cash_flow(session: Session, principal: Principal, filters: StatementQuery) -> Table:
-    is_cash = build_cash_account_filter(session, principal)
+    accounts = load_accounts(session, principal)
+    is_cash = AccountTotal.account_id.in_([account.id for account in accounts if account.is_cash])
     is_earlier = build_book_filter(principal, AccountTotal, filters) & build_period_filter(
         AccountTotal, None, filters.start_date - dt.timedelta(days=1)
     )
@@ -65,7 +66,7 @@ def build_cash_flow(session: Session, principal: Principal, filters: StatementQu
     for source in OPERATING_SOURCES:
         source_row = StatementRow(flows[source], name_code=f"{source}_flow", source=source)
         rows_by_category[CashFlowCategory.OPERATING].append(source_row)
-    for account, amounts in load_flows_by_account(session, principal, filters).items():
+    for account, amounts in load_flows_by_account(session, principal, filters, accounts).items():
         rows_by_category[account.cash_flow_category].append(StatementRow(amounts, account))
     sections = [Section(category, rows_by_category[category]) for category in CashFlowCategory]
 
@@ -80,19 +81,14 @@ def build_cash_flow(session: Session, principal: Principal, filters: StatementQu
     return build_statement_table(session, principal, filters, rows, totals)
 
 
-def build_cash_account_filter(session: Session, principal: Principal) -> ColumnElement[bool]:
-    account_ids = select(Account.id).where(build_scope_filter(principal, Account), Account.is_cash)
-    return AccountTotal.account_id.in_(session.scalars(account_ids).all())
-
-
 def load_flows_by_account(
-    session: Session, principal: Principal, filters: StatementQuery
+    session: Session, principal: Principal, filters: StatementQuery, accounts: Sequence[Account]
 ) -> dict[Account, PosAmounts]:
     """Return the cash that cash adjustments and manual entries moved, by non-cash account."""
     # Every cash adjustment has a cash line, so the totals of its other lines need no check.
     adjustments = load_net_debits(
         session,
-        principal,
+        [account for account in accounts if not account.is_cash],
         build_range_filter(principal, AccountTotal, filters),
         AccountTotal.source == EntrySource.CASH_ADJUSTMENT,
     )
@@ -105,5 +101,4 @@ def load_flows_by_account(
     return {
         account: add_amounts([apply_sign(-1, net_debits), manual_flows[account.id]])
         for account, net_debits in adjustments.items()
-        if not account.is_cash
     }

@@ -10,6 +10,7 @@ from tillstead.reports.statements.amounts import (
     add_amounts,
     apply_sign,
     build_range_filter,
+    load_accounts,
     load_net_debits,
 )
 from tillstead.reports.statements.filters import StatementQuery
@@ -49,7 +50,7 @@ def build_income_statement(
     session: Session, principal: Principal, filters: StatementQuery
 ) -> Table:
     is_in_range = build_range_filter(principal, AccountTotal, filters)
-    net_debits = load_net_debits(session, principal, is_in_range)
+    net_debits = load_net_debits(session, load_accounts(session, principal), is_in_range)
     rows_by_section: dict[str | None, list[StatementRow]] = defaultdict(list)
     for account, amounts in net_debits.items():
         rows_by_section[get_section_name(account)].append(build_account_row(account, amounts))

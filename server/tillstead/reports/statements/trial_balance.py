@@ -2,7 +2,11 @@ from sqlalchemy.orm import Session
 
 from tillstead.core.money import ZERO, sum_amounts
 from tillstead.core.principal import Principal
-from tillstead.reports.statements.amounts import build_balance_filter, load_net_debits
+from tillstead.reports.statements.amounts import (
+    build_balance_filter,
+    load_accounts,
+    load_net_debits,
+)
 from tillstead.reports.statements.filters import BalanceQuery
 from tillstead.reports.statements.layout import (
     StatementRow,
@@ -18,7 +22,8 @@ COLUMNS = define_columns(
 
 
 def build_trial_balance(session: Session, principal: Principal, filters: BalanceQuery) -> Table:
-    net_debits = load_net_debits(session, principal, build_balance_filter(principal, filters))
+    accounts = load_accounts(session, principal)
+    net_debits = load_net_debits(session, accounts, build_balance_filter(principal, filters))
     rows = [StatementRow(amounts, account) for account, amounts in net_debits.items()]
     totals = {
         "debit": sum_amounts(row.total for row in rows if row.total > 0),
