@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs'
 import { createStockedProduct, postCashSale, postDocument } from './support/api'
 import { expect, test } from './support/fixtures'
 
@@ -95,6 +96,21 @@ test('opens the entry of a document', async ({ app, admin }) => {
   await app.getText('Sale entry').click()
 
   await expect(app.getButton('Cost of goods sold, Debit 4.00')).toBeVisible()
+})
+
+test('shares a statement with the names of its totals', async ({ page, app, admin }) => {
+  await enableFinancialMode(admin)
+  await postTrade(admin)
+  await app.openAs(admin, '/books/statements/balance-sheet')
+  await app.pressButton('Share')
+  await page.getByRole('button', { name: /^CSV/ }).click()
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    app.pressButton('Share CSV file'),
+  ])
+
+  expect(readFileSync(await download.path(), 'utf8')).toContain('Total assets,446.00')
 })
 
 test('shows a price change in the audit log', async ({ app, admin }) => {
