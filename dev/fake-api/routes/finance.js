@@ -12,7 +12,7 @@ import { buildPage, defineResource, getRecord } from '../resources'
 
 const ACCOUNT_DEFAULTS = { key: null, isControl: false, active: true, balance: '0.00' }
 
-const ZERO_FIGURES = {
+export const ZERO_FIGURES = {
   cash: '0.00',
   bank: '0.00',
   receivable: '0.00',

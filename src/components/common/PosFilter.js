@@ -10,21 +10,20 @@ export function toPosOption(pos) {
 }
 
 /** A header pill that picks one of `options`. With one option it only shows that. */
-export function PosPill({ options, value, onSelect }) {
-  const { t } = useTranslation()
+export function PickerPill({ icon, title, options, value, onSelect }) {
   const picker = useDisclosure()
   const selectedOption = options.find((option) => option.value === value) ?? options[0]
   if (!selectedOption) return null
   return (
     <>
       <HeaderPill
-        icon="storefront-outline"
+        icon={icon}
         label={selectedOption.label}
         onPress={options.length > 1 ? picker.open : undefined}
       />
       {picker.isOpen && (
         <PickerSheet
-          title={t('store')}
+          title={title}
           options={options}
           value={value}
           onSelect={onSelect}
@@ -43,6 +42,11 @@ export function PosFilterPill({ posId, onSelect }) {
   if (options.length > 1)
     options.unshift({ value: undefined, label: t('allStores'), icon: 'business-outline' })
   return <PosPill options={options} value={posId} onSelect={onSelect} />
+}
+
+export function PosPill(props) {
+  const { t } = useTranslation()
+  return <PickerPill icon="storefront-outline" title={t('store')} {...props} />
 }
 
 /** The header pill of `usePosFilter`. */

@@ -34,11 +34,11 @@ export function DebitCreditTable({ lines, onLinePress }) {
           {t('total')}
         </Text>
         <Row isWrapping justify="flex-end" style={styles.totals}>
-        {SIDES.map((side) => (
-          <Text key={side} variant="amount" style={styles.amount}>
-            {formatAmount(sumDecimals(lines.map((line) => line[side])))}
-          </Text>
-        ))}
+          {SIDES.map((side) => (
+            <Text key={side} variant="amount" style={styles.amount}>
+              {formatAmount(sumDecimals(lines.map((line) => line[side])))}
+            </Text>
+          ))}
         </Row>
       </View>
     </ListCard>

@@ -1,19 +1,20 @@
+import { APPEARANCE_BY_TYPE } from '@/src/components/documents/documentTypes'
 import { i18n } from '@/src/locales/i18n'
 
 /** The `ListRow` icon and tone of each source, in the order of the journal's filter. */
 export const ICONS_BY_SOURCE = {
   manual: { icon: 'create-outline', tone: 'accent' },
-  sale: { icon: 'cart-outline', tone: 'primary' },
-  purchase: { icon: 'bag-handle-outline', tone: 'info' },
-  customer_payment: { icon: 'cash-outline', tone: 'success' },
-  supplier_payment: { icon: 'cash-outline', tone: 'info' },
-  cash_adjustment: { icon: 'wallet-outline', tone: 'warning' },
+  sale: APPEARANCE_BY_TYPE.sale,
+  purchase: APPEARANCE_BY_TYPE.purchase,
+  customer_payment: APPEARANCE_BY_TYPE.payment,
+  supplier_payment: { ...APPEARANCE_BY_TYPE.payment, tone: 'info' },
+  cash_adjustment: APPEARANCE_BY_TYPE.cash_adjustment,
   compensation: { icon: 'people-outline', tone: 'accent' },
-  sale_return: { icon: 'arrow-undo-outline', tone: 'danger' },
-  purchase_return: { icon: 'arrow-redo-outline', tone: 'danger' },
-  transfer: { icon: 'swap-horizontal-outline', tone: 'accent' },
-  adjustment: { icon: 'cube-outline', tone: 'warning' },
-  balance_adjustment: { icon: 'person-outline', tone: 'warning' },
+  sale_return: APPEARANCE_BY_TYPE.sale_return,
+  purchase_return: APPEARANCE_BY_TYPE.purchase_return,
+  transfer: APPEARANCE_BY_TYPE.transfer,
+  adjustment: APPEARANCE_BY_TYPE.adjustment,
+  balance_adjustment: APPEARANCE_BY_TYPE.balance_adjustment,
   revaluation: { icon: 'calculator-outline', tone: 'warning' },
   opening: { icon: 'flag-outline', tone: 'neutral' },
   opening_cash: { icon: 'flag-outline', tone: 'success' },

@@ -1,15 +1,7 @@
+import { ZERO_FIGURES } from '@/dev/fake-api/routes/finance'
 import { buildConfirmedBalances, buildOpeningLines } from './openingEntry'
 
-const buildFigures = (figures) => ({
-  cash: '0.00',
-  bank: '0.00',
-  receivable: '0.00',
-  inventory: '0.00',
-  payable: '0.00',
-  taxPayable: '0.00',
-  wagesPayable: '0.00',
-  ...figures,
-})
+const buildFigures = (figures) => ({ ...ZERO_FIGURES, ...figures })
 
 test('credits opening equity with assets less liabilities', () => {
   const targets = buildFigures({ inventory: '400.00', payable: '150.00' })
