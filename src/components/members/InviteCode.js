@@ -68,5 +68,5 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.primaryMuted,
     backgroundColor: colors.primarySoft,
   },
-  code: { fontSize: 24, lineHeight: 30, letterSpacing: 1 },
+  code: { fontSize: 22, lineHeight: 28, letterSpacing: 0.5 },
 }))
