@@ -46,7 +46,7 @@ const { result } = concurrently(
       'api',
       `uvicorn tillstead.main:app --host 0.0.0.0 --port ${API_PORT} --reload --reload-dir tillstead --no-access-log`,
     ),
-    definePythonCommand('worker', 'celery --quiet -A tillstead.worker worker --beat --pool solo'),
+    definePythonCommand('worker', 'celery --quiet -A tillstead.worker beat'),
     defineExpoCommand('metro', `--port ${METRO_PORT}`),
     defineExpoCommand('preview', `dev/preview --web --port ${PREVIEW_PORT}`),
   ],

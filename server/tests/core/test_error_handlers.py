@@ -1,36 +1,18 @@
-import os
 import traceback
-from contextlib import contextmanager
 from uuid import UUID
 
-import psycopg
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import update
 from sqlalchemy.exc import IntegrityError
 
 from tests.support.client import ApiClient, get_error
+from tests.support.database import disconnect_test_database
 from tillstead.business import settings as business_settings
 from tillstead.business.locking import lock_business
 from tillstead.core import database
 from tillstead.members.models import Member
 from tillstead.staff.models import AttendanceRecord
-
-
-@contextmanager
-def disconnect_test_database():
-    name = database.get_database_url().database
-    with psycopg.connect(os.environ["DATABASE_URL"], dbname="postgres", autocommit=True) as server:
-        server.execute(f"ALTER DATABASE {name} ALLOW_CONNECTIONS false")
-        try:
-            server.execute(
-                "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
-                "WHERE datname = %s AND usename = current_user",
-                [name],
-            )
-            yield
-        finally:
-            server.execute(f"ALTER DATABASE {name} ALLOW_CONNECTIONS true")
 
 
 @pytest.fixture

@@ -20,9 +20,9 @@ def configure_test_environment():
     # All tests share one client address.
     os.environ["RATE_LIMIT_PER_ADDRESS"] = "1000000"
     os.environ["RATE_LIMIT_PER_ACCOUNT"] = "1000000"
-    # A developer's .env must not connect the tests to a real mail server or broker.
+    # A developer's .env must not connect the tests to a real mail server.
     for name in list(os.environ):
-        if name.startswith(("SMTP_", "CELERY_")):
+        if name.startswith("SMTP_"):
             del os.environ[name]
 
 
@@ -39,3 +39,20 @@ def create_migrated_database():
             yield
         finally:
             connection.execute(f"DROP DATABASE {name} WITH (FORCE)")
+
+
+@contextmanager
+def disconnect_test_database():
+    url = os.environ["DATABASE_URL"]
+    name = make_url(url).database
+    with psycopg.connect(url, dbname="postgres", autocommit=True) as server:
+        server.execute(f"ALTER DATABASE {name} ALLOW_CONNECTIONS false")
+        try:
+            server.execute(
+                "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity "
+                "WHERE datname = %s AND usename = current_user",
+                [name],
+            )
+            yield
+        finally:
+            server.execute(f"ALTER DATABASE {name} ALLOW_CONNECTIONS true")

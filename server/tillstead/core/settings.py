@@ -19,8 +19,6 @@ class Settings(BaseSettings):
     statement_timeout_ms: Annotated[int, Field(ge=1)] = 12_000
     password_hash_rounds: Annotated[int, Field(ge=4, le=16)] = 12
     session_lifetime_days: Annotated[int, Field(ge=1)] = 90
-    # Without it, the worker uses PostgreSQL as its broker.
-    celery_broker_url: SecretStr | None = None
 
     # The attempts that each rate-limited action allows in one window.
     rate_limit_per_address: Annotated[int, Field(ge=1)] = 100
