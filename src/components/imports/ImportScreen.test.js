@@ -102,6 +102,12 @@ describe('mapping', () => {
     expect(getButton('Phone: Tel.')).toHaveTextContent(/555 0161 · 555 0199/)
   })
 
+  test('names the columns that are left out', async () => {
+    await chooseFile()
+
+    expect(screen.getByText('Not imported: Mobile')).toBeOnTheScreen()
+  })
+
   test('sends the column that the user chose', async () => {
     const { api } = await chooseFile()
 

@@ -15,7 +15,7 @@ import { useDisclosure } from '@/src/hooks/useDisclosure'
 import { useColors } from '@/src/hooks/useTheme'
 
 const PRICE_FIELDS = ['basePrice', 'price']
-const MAX_SAMPLE_TEXT_LENGTH = 80
+const MAX_SAMPLE_TEXT_LENGTH = 56
 
 /** A field beside the heading and sample values of its column, which pressing the row changes. */
 export function MappingRow({ field, columns, letter, isMissing, onSelect }) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { Banner, ListCard, Screen, ScreenContent, Section } from '@/src/components/common'
+import { Banner, ListCard, Screen, ScreenContent, Section, Text } from '@/src/components/common'
 import { getErrorMessage } from '@/src/utils/errorMessages'
 import { assignColumn, listUnmappedGroups } from './mapping'
 import { MappingRow } from './MappingRow'
@@ -51,6 +51,7 @@ export function MappingStep({ flow, header }) {
                 />
               ))}
             </ListCard>
+            {section === 'mapped' && <UnusedColumns columns={columns} mapping={mapping} />}
           </Section>
         ))}
       </ScreenContent>
@@ -67,4 +68,17 @@ function MappingNotice({ refusal, unmappedGroup }) {
   if (!unmappedGroup) return null
   const fields = unmappedGroup.map(getFieldNoun).join(t('mapping.alternativeSeparator'))
   return <Banner tone="warning" message={t('errors:missing_required_column', { fields })} />
+}
+
+function UnusedColumns({ columns, mapping }) {
+  const { t } = useTranslation('imports')
+  const headings = columns
+    .filter(({ letter }) => !Object.values(mapping).includes(letter))
+    .map((column) => column.heading ?? t('column', column))
+  if (headings.length === 0) return null
+  return (
+    <Text variant="caption" color="textMuted" numberOfLines={3}>
+      {t('mapping.unused', { headings: headings.join(', ') })}
+    </Text>
+  )
 }

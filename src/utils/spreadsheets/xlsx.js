@@ -7,6 +7,7 @@ const COLUMN_PADDING = 5
 // Excel refuses to open a workbook that passes either limit.
 const MAX_SHEET_NAME_LENGTH = 31
 const MAX_TEXT_LENGTH = 32_767
+const FASTEST_COMPRESSION = { compression: 'DEFLATE', compressionOptions: { level: 1 } }
 
 const TEXT_FORMAT = '@'
 const NUMBER_FORMATS = {
@@ -33,7 +34,8 @@ function toCellDate({ date, hour = 0, minute = 0 }) {
 }
 
 function toCellValue(value, type, toLocalTime) {
-  if (value === null) return null
+  // exceljs creates no cell for undefined.
+  if (value === null) return undefined
   if (type === 'date') return toCellDate({ date: value })
   if (type === 'datetime') return toCellDate(toLocalTime(value))
   if (type === 'percent') return Number(`${value}e-2`)
@@ -74,11 +76,15 @@ export async function writeXlsx({ name, columns, rows, totalRows }, { toLocalTim
 
   const toCellValues = (row) =>
     row.map((value, index) => toCellValue(value, columns[index].type, toLocalTime))
-  for (const row of rows) sheet.addRow(toCellValues(row))
+  // exceljs serializes each style object once, and by default gives every cell its own.
+  function shareColumnStyle(cell, columnNumber) {
+    cell.style = sheet.getColumn(columnNumber).style
+  }
+  for (const row of rows) sheet.addRow(toCellValues(row)).eachCell(shareColumnStyle)
   for (const [label, ...totals] of totalRows) {
     const totalRow = sheet.addRow(toCellValues([null, ...totals]))
     totalRow.getCell(1).value = label
     totalRow.font = BOLD_FONT
   }
-  return new Uint8Array(await workbook.xlsx.writeBuffer())
+  return new Uint8Array(await workbook.xlsx.writeBuffer({ zip: FASTEST_COMPRESSION }))
 }
