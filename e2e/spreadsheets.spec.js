@@ -79,7 +79,7 @@ test('imports products and then their stock from one file', async ({ page, app, 
 
 async function createRecordsWithEveryField(admin) {
   const taxRate = await admin.post('/tax-rates', { name: 'City', percent: '8.875' })
-  await admin.post('/products', {
+  const product = await admin.post('/products', {
     name: 'Crème  fraîche',
     sku: '00123',
     barcode: '0400638133393112',
@@ -91,17 +91,20 @@ async function createRecordsWithEveryField(admin) {
     reorderLevel: '1.375',
     taxRateId: taxRate.id,
   })
+  const price = { productId: product.id, price: '9.10', validFrom: '2027-03-04' }
+  await admin.post('/price-overrides', { scope: 'pos', scopeId: admin.posId, ...price })
   const profile = { name: '=SUM(A1)', phone: '+44 20', email: 'a@example.com', taxNumber: '007' }
   for (const type of ['customer', 'supplier']) await admin.post('/contacts', { type, ...profile })
 }
 
-for (const title of ['Products', 'Customers', 'Suppliers']) {
+for (const title of ['Products', 'Customers', 'Suppliers', 'Price lists']) {
   test(`an export of ${title} imports again and changes nothing`, async ({ page, app, admin }) => {
     await createRecordsWithEveryField(admin)
     await app.openAs(admin, '/export')
     const content = await exportWorkbook({ app, page }, title)
 
-    await page.goto(`/import?entity=${title.toLowerCase()}`)
+    await page.goto('/import')
+    await app.getText(title).click()
     await reviewFile({ app, page }, content)
 
     await expect(app.getText('Row 2 · Already up to date')).toBeVisible()

@@ -69,6 +69,14 @@ def test_values_decide_what_a_type_column_holds(admin, value, expected_field):
     assert result["mapping"] == {"name": "A", expected_field: "B"}
 
 
+@pytest.mark.parametrize(("prices_include_tax", "expected_letter"), [(True, "B"), (False, "C")])
+def test_price_column_follows_the_tax_setting(admin, prices_include_tax, expected_letter):
+    admin.patch("/business", pricesIncludeTax=prices_include_tax)
+    workbook = build_workbook(["Name", "Price (incl. VAT)", "Price ex VAT"], ["Honey", 12, 10])
+
+    assert preview_products(admin, workbook)["mapping"]["basePrice"] == expected_letter
+
+
 def test_filled_column_is_preferred_to_an_empty_one(admin):
     workbook = build_workbook(["Name", "Phone number", "Mobile"], ["Ana", None, "555 0102"])
 

@@ -37,6 +37,8 @@ class ImportField:
     headings: str
     # The keywords that the field accepts. Empty if it accepts any value.
     choices: Collection[str] = ()
+    # Set for a price or a cost. A heading that states the opposite is not proposed.
+    includes_tax: bool | None = None
 
     @cached_property
     def ranks_by_heading(self) -> dict[str, int]:

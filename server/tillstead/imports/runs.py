@@ -13,8 +13,8 @@ from tillstead.core.principal import Principal
 from tillstead.core.records import find_created_record
 from tillstead.imports.entities.contacts import CUSTOMER_IMPORTER, SUPPLIER_IMPORTER
 from tillstead.imports.entities.opening_stock import OPENING_STOCK_IMPORTER
-from tillstead.imports.entities.price_overrides import PRICE_OVERRIDE_IMPORTER
-from tillstead.imports.entities.products import PRODUCT_IMPORTER
+from tillstead.imports.entities.price_overrides import define_price_override_importer
+from tillstead.imports.entities.products import define_product_importer
 from tillstead.imports.importer import ImportContext, Importer
 from tillstead.imports.models import ImportEntity, ImportRun
 from tillstead.imports.reading.archive import MAX_FILE_SIZE
@@ -32,20 +32,26 @@ from tillstead.imports.schemas import (
     SkipReason,
 )
 
-IMPORTERS_BY_ENTITY = {
-    ImportEntity.CUSTOMERS: CUSTOMER_IMPORTER,
-    ImportEntity.SUPPLIERS: SUPPLIER_IMPORTER,
-    ImportEntity.PRODUCTS: PRODUCT_IMPORTER,
-    ImportEntity.PRICE_OVERRIDES: PRICE_OVERRIDE_IMPORTER,
-    ImportEntity.OPENING_STOCK: OPENING_STOCK_IMPORTER,
-}
+
+def select_importer(entity: ImportEntity, business: Business) -> Importer:
+    match entity:
+        case ImportEntity.CUSTOMERS:
+            return CUSTOMER_IMPORTER
+        case ImportEntity.SUPPLIERS:
+            return SUPPLIER_IMPORTER
+        case ImportEntity.PRODUCTS:
+            return define_product_importer(prices_include_tax=business.prices_include_tax)
+        case ImportEntity.PRICE_OVERRIDES:
+            return define_price_override_importer(prices_include_tax=business.prices_include_tax)
+        case ImportEntity.OPENING_STOCK:
+            return OPENING_STOCK_IMPORTER
 
 
 def run_import(
     session: Session, principal: Principal, entity: ImportEntity, form: ImportForm
 ) -> ImportResponse:
-    importer = IMPORTERS_BY_ENTITY[entity]
     business = session.get_one(Business, principal.business_id)
+    importer = select_importer(entity, business)
     context = ImportContext(session, principal, business, form)
     content = form.file.file.read(MAX_FILE_SIZE + 1)
     file_name = clean_text(form.file_name or form.file.filename or "")

@@ -107,6 +107,17 @@ test('states the row limit instead of sharing part of a table', async () => {
   expect(services.sharing.sharedItems).toEqual([])
 })
 
+test('offers CSV for a table that is too long for Excel', async () => {
+  const handler = overridePage({ rowCount: 20_001 })
+  await renderApp('/export', { arrange: ({ api }) => api.setHandler(ROUTE, handler) })
+  await pressButton(/^Sales/)
+  await pressButton('Share Excel file')
+
+  await pressButton('Try CSV')
+
+  expect(screen.getByRole('button', { name: 'Share CSV file' })).toBeEnabled()
+})
+
 test('says so instead of sharing an empty table', async () => {
   const { services } = await exportSales(overridePage({ rows: [], rowCount: 0, nextCursor: null }))
 

@@ -19,6 +19,7 @@ import { buildFileName, FILE_FORMATS } from '@/src/utils/spreadsheets/fileFormat
 import { ExportProgress } from './ExportProgress'
 import { useTableExport } from './useTableExport'
 
+const MAX_CSV_ROW_COUNT = FILE_FORMATS.csv.maxRowCount
 const FORMAT_ICONS = {
   xlsx: { icon: 'grid-outline', tone: 'success' },
   csv: { icon: 'code-slash-outline', tone: 'info' },
@@ -51,10 +52,14 @@ export function ExportSheet({ route, path, query = {}, title, onClose }) {
     tableExport.mutate({ fileName, format }, { onSuccess: confirmExport })
   }
 
+  const mayFitCsv = format !== 'csv' && tableExport.error?.details?.maxRowCount < MAX_CSV_ROW_COUNT
+  const errorAction = mayFitCsv && { label: t('useCsv'), onPress: () => selectFormat('csv') }
   const footer = (
     <>
       {!isOnline && <Banner tone="warning" icon="cloud-offline" message={t('offline')} />}
-      {tableExport.isError && <Banner message={getErrorMessage(tableExport.error)} />}
+      {tableExport.isError && (
+        <Banner message={getErrorMessage(tableExport.error)} action={errorAction} />
+      )}
       {tableExport.data === 0 && <Banner tone="info" message={t('empty')} />}
       {tableExport.isPending && <ExportProgress progress={tableExport.progress} />}
       <Button

@@ -46,7 +46,7 @@ export function MappingRow({ field, columns, letter, isMissing, onSelect }) {
               variant="captionStrong"
               color={choiceColor}
               align="right"
-              numberOfLines={1}
+              numberOfLines={2}
               style={styles.choice}
             >
               {option ? t('mapping.heading', { heading: choice }) : choice}
@@ -111,6 +111,6 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   label: { maxWidth: '65%' },
-  choice: { flex: 1 },
+  choice: { flex: 1, paddingLeft: spacing.sm },
   tile: { width: 36, height: 36, alignItems: 'center', justifyContent: 'center', borderRadius: 9 },
 })

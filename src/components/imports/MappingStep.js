@@ -12,6 +12,8 @@ export function MappingStep({ flow, header }) {
   const { columns, fields, refusal, requiredGroups } = flow.preview
   const mapping = flow.request.mapping ?? flow.preview.mapping
   const unmappedGroups = listUnmappedGroups(requiredGroups, mapping)
+  // A missing column is judged by the current mapping, so choosing one resolves it at once.
+  const sheetRefusal = refusal?.code === 'missing_required_column' ? undefined : refusal
   const missingFields = unmappedGroups.flat()
   const fieldsBySection = {
     missing: missingFields,
@@ -26,14 +28,14 @@ export function MappingStep({ flow, header }) {
     <StepAction
       flow={flow}
       label={t('mapping.review')}
-      isDisabled={unmappedGroups.length > 0}
+      isDisabled={Boolean(sheetRefusal) || unmappedGroups.length > 0}
       onPress={() => flow.reloadPreview({}, 'review')}
     />
   )
   return (
     <Screen header={header} footer={footer}>
       <ScreenContent>
-        <MappingNotice refusal={refusal} unmappedGroup={unmappedGroups[0]} />
+        <MappingNotice refusal={sheetRefusal} unmappedGroup={unmappedGroups[0]} />
         <SourceCard flow={flow} hasBalances={'openingBalance' in mapping} />
         {sections.map(([section, sectionFields]) => (
           <Section key={section} title={t(`mapping.sections.${section}`)}>
@@ -61,10 +63,7 @@ export function MappingStep({ flow, header }) {
 
 function MappingNotice({ refusal, unmappedGroup }) {
   const { t } = useTranslation('imports')
-  // A missing column is worded from the current mapping, so the notice goes once one is chosen.
-  if (refusal && refusal.code !== 'missing_required_column') {
-    return <Banner message={getErrorMessage(refusal)} />
-  }
+  if (refusal) return <Banner message={getErrorMessage(refusal)} />
   if (!unmappedGroup) return null
   const fields = unmappedGroup.map(getFieldNoun).join(t('mapping.alternativeSeparator'))
   return <Banner tone="warning" message={t('errors:missing_required_column', { fields })} />

@@ -102,7 +102,7 @@ OPENING_STOCK_IMPORTER = Importer(
         ImportField("product", FieldType.IDENTIFIER, headings.PRODUCT_NAME),
         ImportField("sku", FieldType.IDENTIFIER, f"{headings.SKU}, {headings.BARCODE}"),
         ImportField("quantity", FieldType.QUANTITY, headings.QUANTITY),
-        ImportField("unit_cost", FieldType.MONEY, headings.COST),
+        ImportField("unit_cost", FieldType.MONEY, headings.COST, includes_tax=False),
     ],
     required_groups=[("product", "sku"), ("quantity",)],
     sheet_keywords=("stock", "inventory"),

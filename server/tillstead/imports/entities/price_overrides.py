@@ -89,18 +89,20 @@ def write_price_overrides(context: ImportContext, rows: Sequence[ImportRow]) -> 
         write_catalog_records(context, PriceOverride, rows)
 
 
-PRICE_OVERRIDE_IMPORTER = Importer(
-    fields=[
-        ImportField("product", FieldType.IDENTIFIER, headings.PRODUCT_NAME),
-        ImportField("sku", FieldType.IDENTIFIER, f"{headings.SKU}, {headings.BARCODE}"),
-        ImportField("price", FieldType.MONEY, f"{headings.OVERRIDE_PRICE}, {headings.PRICE}"),
-        ImportField("customer", FieldType.TEXT, headings.CUSTOMER),
-        ImportField("agent", FieldType.TEXT, headings.AGENT),
-        ImportField("pos", FieldType.TEXT, headings.POS),
-        ImportField("valid_from", FieldType.DATE, headings.VALID_FROM),
-    ],
-    required_groups=[("product", "sku"), ("price",), ("customer", "agent", "pos")],
-    sheet_keywords=("price",),
-    plan_rows=plan_price_overrides,
-    write_rows=write_price_overrides,
-)
+def define_price_override_importer(*, prices_include_tax: bool) -> Importer:
+    price_headings = f"{headings.OVERRIDE_PRICE}, {headings.PRICE}"
+    return Importer(
+        fields=[
+            ImportField("product", FieldType.IDENTIFIER, headings.PRODUCT_NAME),
+            ImportField("sku", FieldType.IDENTIFIER, f"{headings.SKU}, {headings.BARCODE}"),
+            ImportField("price", FieldType.MONEY, price_headings, includes_tax=prices_include_tax),
+            ImportField("customer", FieldType.TEXT, headings.CUSTOMER),
+            ImportField("agent", FieldType.TEXT, headings.AGENT),
+            ImportField("pos", FieldType.TEXT, headings.POS),
+            ImportField("valid_from", FieldType.DATE, headings.VALID_FROM),
+        ],
+        required_groups=[("product", "sku"), ("price",), ("customer", "agent", "pos")],
+        sheet_keywords=("price",),
+        plan_rows=plan_price_overrides,
+        write_rows=write_price_overrides,
+    )

@@ -151,22 +151,25 @@ def write_products(context: ImportContext, rows: Sequence[ImportRow]) -> None:
         write_catalog_records(context, Product, rows)
 
 
-PRODUCT_IMPORTER = Importer(
-    fields=[
-        ImportField("name", FieldType.TEXT, headings.PRODUCT_NAME),
-        ImportField("base_price", FieldType.MONEY, headings.PRICE),
-        ImportField("sku", FieldType.IDENTIFIER, headings.SKU),
-        ImportField("barcode", FieldType.IDENTIFIER, headings.BARCODE),
-        ImportField("kind", FieldType.TEXT, headings.KIND, choices=KINDS_BY_KEYWORD),
-        ImportField("category", FieldType.TEXT, headings.CATEGORY),
-        ImportField("unit", FieldType.TEXT, headings.UNIT),
-        ImportField("cost", FieldType.MONEY, headings.COST),
-        ImportField("tax_rate", FieldType.TEXT, headings.TAX_RATE),
-        ImportField("reorder_level", FieldType.QUANTITY, headings.REORDER_LEVEL),
-        ImportField("variant", FieldType.TEXT, headings.VARIANT),
-    ],
-    required_groups=[("name",)],
-    sheet_keywords=("product", "item", "catalog", "article"),
-    plan_rows=plan_products,
-    write_rows=write_products,
-)
+def define_product_importer(*, prices_include_tax: bool) -> Importer:
+    return Importer(
+        fields=[
+            ImportField("name", FieldType.TEXT, headings.PRODUCT_NAME),
+            ImportField(
+                "base_price", FieldType.MONEY, headings.PRICE, includes_tax=prices_include_tax
+            ),
+            ImportField("sku", FieldType.IDENTIFIER, headings.SKU),
+            ImportField("barcode", FieldType.IDENTIFIER, headings.BARCODE),
+            ImportField("kind", FieldType.TEXT, headings.KIND, choices=KINDS_BY_KEYWORD),
+            ImportField("category", FieldType.TEXT, headings.CATEGORY),
+            ImportField("unit", FieldType.TEXT, headings.UNIT),
+            ImportField("cost", FieldType.MONEY, headings.COST, includes_tax=False),
+            ImportField("tax_rate", FieldType.TEXT, headings.TAX_RATE),
+            ImportField("reorder_level", FieldType.QUANTITY, headings.REORDER_LEVEL),
+            ImportField("variant", FieldType.TEXT, headings.VARIANT),
+        ],
+        required_groups=[("name",)],
+        sheet_keywords=("product", "item", "catalog", "article"),
+        plan_rows=plan_products,
+        write_rows=write_products,
+    )

@@ -9,12 +9,13 @@ from tillstead.imports.reading.text import normalize_keyword
 from tillstead.imports.reading.workbook import SheetRow
 
 MAX_HEADING_LENGTH = 100
+TAX_QUALIFIER = re.compile(r"\b(?:(?P<inclusive>inc)|exc?)(?:l|luding|lusive)?\b", re.IGNORECASE)
 # What a heading adds to its field's name: "Price (EUR)", "Price USD", "Price excl. VAT", and the
 # store name after Square's stock headings.
 HEADING_QUALIFIER = re.compile(
     r"\(.*?\)|\[.*?]"
     r"|\b(usd|eur|gbp|cad|aud|inr)\b"
-    r"|\b(inc|incl|including|ex|excl|excluding)\b.*"
+    rf"|{TAX_QUALIFIER.pattern}.*"
     r"|(?<=current quantity).*|(?<=stock alert count).*",
     re.IGNORECASE,
 )
@@ -42,7 +43,11 @@ def propose_mapping(
         candidates = []
         for column_number, cell in header.cells.items():
             rank = find_heading_rank(field, cell.text)
-            if rank is None or column_number in mapping.values():
+            if (
+                rank is None
+                or column_number in mapping.values()
+                or has_tax_conflict(field, cell.text)
+            ):
                 continue
             samples = list_samples(sample_rows, column_number)
             if rank == (0, 0) or can_hold_field(field, samples):
@@ -57,6 +62,13 @@ def list_samples(rows: Sequence[SheetRow], column_number: int) -> list[str]:
     """Return the distinct texts of a column, in row order."""
     texts = (row.cells[column_number].text for row in rows if column_number in row.cells)
     return list(dict.fromkeys(texts))
+
+
+def has_tax_conflict(field: ImportField, heading: str) -> bool:
+    qualifier = TAX_QUALIFIER.search(heading)
+    if qualifier is None or field.includes_tax is None:
+        return False
+    return bool(qualifier["inclusive"]) != field.includes_tax
 
 
 def can_hold_field(field: ImportField, samples: Sequence[str]) -> bool:

@@ -34,8 +34,10 @@ class NumberText(NamedTuple):
 
 
 def split_number(text: str) -> NumberText | None:
+    if len(text) > MAX_NUMBER_LENGTH:
+        return None
     match = NUMBER_PARTS.fullmatch(normalize("NFKC", text).translate(ASCII_PUNCTUATION))
-    if match is None or len(text) > MAX_NUMBER_LENGTH:
+    if match is None:
         return None
     affixes = match["prefix"] + match["suffix"]
     sign = SIGNS_BY_MARKS.get("".join(SIGN_MARKS.findall(affixes)))
