@@ -2,14 +2,15 @@ import { i18n } from '@/src/locales/i18n'
 
 const NAME_KEYS = ['name', 'displayName', 'fileName']
 
-/** An event without a member was made by a background job. */
-export function getActorName({ memberId, names }) {
-  return names[memberId] ?? i18n.t('appName')
+/** The app is the actor of a background job, and of the wages that a member's clock-out accrues. */
+export function getActorName({ entity, memberId, after, names }) {
+  const isAccrual = entity === 'compensation_entry' && after.createdBy === null
+  return memberId && !isAccrual ? names[memberId] : i18n.t('appName')
 }
 
 function classifyAttendanceUpdate({ memberId, before, after }) {
   const isAutoClosed = (snapshot) => snapshot.flags.includes('auto_closed')
-  if (isAutoClosed(after) && !isAutoClosed(before)) return 'auto_close'
+  if (isAutoClosed(after) && !before.clockOut) return 'auto_close'
   const isOwnRecord = memberId === after.memberId
   const wasOpen = !before.clockOut || isAutoClosed(before)
   const hasNewReason = before.correctionReason !== after.correctionReason

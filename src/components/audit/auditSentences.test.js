@@ -65,3 +65,12 @@ test.each(['Rye {{member}}', 'Rye $t(appName)'])('keeps the name "%s" as text', 
 test('names the app as the actor of a background job', () => {
   expect(getActorName({ memberId: null, names })).toBe('Tillstead')
 })
+
+test.each([
+  [null, 'Tillstead'],
+  ['member-1', 'Nora'],
+])('names the actor of a compensation entry with createdBy=%s', (createdBy, expectedName) => {
+  const event = { entity: 'compensation_entry', memberId: 'member-1', after: { createdBy }, names }
+
+  expect(getActorName(event)).toBe(expectedName)
+})
