@@ -34,7 +34,9 @@ export function DatePickerDialog({ title, value, minimumDate, maximumDate, onSel
 /** An ISO date, for use outside a form. An optional one can be cleared to null. */
 export function DateInput({ value, onChange, minimumDate, maximumDate, ...props }) {
   const { t } = useTranslation()
-  const { formatDay } = useFormat()
+  const { formatDate, formatDay, getToday } = useFormat()
+  // A half-width field has room for the weekday or the year, not both.
+  const formatText = value?.startsWith(getToday().slice(0, 4)) ? formatDay : formatDate
   const picker = useDisclosure()
   const { label, isOptional } = props
   const clearButton = (
@@ -49,7 +51,7 @@ export function DateInput({ value, onChange, minimumDate, maximumDate, ...props 
   return (
     <>
       <PickerButton
-        text={value ? formatDay(value) : undefined}
+        text={value ? formatText(value) : undefined}
         icon="calendar-outline"
         trailing={isOptional && value ? clearButton : null}
         onPress={picker.open}
