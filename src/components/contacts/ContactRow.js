@@ -6,12 +6,12 @@ import { useFormat } from '@/src/context/SessionContext'
 import { getBalanceStatus } from './balances'
 
 /** A stored contact has no `balance`. */
-export function ContactRow({ contact: { id, type, name, phone, email, active, balance = 0 } }) {
+export function ContactRow({ contact: { id, type, name, phone, email, active, balance } }) {
   const { t } = useTranslation('contacts')
   const { formatMoney } = useFormat()
-  const status = getBalanceStatus({ type, balance })
-  const balanceProps = status !== 'settled' && {
-    value: formatMoney(Big(balance).abs()),
+  const status = balance && getBalanceStatus({ type, balance })
+  const balanceProps = status && {
+    value: status === 'settled' ? null : formatMoney(Big(balance).abs()),
     caption: t(`balance.${status}`),
   }
   return (

@@ -103,7 +103,7 @@ describe('stock count', () => {
     await countProduct('Almond tart', '7')
     await pressButton('Almond tart')
 
-    await pressButton('Clear')
+    await pressButton('Mark as not counted')
 
     expect(screen.getByText('0 of 58')).toBeOnTheScreen()
   })

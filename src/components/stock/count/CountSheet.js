@@ -3,7 +3,7 @@ import { useState } from 'react'
 import { FormProvider } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { Button, Chip, DecimalField, Row, Sheet } from '@/src/components/common'
+import { Button, Chip, DecimalField, IconButton, Row, Sheet } from '@/src/components/common'
 import { fonts } from '@/src/config/theme'
 import { useServices } from '@/src/context/ServicesContext'
 import { useFormat } from '@/src/context/SessionContext'
@@ -45,6 +45,9 @@ export function CountSheet({ queue, count, quantities, onClose }) {
   }
 
   const closeSheet = () => submitWith(saveAndClose)
+  const clearButton = (
+    <IconButton icon="close-circle" size={20} color="textMuted" label={t('count.clear')} onPress={() => count.removeEntry(product.id)} />
+  )
   const footer = (
     <Row gap="sm" align="stretch">
       <Button
@@ -64,7 +67,7 @@ export function CountSheet({ queue, count, quantities, onClose }) {
         <DecimalField
           name="quantity"
           label={t('count.quantity')}
-          suffix={product.unit}
+          suffix={product.unit} trailing={entry && clearButton}
           placeholder={entry && formatQuantity(entry.quantity)}
           hint={entry && t('count.countedAt', { time: formatDateTime(entry.countedAt) })}
           autoFocus
@@ -81,8 +84,7 @@ export function CountSheet({ queue, count, quantities, onClose }) {
             />
           )}
           <Chip label={t('count.noneLeft')} onPress={() => saveAndAdvance({ quantity: '0' })} />
-          {entry && <Chip label={t('count.clear')} onPress={() => count.removeEntry(product.id)} />}
-        </Row>
+                  </Row>
       </Sheet>
     </FormProvider>
   )
