@@ -61,6 +61,10 @@ export function useFeedback() {
   return use(ActionsContext)
 }
 
+export function useIsToastVisible() {
+  return Boolean(use(StateContext).toast)
+}
+
 /**
  * Returns `{ toast, confirmation }` to the most recently mounted caller only. Each sheet is a
  * host, because iOS shows nothing above a modal that is not inside it.
