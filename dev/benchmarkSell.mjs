@@ -20,31 +20,38 @@ function repeatRecords(records, recordCount) {
   })
 }
 
-/** Runs in the page. Records the time from an input event to the paint of its last DOM change. */
+/** Runs in the page. Times an input event to the next paint, and to that of its last DOM change. */
 function observeLatency() {
   let startTime
-  for (const type of ['click', 'keydown']) {
-    window.addEventListener(type, (event) => (startTime = event.timeStamp), { capture: true })
+  const recordAfterPaint = (name) =>
+    requestAnimationFrame(() =>
+      setTimeout(() => (window.latency[name] = performance.now() - startTime)),
+    )
+  function startSample(event) {
+    startTime = event.timeStamp
+    window.latency = {}
+    recordAfterPaint('first paint')
   }
-  const recordLatency = () => (window.latencyMs = performance.now() - startTime)
-  const observer = new MutationObserver(() =>
-    requestAnimationFrame(() => setTimeout(recordLatency)),
-  )
+  window.addEventListener('click', startSample, { capture: true })
+  window.addEventListener('keydown', startSample, { capture: true })
+  const observer = new MutationObserver(() => recordAfterPaint('tiles updated'))
   observer.observe(document.body, { subtree: true, childList: true, characterData: true })
 }
 
 async function reportLatency(page, label, actions) {
-  const latencies = []
+  const samples = []
   for (const runAction of actions) {
-    await page.evaluate(() => (window.latencyMs = null))
     await runAction()
     await page.waitForTimeout(SETTLE_TIME_MS)
-    latencies.push(await page.evaluate(() => window.latencyMs))
+    samples.push(await page.evaluate(() => window.latency))
   }
-  // A keystroke that leaves the results unchanged has no latency to record.
-  const sorted = latencies.filter(Boolean).sort((left, right) => left - right)
-  const [median, max] = [sorted[Math.floor(sorted.length / 2)], sorted.at(-1)].map(Math.round)
-  console.log(`${label}: median ${median} ms, max ${max} ms (${sorted.length} samples)`)
+  for (const name of ['first paint', 'tiles updated']) {
+    // A keystroke that leaves the visible results unchanged updates no tile.
+    const latencies = samples.map((sample) => Math.round(sample[name])).filter(Boolean)
+    latencies.sort((left, right) => left - right)
+    const median = latencies[Math.floor(latencies.length / 2)]
+    console.log(`${label}, ${name}: median ${median} ms, max ${latencies.at(-1)} ms`)
+  }
 }
 
 const { login, getJson } = await signInToDemo('manager')

@@ -39,7 +39,12 @@ export function SyncEntry({ entry }) {
   return (
     <>
       <Row gap="xs">
-        <ListRow {...row} onPress={kind === 'draft' ? openDraft : undefined} style={styles.row} />
+        <ListRow
+          {...row}
+          trailing={error ? undefined : null}
+          onPress={kind === 'draft' ? openDraft : undefined}
+          style={styles.row}
+        />
         {!error && (
           <IconButton
             icon="trash-outline"

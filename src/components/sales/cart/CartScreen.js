@@ -64,8 +64,7 @@ function Cart() {
       }
     />
   )
-  const hasLines = sale.lines.length > 0
-  const footer = hasLines && <CartFooter sale={sale} error={fieldErrors.total} />
+  const footer = sale.lines.length > 0 && <CartFooter sale={sale} error={fieldErrors.total} />
   return (
     <Screen header={header} footer={footer}>
       <CardList
@@ -81,9 +80,7 @@ function Cart() {
           <CartLine line={line} error={lineErrors[line.key]} onEdit={setEditedLine} />
         )}
         emptyState={<EmptyCartState />}
-        footer={
-          hasLines ? <CartDetails cart={cart} errors={fieldErrors} onEdit={setSheetName} /> : null
-        }
+        footer={<CartDetails cart={cart} errors={fieldErrors} onEdit={setSheetName} />}
       />
       {OpenSheet && (
         <OpenSheet sale={sale} onOpenSheet={setSheetName} onClose={() => setSheetName(null)} />

@@ -126,6 +126,17 @@ describe('a discount on the sale', () => {
     expect(screen.getByText('The discount is more than the items cost.')).toBeOnTheScreen()
   })
 
+  test('does not pass to the next sale after the last line is removed', async () => {
+    await renderCart()
+    await applyDiscount('An amount', 'Amount off', '1')
+    await pressButton(/^One less/)
+
+    await pressButton('Add items')
+    await addProduct('Baguette')
+
+    expect(getButton('Charge $3.52')).toBeOnTheScreen()
+  })
+
   test('blocks Charge once the lines fall below it', async () => {
     await renderCart()
     await applyDiscount('An amount', 'Amount off', '20')

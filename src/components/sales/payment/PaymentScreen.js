@@ -31,7 +31,7 @@ function Payment() {
   // Posting empties the cart while this screen is still visible.
   const sale = submittedSale ?? currentSale
   const isPosting = Boolean(submittedSale)
-  const [payment, setPayment] = useState(() => restorePayment(sale.cart.tenders, sale.total))
+  const [payment, setPayment] = useState(() => restorePayment(sale.cart, sale.total))
   if (sale.lines.length === 0) {
     return (
       <StatusScreen title={t('payment.title')}>
@@ -62,7 +62,7 @@ function Payment() {
       hasCustomer={Boolean(sale.cart.contactId)}
       isPosting={isPosting}
       isQueued={isQueued}
-      onPost={() => postSale(sale, settlement.tenders)}
+      onPost={() => postSale(sale, settlement.tenders, payment.method)}
     />
   )
   return (

@@ -40,6 +40,21 @@ test('refuses pay later without a customer', async () => {
   expect(listCreatedDocuments(api)).toEqual([])
 })
 
+test('charges the new total by the same method after a refused sale is edited', async () => {
+  const { api } = await renderCart()
+  api.refuseRoute(POST_ROUTE, 409, 'total_changed')
+  await pressButton(/^Charge/)
+  await pressButton('Card', 'tab')
+  await pressButton('Post sale')
+  api.restoreRoute(POST_ROUTE)
+
+  await pressButton(/^One more/)
+  await pressButton(/^Charge/)
+  await pressButton('Post sale')
+
+  expect(api.state.documents[0].tenders).toMatchObject([{ method: 'card', amount: '52.80' }])
+})
+
 test('does not request the catalog after a sale', async () => {
   const { api } = await renderCart()
 

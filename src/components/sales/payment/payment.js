@@ -17,9 +17,9 @@ export function createPayment({ method = 'cash', isSplit = false, amounts = {} }
   return { method, isSplit, amounts, isPrefilled: true }
 }
 
-/** Restores the payment of an earlier attempt to post. Without tenders it is exact cash. */
-export function restorePayment(tenders, total) {
-  if (tenders.length === 0) return createPayment()
+/** Restores the payment of an earlier attempt to post. Without tenders it is the exact amount. */
+export function restorePayment({ tenders, paymentMethod }, total) {
+  if (tenders.length === 0) return createPayment({ method: paymentMethod })
   const [{ method, amount, receivedAmount }] = tenders
   if (tenders.length === 1 && Big(amount).gte(total)) {
     return createPayment({ method, amounts: { cash: receivedAmount ?? '' } })

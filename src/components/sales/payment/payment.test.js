@@ -79,14 +79,16 @@ test.each([
 })
 
 describe('restorePayment', () => {
+  const cart = { tenders: [{ method: 'card', amount: '60.00' }] }
+
   test('selects the method that paid in full', () => {
-    const payment = restorePayment([{ method: 'card', amount: '60.00' }], '60.00')
+    const payment = restorePayment(cart, '60.00')
 
     expect(payment).toMatchObject({ method: 'card', isSplit: false })
   })
 
   test('keeps the amount that was paid when the total has risen', () => {
-    const payment = restorePayment([{ method: 'card', amount: '60.00' }], '65.00')
+    const payment = restorePayment(cart, '65.00')
 
     expect(payment).toMatchObject({ isSplit: true, amounts: { card: '60.00' } })
   })

@@ -21,7 +21,7 @@ function useBlockBackNavigation(isBlocked) {
 }
 
 /**
- * `postSale(sale, tenders)` posts the cart and opens the screen for the outcome. `submittedSale` is
+ * `postSale` posts the cart and opens the screen for the outcome. `submittedSale` is
  * set from then on, unless the phone is offline: the sale is then in the outbox and `isQueued`.
  */
 export function usePostSale() {
@@ -61,10 +61,17 @@ export function usePostSale() {
     }
   }
 
-  function postSale(sale, tenders) {
+  function postSale(sale, tenders, paymentMethod) {
     const { posId, warehouseId } = sale.cart
     setSubmittedSale(sale)
-    changeCart({ posId, warehouseId, tenders, isSaved: true, isPostUnconfirmed: true })
+    changeCart({
+      posId,
+      warehouseId,
+      tenders,
+      paymentMethod,
+      isSaved: true,
+      isPostUnconfirmed: true,
+    })
     const draft = convertSaleToDraft({ ...sale, cart: { ...sale.cart, tenders } })
     postDraft.mutate(
       { draft, expectedTotal: sale.total },

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react'
+import { memo, useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useCatalog } from '@/src/api/catalog'
@@ -12,9 +12,11 @@ import { filterBySearch } from '@/src/utils/search'
 import { usePriceContext } from '../state/useSale'
 import { useSaleLocation } from '../state/useSaleLocation'
 import { EmptyCatalogState } from './GridStates'
+import { useSearch } from './ProductSearch'
 import { ProductTile, TILE_MARGIN } from './ProductTile'
 
 const getId = (product) => product.id
+const DRAW_DISTANCE = 200
 const NO_POSITION_MAINTENANCE = { disabled: true }
 
 const CategoryBar = memo(function CategoryBar({ categories, value, onChange }) {
@@ -45,7 +47,12 @@ function useProductFilter(allProducts, search) {
 }
 
 /** Does not subscribe to the cart's lines: each tile reads its own quantity. */
-export const ProductGrid = memo(function ProductGrid({ search, onSearchChange, onAdd, onEdit }) {
+export function ProductGrid(actions) {
+  const { search, setSearch } = useSearch()
+  return <FilteredGrid search={useDeferredValue(search)} onSearchChange={setSearch} {...actions} />
+}
+
+const FilteredGrid = memo(function FilteredGrid({ search, onSearchChange, onAdd, onEdit }) {
   const catalog = useCatalog()
   const stock = useStockQuantities(useSaleLocation().warehouse.id)
   const priceContext = usePriceContext()
@@ -89,6 +96,8 @@ export const ProductGrid = memo(function ProductGrid({ search, onSearchChange, o
         ref={listRef}
         data={filter.matches}
         numColumns={2}
+        // A keystroke can replace every mounted tile, so a search mounts none off screen.
+        drawDistance={search ? 0 : DRAW_DISTANCE}
         renderItem={renderTile}
         keyExtractor={getId}
         ListEmptyComponent={

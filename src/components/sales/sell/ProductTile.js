@@ -10,6 +10,7 @@ import { sumProductQuantity } from '../state/cart'
 import { useCartValue } from '../state/useCart'
 
 export const TILE_MARGIN = spacing.md / 2
+const MAX_LARGE_PRICE_LENGTH = 14
 
 /** Returns `{ label, tone }`, with a `tone` only when stock is low or out. */
 function describeStock({ kind, unit, reorderLevel }, stockQuantity, { t, formatQuantity }) {
@@ -57,7 +58,9 @@ export const ProductTile = memo(function ProductTile({
         {product.name}
       </Text>
       <View style={styles.figures}>
-        <Text variant="amount">{price}</Text>
+        <Text variant={price.length > MAX_LARGE_PRICE_LENGTH ? 'captionStrong' : 'amount'}>
+          {price}
+        </Text>
         {stock.tone ? (
           <Badge {...stock} />
         ) : (

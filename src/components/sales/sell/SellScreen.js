@@ -1,15 +1,14 @@
-import { useFocusEffect, useIsFocused, useLocalSearchParams } from 'expo-router'
-import { useCallback, useDeferredValue, useState } from 'react'
+import { useIsFocused, useLocalSearchParams } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { useCatalog } from '@/src/api/catalog'
-import { ScannerSheet, Screen, SearchField } from '@/src/components/common'
+import { ScannerSheet, Screen } from '@/src/components/common'
 import { useDisclosure } from '@/src/hooks/useDisclosure'
-import { findProductByCode } from '@/src/utils/search'
 import { LineSheet } from '../cart/LineSheet'
 import { SaleGuard, StatusScreen } from '../SaleGuard'
 import { useCartValue } from '../state/useCart'
 import { GridSkeleton } from './GridStates'
 import { ProductGrid } from './ProductGrid'
+import { ProductSearchField, SearchProvider } from './ProductSearch'
 import { SaleLoader } from './SaleLoader'
 import { SellFooter } from './SellFooter'
 import { SellHeader } from './SellHeader'
@@ -54,46 +53,24 @@ function SellRoute({ navigation }) {
 }
 
 function ProductBrowser({ headerProps }) {
-  const { t } = useTranslation()
   const { products } = useCatalog().data
-  const [search, setSearch] = useState('')
-  const deferredSearch = useDeferredValue(search)
   const scanner = useDisclosure()
   const { addProduct, editProduct, editedLine, closeEditor } = useProductEntry()
-  // The next item, or the next sale, starts from the whole catalog.
-  useFocusEffect(useCallback(() => setSearch(''), []))
-
-  // A hardware scanner types the code and then Enter.
-  function addTypedCode() {
-    const product = findProductByCode(products, search)
-    if (!product) return
-    addProduct(product)
-    setSearch('')
-  }
 
   const header = (
     <SellHeader {...headerProps}>
-      <SearchField
-        value={search}
-        onChange={setSearch}
-        onSubmitEditing={addTypedCode}
-        placeholder={t('productPicker.search')}
-        action={{ icon: 'barcode-outline', label: t('scanner.title'), onPress: scanner.open }}
-      />
+      <ProductSearchField products={products} onAdd={addProduct} onOpenScanner={scanner.open} />
     </SellHeader>
   )
   return (
-    <Screen header={header} footer={<SellFooter />}>
-      <ProductGrid
-        search={deferredSearch}
-        onSearchChange={setSearch}
-        onAdd={addProduct}
-        onEdit={editProduct}
-      />
-      {scanner.isOpen && !editedLine && (
-        <ScannerSheet products={products} onScan={addProduct} onClose={scanner.close} />
-      )}
-      {editedLine && <LineSheet cartLine={editedLine} onClose={closeEditor} />}
-    </Screen>
+    <SearchProvider>
+      <Screen header={header} footer={<SellFooter />}>
+        <ProductGrid onAdd={addProduct} onEdit={editProduct} />
+        {scanner.isOpen && !editedLine && (
+          <ScannerSheet products={products} onScan={addProduct} onClose={scanner.close} />
+        )}
+        {editedLine && <LineSheet cartLine={editedLine} onClose={closeEditor} />}
+      </Screen>
+    </SearchProvider>
   )
 }

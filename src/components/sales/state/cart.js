@@ -18,7 +18,9 @@ export const EMPTY_CART = {
   note: null,
   fixedDiscount: null,
   lines: [],
+  /** The payment of the last attempt to post. */
   tenders: [],
+  paymentMethod: 'cash',
   /** True when a draft with this id may exist in the outbox or on the server. */
   isSaved: false,
   /** True from the start of a post until its outcome is known. */

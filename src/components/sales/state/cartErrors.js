@@ -29,7 +29,7 @@ export function getRefusedField({ code, details: { field } }) {
 }
 
 function isDiscountTooLarge({ cart, maxFixedDiscount }) {
-  return cart.lines.length > 0 && Big(cart.fixedDiscount ?? 0).gt(maxFixedDiscount)
+  return Big(cart.fixedDiscount ?? 0).gt(maxFixedDiscount)
 }
 
 /** Maps the cart's field names, `location` and `total` to errors. */

@@ -30,11 +30,17 @@ export function useCartActions() {
       replaceCart(isCartBlank(changedCart) ? EMPTY_CART : changedCart)
     }
 
+    // The tenders were for the previous lines, and a discount must not pass to the next sale.
+    function changeLine(line) {
+      const lines = upsertLine(readCart().lines, line)
+      changeCart({ lines, tenders: [], ...(lines.length === 0 && { fixedDiscount: null }) })
+    }
+
     return {
       readCart,
       replaceCart,
       changeCart,
-      changeLine: (line) => changeCart({ lines: upsertLine(readCart().lines, line) }),
+      changeLine,
       clearCart: (postedId = null) => replaceCart({ ...EMPTY_CART, postedId }),
     }
   }, [generateId, posId, storage])
