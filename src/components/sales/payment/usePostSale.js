@@ -27,7 +27,7 @@ function useBlockBackNavigation(isBlocked) {
 export function usePostSale() {
   const queryClient = useQueryClient()
   const { haptics } = useServices()
-  const { changeCart } = useCartActions()
+  const { recordPostState } = useCartActions()
   const postDraft = usePostDraft()
   const returnToSell = useReturnToSell()
   const completeSale = useCompleteSale()
@@ -43,7 +43,7 @@ export function usePostSale() {
     cacheShortages(queryClient, details.shortages ?? [])
     // The refusal may come from a change to the catalog or the session that the phone has missed.
     invalidateEntities(queryClient, ['product', 'business'])
-    changeCart({ isPostUnconfirmed: false, refusal: { code, details } })
+    recordPostState({ isPostUnconfirmed: false, refusal: { code, details } })
     router.dismissTo('/sale/cart')
   }
 
@@ -54,7 +54,7 @@ export function usePostSale() {
     if (error.code === 'outcome_unknown') {
       returnToSell()
     } else if (error.code === 'posting_offline') {
-      changeCart({ isPostUnconfirmed: false })
+      recordPostState({ isPostUnconfirmed: false })
       setSubmittedSale(null)
     } else {
       showRefusal(error)
@@ -64,7 +64,7 @@ export function usePostSale() {
   function postSale(sale, tenders, paymentMethod) {
     const { posId, warehouseId } = sale.cart
     setSubmittedSale(sale)
-    changeCart({
+    recordPostState({
       posId,
       warehouseId,
       tenders,

@@ -12,7 +12,7 @@ import {
   convertSaleToDraft,
   convertDocumentToCart,
   convertDraftToCart,
-  copyCart,
+  duplicateCart,
 } from '../state/cartDrafts'
 import { useCartActions } from '../state/useCart'
 import { useSale } from '../state/useSale'
@@ -53,7 +53,7 @@ export function SaleLoader({ draftId, duplicateId, contactId }) {
 
   function buildRemoteCart() {
     const savedCart = convertDocumentToCart(query.data)
-    return draftId ? savedCart : { ...copyCart(savedCart, generateId()), date: null, tenders: [] }
+    return draftId ? savedCart : duplicateCart(savedCart, generateId())
   }
 
   const openSale = useEffectEvent(() => {

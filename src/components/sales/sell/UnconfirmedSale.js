@@ -18,7 +18,7 @@ const POLL_INTERVAL_MS = 5000
 export function UnconfirmedSale() {
   const { t } = useTranslation('sales')
   const { cart, total } = useSale()
-  const { changeCart, clearCart } = useCartActions()
+  const { recordPostState, clearCart } = useCartActions()
   const completeSale = useCompleteSale()
   const queueDraft = useQueueDraft()
   const query = useDocument(cart.id, { staleTime: 0, refetchInterval: POLL_INTERVAL_MS })
@@ -28,7 +28,10 @@ export function UnconfirmedSale() {
     if (query.data?.postedAt) {
       completeSale(query.data)
     } else {
-      changeCart({ isPostUnconfirmed: false, refusal: { code: 'post_interrupted', details: {} } })
+      recordPostState({
+        isPostUnconfirmed: false,
+        refusal: { code: 'post_interrupted', details: {} },
+      })
       router.push('/sale/cart')
     }
   })

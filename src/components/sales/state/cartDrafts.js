@@ -15,7 +15,8 @@ export function convertSaleToDraft({ cart, total }) {
 
 export function convertDraftToCart({ id, version, content: { type, ...content } }) {
   const lines = content.lines.map((line, index) => ({ ...line, key: String(index) }))
-  return { ...EMPTY_CART, ...content, id, version, lines, isSaved: true }
+  const paymentMethod = content.tenders[0]?.method
+  return { ...EMPTY_CART, ...content, id, version, lines, paymentMethod, isSaved: true }
 }
 
 /** Keeps only what the user entered, so that the rest is resolved again. */
@@ -37,4 +38,10 @@ export function convertDocumentToCart(document) {
 /** The same content as a sale of its own, which leaves the original document alone. */
 export function copyCart(cart, id) {
   return { ...cart, id, version: undefined, isSaved: false, refusal: null }
+}
+
+/** A repeat of an earlier sale, dated today and not yet paid. */
+export function duplicateCart(cart, id) {
+  const { date, tenders, paymentMethod } = EMPTY_CART
+  return { ...copyCart(cart, id), date, tenders, paymentMethod }
 }

@@ -24,16 +24,17 @@ export function useCartActions() {
     const readCart = () => readStoredCart(storage)
     const replaceCart = (cart) => storage.write(CART_KEY, cart)
 
+    // An edit can change the total, so the tenders of an earlier attempt no longer apply.
     function changeCart(changes) {
       const cart = readCart().id ? readCart() : { ...EMPTY_CART, id: generateId(), posId }
-      const changedCart = { ...cart, refusal: null, ...changes }
+      const changedCart = { ...cart, refusal: null, tenders: [], ...changes }
       replaceCart(isCartBlank(changedCart) ? EMPTY_CART : changedCart)
     }
 
-    // The tenders were for the previous lines, and a discount must not pass to the next sale.
+    // A discount must not outlive the last line and pass to the next sale.
     function changeLine(line) {
       const lines = upsertLine(readCart().lines, line)
-      changeCart({ lines, tenders: [], ...(lines.length === 0 && { fixedDiscount: null }) })
+      changeCart({ lines, ...(lines.length === 0 && { fixedDiscount: null }) })
     }
 
     return {
@@ -41,6 +42,7 @@ export function useCartActions() {
       replaceCart,
       changeCart,
       changeLine,
+      recordPostState: (fields) => replaceCart({ ...readCart(), refusal: null, ...fields }),
       clearCart: (postedId = null) => replaceCart({ ...EMPTY_CART, postedId }),
     }
   }, [generateId, posId, storage])
