@@ -47,6 +47,15 @@ def test_manager_receives_no_document_of_another_pos(admin):
         assert receive_pending_events(admin, socket) == []
 
 
+def test_manager_receives_no_shift_that_a_shared_member_works_at_another_pos(admin):
+    other_pos_id = create_pos(admin)["id"]
+    agent = create_member(admin, "agent", [admin.pos_id, other_pos_id])
+    with connect_socket(create_member(admin, "manager")) as socket:
+        agent.post("/attendance/clock-in", posId=other_pos_id)
+
+        assert receive_pending_events(admin, socket) == []
+
+
 def test_agent_receives_no_sale_of_another_member(admin):
     with connect_socket(create_member(admin, "agent")) as socket:
         create_draft(admin, "sale")

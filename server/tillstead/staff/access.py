@@ -1,5 +1,6 @@
 """Who may read and change a member's attendance, locations and compensation."""
 
+from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, or_, select
@@ -8,14 +9,17 @@ from sqlalchemy.orm import Session
 from tillstead.business.locking import lock_business
 from tillstead.business.models import Business
 from tillstead.core.database import acquire_advisory_lock
-from tillstead.core.errors import ForbiddenError
+from tillstead.core.errors import ForbiddenError, NotFoundError
 from tillstead.core.principal import Principal
+from tillstead.core.records import get_entity_name
 from tillstead.core.scope import build_scope_filter
 from tillstead.members.models import Member
 from tillstead.members.visibility import build_member_filter, get_member
 from tillstead.pos.models import Pos
 from tillstead.staff.models import AttendanceRecord, CompensationEntry, LocationPing
 from tillstead.staff.schemas import MemberRecordQuery
+
+StaffRecordT = TypeVar("StaffRecordT", AttendanceRecord, CompensationEntry)
 
 
 def build_staff_filter(
@@ -34,6 +38,16 @@ def build_staff_filter(
         return is_visible
     is_own = model.member_id == principal.member_id
     return and_(model.business_id == principal.business_id, or_(is_own, is_visible))
+
+
+def get_staff_record(
+    session: Session, principal: Principal, model: type[StaffRecordT], record_id: UUID
+) -> StaffRecordT:
+    query = select(model).where(build_staff_filter(principal, model), model.id == record_id)
+    record = session.scalar(query)
+    if record is None:
+        raise NotFoundError(get_entity_name(model), record_id)
+    return record
 
 
 def build_list_filters(

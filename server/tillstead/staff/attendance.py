@@ -10,12 +10,12 @@ from sqlalchemy.orm import Session
 from tillstead.audit.log import Actor, SystemActor, audit_changes
 from tillstead.business.models import Business
 from tillstead.core.clock import get_local_date, get_now
-from tillstead.core.errors import ConflictError, InvalidRequestError, NotFoundError
+from tillstead.core.errors import ConflictError, InvalidRequestError
 from tillstead.core.money import round_money
 from tillstead.core.pagination import Page, fetch_page
 from tillstead.core.principal import Principal
 from tillstead.members.models import Member
-from tillstead.staff.access import build_list_filters, build_staff_filter, lock_supervised_member
+from tillstead.staff.access import build_list_filters, get_staff_record, lock_supervised_member
 from tillstead.staff.events import publish_staff_event
 from tillstead.staff.locations import delete_pings_outside_record
 from tillstead.staff.models import (
@@ -66,14 +66,6 @@ def list_records(
     rows, next_cursor = fetch_page(session, query, filters, sort_keys, is_descending=True)
     items = [AttendanceResponse.model_validate(row.AttendanceRecord) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
-
-
-def get_visible_record(session: Session, principal: Principal, record_id: UUID) -> AttendanceRecord:
-    query = select(AttendanceRecord).where(build_staff_filter(principal, AttendanceRecord))
-    record = session.scalar(query.where(AttendanceRecord.id == record_id))
-    if record is None:
-        raise NotFoundError("attendance_record", record_id)
-    return record
 
 
 def require_past_time(instant: dt.datetime, field: str) -> None:
@@ -143,7 +135,7 @@ def validate_corrected_times(clock_in: dt.datetime, clock_out: dt.datetime | Non
 def correct_record(
     session: Session, principal: Principal, record_id: UUID, body: AttendanceCorrection
 ) -> AttendanceRecord:
-    record = get_visible_record(session, principal, record_id)
+    record = get_staff_record(session, principal, AttendanceRecord, record_id)
     business, member = lock_supervised_member(session, principal, record.member_id)
     session.refresh(record)
     clock_in, clock_out = body.clock_in or record.clock_in, body.clock_out or record.clock_out

@@ -12,7 +12,6 @@ from tillstead.audit.log import Actor, insert_with_audit
 from tillstead.balances.movements import CashChange, get_cash_account_key, write_cash_movements
 from tillstead.business.models import Business
 from tillstead.core.database import build_id_filter
-from tillstead.core.errors import NotFoundError
 from tillstead.core.principal import Principal, Role
 from tillstead.core.scope import build_scope_filter
 from tillstead.members.models import Member
@@ -62,14 +61,6 @@ def list_pos_balances(
         .order_by(balance.desc(), CompensationEntry.pos_id)
     )
     return [CompensationBalanceResponse.model_validate(row) for row in rows]
-
-
-def get_visible_entry(session: Session, principal: Principal, entry_id: UUID) -> CompensationEntry:
-    query = select(CompensationEntry).where(build_staff_filter(principal, CompensationEntry))
-    entry = session.scalar(query.where(CompensationEntry.id == entry_id))
-    if entry is None:
-        raise NotFoundError("compensation_entry", entry_id)
-    return entry
 
 
 def build_compensation_journal_entry(entry: CompensationEntry, memo: str) -> PendingEntry:

@@ -13,8 +13,8 @@ from tillstead.core.principal import Principal
 from tillstead.core.records import find_created_record
 from tillstead.core.scope import require_pos_in_scope
 from tillstead.members.models import Member
-from tillstead.staff.access import get_default_pos_id, lock_supervised_member
-from tillstead.staff.compensation import get_visible_entry, write_compensation_entries
+from tillstead.staff.access import get_default_pos_id, get_staff_record, lock_supervised_member
+from tillstead.staff.compensation import write_compensation_entries
 from tillstead.staff.models import PAYOUT_TYPES, CompensationEntry
 from tillstead.staff.schemas import CompensationCreate
 
@@ -64,7 +64,7 @@ def create_entry(
 
 def reverse_entry(session: Session, principal: Principal, entry_id: UUID) -> CompensationEntry:
     """Return the negated copy, dated today, of a manual entry. It is written once."""
-    entry = get_visible_entry(session, principal, entry_id)
+    entry = get_staff_record(session, principal, CompensationEntry, entry_id)
     business, member = lock_supervised_member(session, principal, entry.member_id)
     if entry.created_by is None or entry.reversed_entry_id:
         message = f"compensation_entry_id={entry.id} is an automatic entry or a reversal"

@@ -7,6 +7,8 @@ from tillstead.auth.dependencies import AnyPrincipal, ManagerPrincipal
 from tillstead.core.database import RequestSession
 from tillstead.core.pagination import Page
 from tillstead.staff import attendance, clock_events
+from tillstead.staff.access import get_staff_record
+from tillstead.staff.models import AttendanceRecord
 from tillstead.staff.schemas import (
     AttendanceCorrection,
     AttendanceQuery,
@@ -44,7 +46,8 @@ def clock_out(
 def get_attendance_record(
     session: RequestSession, principal: AnyPrincipal, id: UUID
 ) -> AttendanceResponse:
-    return AttendanceResponse.model_validate(attendance.get_visible_record(session, principal, id))
+    record = get_staff_record(session, principal, AttendanceRecord, id)
+    return AttendanceResponse.model_validate(record)
 
 
 @router.patch("/{id}")

@@ -11,7 +11,7 @@ from tillstead.core.database import RequestSession, build_id_filter
 from tillstead.core.pagination import Page, fetch_page
 from tillstead.documents.models import Document
 from tillstead.staff import compensation, manual_entries
-from tillstead.staff.access import build_list_filters
+from tillstead.staff.access import build_list_filters, get_staff_record
 from tillstead.staff.models import CompensationEntry
 from tillstead.staff.schemas import (
     CompensationBalanceQuery,
@@ -79,7 +79,8 @@ def list_compensation_balances(
 def get_compensation_entry(
     session: RequestSession, principal: AnyPrincipal, id: UUID
 ) -> CompensationResponse:
-    return serialize_entries(session, [compensation.get_visible_entry(session, principal, id)])[0]
+    entry = get_staff_record(session, principal, CompensationEntry, id)
+    return serialize_entries(session, [entry])[0]
 
 
 @router.post("/{id}/reverse", status_code=201)
