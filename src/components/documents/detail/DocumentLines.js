@@ -59,40 +59,33 @@ function LineRow({ document: { type, status }, line, shortage }) {
   const hasAmounts = status !== 'draft' || !isStockType(type)
   const quantity = formatQuantity(line.quantity, line.unit)
   return (
-    <Container
-      onPress={() => router.push(`/catalog/products/${line.productId}`)}
-      style={styles.row}
-    >
-      <ProductAvatar name={line.productName} />
-      <Row justify="flex-end" isFlexible isWrapping style={styles.content}>
-        <Column style={styles.description}>
-          <Text variant="strong">{line.productName}</Text>
-          <Row gap="xs" isWrapping>
-            {hasAmounts && (
-              <Text variant="caption" color="textMuted">
-                {`${quantity} × ${formatMoney(line.unitPrice)}`}
-              </Text>
-            )}
-            <LineBadges type={type} line={line} />
-          </Row>
-          <FieldError message={shortage && describeShortage(shortage, formatters)} />
-        </Column>
-        <Text variant="amount">
-          {hasAmounts ? formatMoney(getLineAmount(type, line)) : quantity}
-        </Text>
+    <Container onPress={() => router.push(`/catalog/products/${line.productId}`)}>
+      <Row style={styles.row}>
+        <ProductAvatar name={line.productName} />
+        <Row justify="flex-end" isFlexible isWrapping style={styles.content}>
+          <Column style={styles.description}>
+            <Text variant="strong">{line.productName}</Text>
+            <Row gap="xs" isWrapping>
+              {hasAmounts && (
+                <Text variant="caption" color="textMuted">
+                  {`${quantity} × ${formatMoney(line.unitPrice)}`}
+                </Text>
+              )}
+              <LineBadges type={type} line={line} />
+            </Row>
+            <FieldError message={shortage && describeShortage(shortage, formatters)} />
+          </Column>
+          <Text variant="amount">
+            {hasAmounts ? formatMoney(getLineAmount(type, line)) : quantity}
+          </Text>
+        </Row>
       </Row>
     </Container>
   )
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: CARD_PADDING,
-    paddingVertical: spacing.md,
-  },
+  row: { paddingHorizontal: CARD_PADDING, paddingVertical: spacing.md },
   content: { rowGap: spacing.xs },
   // A long amount wraps below the description instead of narrowing it.
   description: { flexGrow: 1, flexBasis: 120 },
