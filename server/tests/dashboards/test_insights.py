@@ -59,11 +59,12 @@ def test_only_store_and_only_product_are_not_named_as_drivers(admin, service):
     assert get_dashboard(admin, "sales-overview")["insights"] == []
 
 
-def test_product_change_gives_its_share_of_the_total_change(admin, service):
+@pytest.mark.parametrize("name", ["top-products", "sales-overview"])
+def test_product_change_gives_its_share_of_the_change_in_one_pos(admin, service, name):
     post_sales_in_both_periods(admin, service, 10, 11)
     post_sales_in_both_periods(admin, create_product(admin, "Tasting", kind="service"), 0, 3)
 
-    insights = get_dashboard(admin, "top-products")["insights"]
+    insights = get_dashboard(admin, name)["insights"]
 
     expected = [("product-change", "Tasting", "30.00", "75.00")]
     assert list_cells(insights, "name", "subject", "amount", "sharePercent") == expected
@@ -202,3 +203,15 @@ def test_evidence_of_low_best_sellers_is_most_urgent_first(admin):
 
     expected = [("Olive oil", 2, "2.000"), ("Espresso beans", 5, "10.000")]
     assert list_cells(rows, "name", "daysOfStock", "stockQuantity") == expected
+
+
+def test_dashboard_keeps_the_first_three_of_four_findings(admin, service):
+    post_sales_in_both_periods(admin, service, 10, 10)
+    post_sale(admin, create_stocked_product(admin, "60"), "60", date=CURRENT_DATE)
+    post_sale(admin, service, date="2026-11-01")
+    record_shift(create_member(admin, "agent"), "2027-03-14T06:00:00Z", "2027-03-14T08:00:00Z")
+
+    insights = get_dashboard(admin, "sales-overview")["insights"]
+
+    expected = ["product-change", "low-best-sellers", "overdue-debts"]
+    assert [insight["name"] for insight in insights] == expected

@@ -37,7 +37,7 @@ def select_attendance_sums(context: ReportContext) -> AnySelect:
 
 def build_attendance_report(context: ReportContext) -> Report:
     sums = select_attendance_sums(context).add_columns(literal(1).label("clockedInCount"))
-    query = group_by_record(context, sums, AttendanceRecord.member_id, Member)
+    query = group_by_record(sums, AttendanceRecord.member_id, Member)
     return Report(query, ("name", "hoursWorked", "shiftCount", "flaggedCount"), "hoursWorked")
 
 

@@ -11,7 +11,7 @@ from tillstead.core.pagination import AnySelect
 from tillstead.dashboards import cash_sources as sources
 from tillstead.dashboards.columns import Expression, label_sums
 from tillstead.dashboards.context import ReportContext
-from tillstead.dashboards.figures import Figures, load_period_figures, load_ranking
+from tillstead.dashboards.figures import Figures, load_ranking
 from tillstead.dashboards.queries import (
     add_name_code,
     build_period_report,
@@ -19,7 +19,7 @@ from tillstead.dashboards.queries import (
     group_by_record,
 )
 from tillstead.dashboards.schemas import Interval
-from tillstead.dashboards.tables import Report
+from tillstead.dashboards.tables import Report, Values, load_report
 from tillstead.pos.models import Pos
 
 
@@ -47,8 +47,8 @@ def list_range_sources(context: ReportContext, *, has_ledger: bool) -> list[AnyS
         movements = sources.select_movements(context)
         ledger = sources.select_ledger_entries(context)
     else:
-        movements = sources.select_movement_totals(context.match_day_totals(MovementTotal))
-        ledger = sources.select_ledger_totals(context, context.match_day_totals(AccountTotal))
+        movements = sources.select_movement_totals(context.match_bucket_totals(MovementTotal))
+        ledger = sources.select_ledger_totals(context, context.match_bucket_totals(AccountTotal))
     return [movements, ledger, sources.select_manual_flows(context)] if has_ledger else [movements]
 
 
@@ -79,14 +79,20 @@ def build_cash_report(context: ReportContext) -> Report:
 def build_cash_by_pos_report(context: ReportContext) -> Report:
     rows = select_cumulative_rows(context, is_ledger=bool(get_ledger_start_date(context)))
     sums = select(*label_sums(cashBalance=rows.c.amount))
-    query = group_by_record(context, sums, rows.c.pos_id, Pos)
+    query = group_by_record(sums, rows.c.pos_id, Pos)
     return Report(add_name_code(query, "head_office"), ("name", "cashBalance"), "cashBalance")
 
 
+def load_cash_periods(context: ReportContext) -> tuple[list[Values], Values]:
+    rows, totals, _ = load_report(context.session, build_cash_report(context))
+    return rows, totals | {"cashBalance": rows[-1]["cashBalance"]}
+
+
 def load_cash_figures(context: ReportContext) -> Figures:
-    figures = load_period_figures(context, build_cash_report)
-    figures.totals["cashBalance"] = figures.chart_rows[-1]["cashBalance"]
-    figures.previous_totals["cashBalance"] = figures.previous_rows[-1]["cashBalance"]
+    rows, totals = load_cash_periods(context)
+    previous_period = context.replace_range(context.previous.end_date, context.day_count)
+    _, previous_totals = load_cash_periods(previous_period)
+    figures = Figures(totals, previous_totals, rows, interval=context.interval)
     if context.has_several_pos_units:
         figures.ranking = load_ranking(context, build_cash_by_pos_report(context))
     return figures

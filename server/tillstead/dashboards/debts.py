@@ -60,7 +60,7 @@ def build_debt_report(context: ReportContext) -> Report:
         amounts = sum_by_contact_type(aged.c.contact_type, aged.c[age_key])
         sums[age_key] = amounts["receivables"] - amounts["payables"]
         sums[payable_key] = amounts["payables"]
-    query = group_by_record(context, select(*label_columns(**sums)), aged.c.contact_id, Contact)
+    query = group_by_record(select(*label_columns(**sums)), aged.c.contact_id, Contact)
     return Report(query, ("name", "receivables", "payables", *AGE_KEYS), "receivables")
 
 

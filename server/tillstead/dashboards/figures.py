@@ -1,12 +1,15 @@
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass, replace
 
+from sqlalchemy import select
+
 from tillstead.core.pagination import AnySelect
 from tillstead.dashboards.context import ReportContext
 from tillstead.dashboards.schemas import Interval
 from tillstead.dashboards.tables import Report, Values, load_report, load_totals
 
 RANKING_ROW_COUNT = 5
+LABEL_KEYS = ("id", "name", "nameCode")
 
 ReportBuilder = Callable[[ReportContext], Report]
 
@@ -23,12 +26,6 @@ class Figures:
     ranking: Sequence[Values] = ()
 
 
-def load_period_figures(context: ReportContext, build_report: ReportBuilder) -> Figures:
-    current = load_report(context.session, build_report(context))
-    previous = load_report(context.session, build_report(context.previous))
-    return Figures(current.totals, previous.totals, current.rows, previous.rows, context.interval)
-
-
 def load_ranked_figures(context: ReportContext, build_report: ReportBuilder) -> Figures:
     current = load_report(context.session, build_report(context), limit=RANKING_ROW_COUNT)
     previous_totals = load_totals(context.session, build_report(context.previous))
@@ -36,7 +33,11 @@ def load_ranked_figures(context: ReportContext, build_report: ReportBuilder) -> 
 
 
 def load_ranking(context: ReportContext, report: Report) -> list[Values]:
-    rows = load_report(context.session, report, limit=RANKING_ROW_COUNT).rows
+    # PostgreSQL skips the sums that the outer query does not select.
+    source = report.query.subquery()
+    columns = [source.c[key] for key in (*LABEL_KEYS, report.sort_key) if key in source.c]
+    narrow_report = replace(report, query=select(*columns))
+    rows = load_report(context.session, narrow_report, limit=RANKING_ROW_COUNT).rows
     return [row for row in rows if row[report.sort_key]]
 
 

@@ -3,23 +3,26 @@
 import datetime as dt
 from collections.abc import Callable
 
-from sqlalchemy import func, select
+from sqlalchemy import func, literal, select, union_all
 
 from tillstead.catalog.models import Product, ProductKind
 from tillstead.contacts.models import Contact, ContactType
+from tillstead.core.money import ZERO
 from tillstead.core.pagination import AnySelect
 from tillstead.dashboards.attendance import match_attendance
 from tillstead.dashboards.columns import build_ratio, label_columns, label_sums
 from tillstead.dashboards.context import ReportContext
 from tillstead.dashboards.debts import select_aged_balances
-from tillstead.dashboards.queries import group_by_record
-from tillstead.dashboards.rankings import select_sales_by_customer, select_sales_by_product
+from tillstead.dashboards.queries import NamedModel, group_by_record
+from tillstead.dashboards.rankings import select_sales_by_product
 from tillstead.dashboards.sales import select_sales_by_pos
 from tillstead.dashboards.tables import Report
 from tillstead.documents.enums import DocumentStatus, DocumentType
 from tillstead.documents.models import Document
+from tillstead.documents.totals_models import CustomerTotal
 from tillstead.inventory.models import StockLevel
 from tillstead.members.models import Member
+from tillstead.pos.models import Pos
 from tillstead.staff.attendance import build_review_filter
 from tillstead.staff.models import AttendanceRecord
 
@@ -32,32 +35,33 @@ MIN_REGULAR_SALE_COUNT = 3
 
 
 def build_change_report(
-    context: ReportContext, select_sales: Callable[[ReportContext], AnySelect]
+    context: ReportContext, select_sales: Callable[[ReportContext], AnySelect], model: NamedModel
 ) -> Report:
     """The first row moved furthest in the direction of the total change."""
-    current, previous = select_sales(context).subquery(), select_sales(context.previous).subquery()
-    revenue = func.coalesce(current.c.netRevenue, 0)
-    previous_revenue = func.coalesce(previous.c.netRevenue, 0)
-    change = revenue - previous_revenue
-    columns = label_columns(
-        id=func.coalesce(current.c.id, previous.c.id),
-        name=func.coalesce(current.c.name, previous.c.name),
-        revenueChange=change,
-        sharePercent=build_ratio(change * 100, func.sum(change).over()),
-        netRevenue=revenue,
-        previousRevenue=previous_revenue,
+    current = select_sales(context).selected_columns
+    previous = select_sales(context.previous).selected_columns
+    rows = union_all(
+        select(current.id, current.netRevenue, literal(ZERO).label("previousRevenue")),
+        select(previous.id, literal(ZERO), previous.netRevenue),
+    ).subquery()
+    revenue, previous_revenue = label_sums(
+        netRevenue=rows.c.netRevenue, previousRevenue=rows.c.previousRevenue
     )
-    query = select(*columns).join_from(current, previous, current.c.id == previous.c.id, full=True)
+    sums = select(revenue, previous_revenue, (revenue - previous_revenue).label("revenueChange"))
+    changes = group_by_record(sums, rows.c.id, model)
+    change = changes.selected_columns.revenueChange
+    share = build_ratio(change * 100, func.sum(change).over())
+    query = changes.add_columns(share.label("sharePercent"))
     keys = ("name", "revenueChange", "sharePercent", "netRevenue", "previousRevenue")
     return Report(query, keys, "sharePercent")
 
 
 def build_store_change_report(context: ReportContext) -> Report:
-    return build_change_report(context, select_sales_by_pos)
+    return build_change_report(context, select_sales_by_pos, Pos)
 
 
 def build_product_change_report(context: ReportContext) -> Report:
-    return build_change_report(context, select_sales_by_product)
+    return build_change_report(context, select_sales_by_product, Product)
 
 
 def build_below_cost_report(context: ReportContext) -> Report:
@@ -71,10 +75,11 @@ def build_below_cost_report(context: ReportContext) -> Report:
 
 def build_low_best_seller_report(context: ReportContext) -> Report:
     sales = select_sales_by_product(context.replace_range(context.today, RECENT_DAY_COUNT))
+    product = sales.selected_columns
     best_sellers = (
-        sales.where(Product.active, Product.kind != ProductKind.SERVICE)
-        .where(sales.selected_columns.quantitySold > 0)
-        .order_by(sales.selected_columns.netRevenue.desc(), Product.id)
+        select(product.id, product.name, product.quantitySold)
+        .where(product.quantitySold > 0)
+        .order_by(product.netRevenue.desc(), product.id)
         .limit(BEST_SELLER_COUNT)
         .subquery()
     )
@@ -87,7 +92,11 @@ def build_low_best_seller_report(context: ReportContext) -> Report:
         func.greatest(stock_quantity, 0) * RECENT_DAY_COUNT / best_sellers.c.quantitySold
     )
     columns = label_columns(daysOfStock=days_of_stock, stockQuantity=stock_quantity)
-    query = select(best_sellers, *columns).where(days_of_stock < MIN_DAYS_OF_STOCK)
+    is_stocked = select(Product.active & (Product.kind != ProductKind.SERVICE))
+    query = select(best_sellers, *columns).where(
+        is_stocked.where(Product.id == best_sellers.c.id).scalar_subquery(),
+        days_of_stock < MIN_DAYS_OF_STOCK,
+    )
     keys = ("name", "daysOfStock", "stockQuantity", "quantitySold")
     return Report(query, keys, "daysOfStock", is_descending=False)
 
@@ -100,7 +109,7 @@ def build_idle_stock_report(context: ReportContext) -> Report:
         .where(context.match_scope(StockLevel))
         .having(quantity > 0, last_date <= context.today - dt.timedelta(days=IDLE_DAY_COUNT))
     )
-    query = group_by_record(context, sums, StockLevel.product_id, Product)
+    query = group_by_record(sums, StockLevel.product_id, Product)
     keys = ("name", "inventoryValue", "lastMovementDate", "stockQuantity")
     return Report(query, keys, "inventoryValue")
 
@@ -108,19 +117,30 @@ def build_idle_stock_report(context: ReportContext) -> Report:
 def build_lapsed_customer_report(context: ReportContext) -> Report:
     recent_period = context.replace_range(context.balance_date, RECENT_DAY_COUNT)
     earlier_period = context.replace_range(recent_period.previous.end_date, REGULAR_DAY_COUNT)
-    recent = select_sales_by_customer(recent_period).subquery()
-    earlier = select_sales_by_customer(earlier_period).where(Contact.active).subquery()
-    recent_sales = select(recent.c.id).where(recent.c.id == earlier.c.id, recent.c.saleCount > 0)
+    revenue, sale_count = label_sums(
+        netRevenue=CustomerTotal.net_revenue, saleCount=CustomerTotal.sale_count
+    )
+    is_recent_sale = (CustomerTotal.date >= recent_period.start_date) & (
+        CustomerTotal.sale_count > 0
+    )
+    sums = (
+        select(revenue, sale_count)
+        .where(
+            earlier_period.match_totals(CustomerTotal) | recent_period.match_totals(CustomerTotal)
+        )
+        .having(sale_count >= MIN_REGULAR_SALE_COUNT, ~func.bool_or(is_recent_sale))
+    )
+    customers = group_by_record(sums, CustomerTotal.contact_id, Contact)
+    contact_id = customers.selected_columns.id
     last_sale_date = select(func.max(Document.date)).where(
         context.match_scope(Document),
-        Document.contact_id == earlier.c.id,
+        Document.contact_id == contact_id,
         Document.date <= earlier_period.end_date,
         Document.type == DocumentType.SALE,
         Document.status == DocumentStatus.POSTED,
     )
-    query = select(earlier, last_sale_date.label("lastSaleDate")).where(
-        earlier.c.saleCount >= MIN_REGULAR_SALE_COUNT, ~recent_sales.exists()
-    )
+    is_active = select(Contact.active).where(Contact.id == contact_id).scalar_subquery()
+    query = customers.add_columns(last_sale_date.label("lastSaleDate")).where(is_active)
     return Report(query, ("name", "netRevenue", "lastSaleDate", "saleCount"), "netRevenue")
 
 
@@ -130,7 +150,7 @@ def build_overdue_debt_report(context: ReportContext) -> Report:
         overdue=aged.c.days61To90 + aged.c.daysOver90, balance=aged.c.balance
     )
     sums = select(overdue, balance).where(aged.c.contact_type == ContactType.CUSTOMER)
-    query = group_by_record(context, sums.having(overdue > 0), aged.c.contact_id, Contact)
+    query = group_by_record(sums.having(overdue > 0), aged.c.contact_id, Contact)
     return Report(query, ("name", "overdue", "balance"), "overdue")
 
 

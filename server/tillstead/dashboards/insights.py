@@ -47,6 +47,8 @@ def summarize_change(name: InsightName, evidence: ReportResult) -> Insight | Non
 
 
 def find_insight(context: ReportContext, name: InsightName) -> Insight | None:
+    if name is InsightName.STORE_CHANGE and not context.has_several_pos_units:
+        return find_insight(context, InsightName.PRODUCT_CHANGE)
     if name is InsightName.PRODUCT_CHANGE and context.day_count > MAX_PRODUCT_CHANGE_DAY_COUNT:
         return None
     report = EVIDENCE_BUILDERS[name](context)

@@ -34,7 +34,7 @@ def build_inventory_report(context: ReportContext) -> Report:
     stock = select_closing_stock(context)
     value, quantity = label_sums(inventoryValue=stock.c.value, stockQuantity=stock.c.quantity)
     sums = select(value, quantity).having((value != 0) | (quantity != 0))
-    query = group_by_record(context, sums, stock.c.product_id, Product)
+    query = group_by_record(sums, stock.c.product_id, Product)
     return Report(query, ("name", "inventoryValue", "stockQuantity"), "inventoryValue")
 
 
@@ -43,11 +43,11 @@ def load_values_by_location(context: ReportContext) -> list[Values]:
     if context.has_several_pos_units:
         sums = select(*label_sums(inventoryValue=MovementTotal.stock_value))
         sums = sums.where(context.match_cumulative_totals(MovementTotal))
-        query = group_by_record(context, sums, MovementTotal.pos_id, Pos)
+        query = group_by_record(sums, MovementTotal.pos_id, Pos)
     else:
         stock = select_closing_stock(context)
         sums = select(*label_sums(inventoryValue=stock.c.value))
-        query = group_by_record(context, sums, stock.c.warehouse_id, Warehouse)
+        query = group_by_record(sums, stock.c.warehouse_id, Warehouse)
     report = Report(query, ("name", "inventoryValue"), "inventoryValue")
     return [row for row in load_report(context.session, report).rows if row["inventoryValue"]]
 
@@ -58,8 +58,7 @@ def count_low_stock(context: ReportContext) -> int:
         select(func.count(tuple_(StockLevel.pos_id, StockLevel.product_id).distinct()))
         .join(Product, Product.id == StockLevel.product_id)
         .where(context.match_scope(StockLevel), context.match_scope(Product))
-        # A low POS has at least one low level, so this cheap test spares most of the subqueries.
-        .where(StockLevel.quantity <= Product.reorder_level, IS_LOW_STOCK)
+        .where(IS_LOW_STOCK)
     )
     return context.session.scalars(query).one()
 

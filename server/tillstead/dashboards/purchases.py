@@ -30,7 +30,7 @@ def build_supplier_report(context: ReportContext) -> Report:
     sums = select_purchase_sums(context).add_columns(
         func.max(PURCHASE_COUNT).label("supplierCount")
     )
-    query = group_by_record(context, sums, Document.contact_id, Contact)
+    query = group_by_record(sums, Document.contact_id, Contact)
     return Report(query, ("name", "purchaseTotal", "purchaseCount"), "purchaseTotal")
 
 

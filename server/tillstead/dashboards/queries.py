@@ -17,14 +17,13 @@ from tillstead.pos.models import Pos, Warehouse
 NamedModel = type[Product | Contact | Member | Pos | Warehouse]
 
 
-def group_by_record(
-    context: ReportContext, sums: AnySelect, id_column: Expression, model: NamedModel
-) -> AnySelect:
+def group_by_record(sums: AnySelect, id_column: Expression, model: NamedModel) -> AnySelect:
     """Group `sums` by `id_column`, and add `id` and `name`. Both are NULL for a NULL id."""
     groups = sums.add_columns(id_column.label("id")).group_by(id_column).subquery()
     name = model.display_name if issubclass(model, Member) else model.name
-    is_record = (model.business_id == context.principal.business_id) & (model.id == groups.c.id)
-    return select(groups, name.label("name")).outerjoin_from(groups, model, is_record)
+    # Unlike a join, the subquery runs only for the rows of the page, and no wrong row estimate
+    # can make the planner repeat the aggregation for each record.
+    return select(groups, select(name).where(model.id == groups.c.id).label("name"))
 
 
 def build_bucket_number(

@@ -8,13 +8,14 @@ from tillstead.core.pagination import AnySelect
 from tillstead.core.totals import PeriodTotal
 from tillstead.dashboards.columns import Expression, label_sums
 from tillstead.dashboards.context import ReportContext
-from tillstead.dashboards.figures import Figures, load_ranked_figures
+from tillstead.dashboards.figures import RANKING_ROW_COUNT, Figures, load_ranked_figures
 from tillstead.dashboards.queries import add_name_code, group_by_record
 from tillstead.dashboards.sales import select_sales_sums
-from tillstead.dashboards.tables import Report
+from tillstead.dashboards.tables import Report, Values, load_report
 from tillstead.documents.totals_models import (
     BusinessProductTotal,
     CustomerTotal,
+    ProductAmounts,
     ProductTotal,
     SalesTotal,
 )
@@ -31,9 +32,13 @@ def count_group_with_sales(sale_count: Expression) -> Expression:
     return cast(func.sum(sale_count) > 0, Integer)
 
 
-def select_sales_by_product(context: ReportContext) -> AnySelect:
+def get_product_total_model(context: ReportContext) -> type[ProductAmounts]:
     is_whole_business = context.principal.is_admin and context.pos_id is None
-    model = BusinessProductTotal if is_whole_business else ProductTotal
+    return BusinessProductTotal if is_whole_business else ProductTotal
+
+
+def select_sales_by_product(context: ReportContext) -> AnySelect:
+    model = get_product_total_model(context)
     net_revenue, cogs = label_sums(netRevenue=model.net_revenue, cogs=model.cogs)
     sums: AnySelect = select(
         net_revenue,
@@ -42,7 +47,7 @@ def select_sales_by_product(context: ReportContext) -> AnySelect:
         func.sum(model.quantity).label("quantitySold"),
         count_group_with_sales(model.line_count).label("productCount"),
     ).where(context.match_totals(model), match_nonzero_totals(model))
-    return group_by_record(context, sums, model.product_id, Product)
+    return group_by_record(sums, model.product_id, Product)
 
 
 def build_product_report(context: ReportContext) -> Report:
@@ -57,7 +62,7 @@ def select_sales_by_customer(context: ReportContext) -> AnySelect:
         *label_sums(netRevenue=CustomerTotal.net_revenue, saleCount=CustomerTotal.sale_count),
         (is_customer * count_group_with_sales(CustomerTotal.sale_count)).label("customerCount"),
     ).where(context.match_totals(CustomerTotal), match_nonzero_totals(CustomerTotal))
-    return group_by_record(context, sums, CustomerTotal.contact_id, Contact)
+    return group_by_record(sums, CustomerTotal.contact_id, Contact)
 
 
 def build_customer_report(context: ReportContext) -> Report:
@@ -74,11 +79,22 @@ def build_agent_report(context: ReportContext) -> Report:
         .where(SalesTotal.agent_id.is_not(None))
     )
     keys = ("name", "netRevenue", "saleCount", "averageSale", "commission")
-    return Report(group_by_record(context, sums, SalesTotal.agent_id, Member), keys, "netRevenue")
+    return Report(group_by_record(sums, SalesTotal.agent_id, Member), keys, "netRevenue")
+
+
+def load_product_totals(context: ReportContext) -> Values:
+    """Return the totals of the product report, without the cost of a sum for each product."""
+    model = get_product_total_model(context)
+    sold_ids = select(model.product_id).where(context.match_totals(model), model.line_count > 0)
+    product_count = select(func.count()).select_from(sold_ids.distinct().subquery())
+    query = select_sales_sums().where(context.match_totals(SalesTotal))
+    totals = context.session.execute(query.add_columns(product_count.label("productCount"))).one()
+    return {key: total or 0 for key, total in totals._asdict().items()}
 
 
 def load_product_figures(context: ReportContext) -> Figures:
-    return load_ranked_figures(context, build_product_report)
+    current = load_report(context.session, build_product_report(context), limit=RANKING_ROW_COUNT)
+    return Figures(current.totals, load_product_totals(context.previous), current.rows)
 
 
 def load_customer_figures(context: ReportContext) -> Figures:

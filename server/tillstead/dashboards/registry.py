@@ -22,13 +22,18 @@ DASHBOARDS = {
         ("netRevenue", "saleCount", "averageSale", "quantitySold"),
         sales.load_sales_figures,
         sales.build_overview_report,
-        (InsightName.STORE_CHANGE, InsightName.PRODUCT_CHANGE, InsightName.LOW_BEST_SELLERS),
+        (
+            InsightName.STORE_CHANGE,
+            InsightName.LOW_BEST_SELLERS,
+            InsightName.OVERDUE_DEBTS,
+            InsightName.FLAGGED_ATTENDANCE,
+        ),
     ),
     DashboardName.REVENUE: Dashboard(
         ("grossRevenue", "discounts", "returns", "netRevenue"),
         sales.load_sales_figures,
         sales.build_revenue_report,
-        (InsightName.STORE_CHANGE, InsightName.PRODUCT_CHANGE, InsightName.LAPSED_CUSTOMERS),
+        (InsightName.STORE_CHANGE, InsightName.LAPSED_CUSTOMERS),
     ),
     DashboardName.PROFIT_MARGINS: Dashboard(
         ("netRevenue", "cogs", "grossProfit", "grossMarginPercent"),

@@ -7,10 +7,10 @@ from sqlalchemy import Subquery, case, func, literal, select, union_all
 from tillstead.core.pagination import AnySelect
 from tillstead.dashboards.columns import Expression, label_columns, label_sums
 from tillstead.dashboards.context import ReportContext
-from tillstead.dashboards.figures import Figures, load_period_figures, load_ranking
+from tillstead.dashboards.figures import Figures, load_ranking
 from tillstead.dashboards.queries import build_period_report, group_by_bucket, group_by_record
 from tillstead.dashboards.schemas import Interval
-from tillstead.dashboards.tables import Report
+from tillstead.dashboards.tables import Report, load_report
 from tillstead.documents.enums import DocumentStatus, DocumentType
 from tillstead.documents.models import Document, DocumentLine
 from tillstead.documents.stored_totals import SALE_SIGNS
@@ -71,13 +71,13 @@ def select_sales_by_period(context: ReportContext) -> AnySelect:
         events = select_sale_events(context)
         sums = select_sales_sums(dict(events.c.items()))
         return group_by_bucket(context, sums, events.c.date, events.c.posted_at)
-    sums = select_sales_sums().where(context.match_day_totals(SalesTotal))
+    sums = select_sales_sums().where(context.match_bucket_totals(SalesTotal))
     return group_by_bucket(context, sums, SalesTotal.date)
 
 
 def select_sales_by_pos(context: ReportContext) -> AnySelect:
     sums = select_sales_sums().where(context.match_totals(SalesTotal))
-    return group_by_record(context, sums, SalesTotal.pos_id, Pos)
+    return group_by_record(sums, SalesTotal.pos_id, Pos)
 
 
 def build_overview_report(context: ReportContext) -> Report:
@@ -96,7 +96,11 @@ def build_margin_report(context: ReportContext) -> Report:
 
 
 def load_sales_figures(context: ReportContext, ranking_key: str = "netRevenue") -> Figures:
-    figures = load_period_figures(context, build_overview_report)
+    current = load_report(context.session, build_overview_report(context))
+    previous = load_report(context.session, build_overview_report(context.previous))
+    figures = Figures(
+        current.totals, previous.totals, current.rows, previous.rows, context.interval
+    )
     if context.has_several_pos_units:
         report = Report(select_sales_by_pos(context), ("name", ranking_key), ranking_key)
         figures.ranking = load_ranking(context, report)

@@ -53,7 +53,7 @@ class Chart(ResponseModel):
     interval: Interval | None = Field(description="Set when each row is a period.")
     rows: list[dict[str, Cell]]
     previous_rows: list[dict[str, Cell]] = Field(
-        description="The previous period, row for row. Empty unless the rows are periods."
+        description="The previous period, row for row. Set only for sales over time."
     )
 
 

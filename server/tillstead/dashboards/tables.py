@@ -51,13 +51,12 @@ def load_report(
     source = report.query.subquery()
     values = add_ratios(dict(source.c.items()))
     totals = add_ratios({key: func.sum(source.c[key]).over() for key in list_additive_keys(source)})
-    name = func.lower(values["name"]) if "name" in values else values["id"]
-    sort_value = name if report.sort_key == "name" else values[report.sort_key]
+    sort_value = func.lower(source.c.name) if report.sort_key == "name" else values[report.sort_key]
     ordering = sort_value.desc() if report.is_descending else sort_value.asc()
     query = (
         select(*label_columns(**values), func.count().over().label("row_count"))
         .add_columns(*(total.label(f"total_{key}") for key, total in totals.items()))
-        .order_by(ordering.nulls_last(), name, values["id"])
+        .order_by(ordering.nulls_last(), values["id"])
     )
     rows = session.execute(query.limit(limit).offset(offset)).mappings().all()
     if not rows:
