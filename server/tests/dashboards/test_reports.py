@@ -33,11 +33,10 @@ def test_top_customers_have_a_walk_in_row_and_no_cancelled_customer(owner):
     assert list_cells(rows, "name", "netRevenue") == expected
 
 
-def test_payables_are_negative_in_the_age_columns(owner):
-    rows = get_report(owner, "receivables-payables", sort="payables", limit=1)["rows"]
+def test_receivables_and_payables_are_aged_apart(owner):
+    totals = get_report(owner, "receivables-payables")["totals"]
 
-    expected = [("Highland Roasters", "250.00", "-250.00")]
-    assert list_cells(rows, "name", "payables", "days0To30") == expected
+    assert (totals["days0To30Receivables"], totals["days0To30Payables"]) == ("155.00", "366.00")
 
 
 @pytest.mark.parametrize(

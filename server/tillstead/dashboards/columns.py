@@ -10,14 +10,13 @@ from tillstead.reports.table import Cell, ValueType, format_cell
 Expression = SQLColumnExpression[Any]
 
 AGE_KEYS = ("days0To30", "days31To60", "days61To90", "daysOver90")
-PAYABLE_AGE_KEYS = {key: f"{key}Payable" for key in AGE_KEYS}
+AGED_DEBT_KEYS = [f"{key}{side}" for side in ("Receivables", "Payables") for key in AGE_KEYS]
 ADDITIVE_KEYS_BY_TYPE = {
     ValueType.MONEY: (
         *("grossRevenue", "discounts", "returns", "netRevenue", "cogs", "grossProfit"),
         *("previousRevenue", "revenueChange", "loss", "commission", "purchaseTotal"),
         *("inventoryValue", "cashIn", "cashOut", "receivables", "payables", "balance", "overdue"),
-        *AGE_KEYS,
-        *PAYABLE_AGE_KEYS.values(),
+        *AGED_DEBT_KEYS,
     ),
     ValueType.INTEGER: (
         *("saleCount", "productCount", "customerCount", "purchaseCount", "supplierCount"),

@@ -6,7 +6,7 @@ from sqlalchemy import Subquery, func, select
 
 from tillstead.balances.models import BalanceMovement
 from tillstead.contacts.models import Contact, ContactType
-from tillstead.dashboards.columns import AGE_KEYS, PAYABLE_AGE_KEYS, Expression, label_columns
+from tillstead.dashboards.columns import AGE_KEYS, AGED_DEBT_KEYS, Expression, label_columns
 from tillstead.dashboards.context import ReportContext
 from tillstead.dashboards.figures import RANKING_ROW_COUNT, Figures
 from tillstead.dashboards.queries import group_by_record
@@ -53,15 +53,14 @@ def sum_by_contact_type(contact_type: Expression, amount: Expression) -> dict[st
 
 
 def build_debt_report(context: ReportContext) -> Report:
-    """In the age columns a payable is negative, so that their totals are the net position."""
     aged = select_aged_balances(context)
     sums = sum_by_contact_type(aged.c.contact_type, aged.c.balance)
-    for age_key, payable_key in PAYABLE_AGE_KEYS.items():
+    for age_key in AGE_KEYS:
         amounts = sum_by_contact_type(aged.c.contact_type, aged.c[age_key])
-        sums[age_key] = amounts["receivables"] - amounts["payables"]
-        sums[payable_key] = amounts["payables"]
+        sums[f"{age_key}Receivables"] = amounts["receivables"]
+        sums[f"{age_key}Payables"] = amounts["payables"]
     query = group_by_record(select(*label_columns(**sums)), aged.c.contact_id, Contact)
-    return Report(query, ("name", "receivables", "payables", *AGE_KEYS), "receivables")
+    return Report(query, ("name", "receivables", "payables", *AGED_DEBT_KEYS), "receivables")
 
 
 def load_debt_totals(context: ReportContext) -> Values:
@@ -78,10 +77,10 @@ def load_debt_figures(context: ReportContext) -> Figures:
     aging_rows = [
         {
             "id": age_key,
-            "receivables": totals[age_key] + totals[payable_key],
-            "payables": totals[payable_key],
+            "receivables": totals[f"{age_key}Receivables"],
+            "payables": totals[f"{age_key}Payables"],
         }
-        for age_key, payable_key in PAYABLE_AGE_KEYS.items()
+        for age_key in AGE_KEYS
     ]
     debtors = [row for row in rows if row["receivables"] > 0]
     return Figures(totals, load_debt_totals(context.previous), aging_rows, ranking=debtors)

@@ -70,7 +70,7 @@ export function AgingChart({ dashboard, label, onPress }) {
     label: t(`columns.${key}`),
   }))
   const groups = dashboard.chart.rows.map((row) => ({
-    label: t(`columns.${row.id}`),
+    label: t(`ages.${row.id}`),
     bars: series.map((bar) => ({ ...bar, value: row[bar.key] })),
   }))
   return (

@@ -12,15 +12,19 @@ export function isNumericColumn(column) {
   return NUMERIC_TYPES.includes(column.type)
 }
 
+/** The length of the longer line when `label` is broken in two at the best space. */
+function countHeadingCharacters(label) {
+  const lineLengths = [...label.matchAll(/ /g)].map(({ index }) =>
+    Math.max(index, label.length - index - 1),
+  )
+  return Math.min(label.length, ...lineLengths)
+}
+
 function estimateColumnWidth(column, texts, fontScale) {
   const characterCount = texts.reduce((count, text) => Math.max(count, text.length), 0)
-  // A heading of two words may take a line for each.
-  const words = column.label.split(' ')
-  const headingLength =
-    words.length === 2 ? Math.max(...words.map((word) => word.length)) : column.label.length
   const contentWidth = Math.max(
     characterCount * CELL_CHARACTER_WIDTH,
-    headingLength * HEADING_CHARACTER_WIDTH + SORT_ICON_WIDTH,
+    countHeadingCharacters(column.label) * HEADING_CHARACTER_WIDTH + SORT_ICON_WIDTH,
   )
   const width = Math.ceil(contentWidth * fontScale) + 2 * CELL_PADDING
   // Text may wrap, but a figure must stay whole.
