@@ -63,7 +63,7 @@ export function ProductList({ search, onClearSearch }) {
         <ChipBar options={filters} value={filter.value} onChange={setFilterValue} />
       )}
       <PagedList
-        key={filter.value}
+        scrollResetKey={`${filter.value}:${search}`}
         query={catalog}
         items={matches}
         renderRow={(product) => <ProductRow product={product} quantities={quantities} />}

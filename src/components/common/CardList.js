@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
+import { useEffect, useRef } from 'react'
 import { ActivityIndicator, View } from 'react-native'
 import { radius, spacing } from '@/src/config/theme'
 import { useBottomInset } from '@/src/hooks/useBottomInset'
@@ -11,9 +12,11 @@ const getId = (item) => item.id
 // By default FlashList keeps the scroll position, which would hide a row added at the top.
 const NO_POSITION_MAINTENANCE = { disabled: true }
 
-/** A virtualized list drawn as a card, or as one card per `getSectionTitle(item)`. */
+/**
+ * A virtualized list drawn as a card, or as one card per `getSectionTitle(item)`. It returns to the
+ * top when `scrollResetKey`, such as a search text, changes.
+ */
 export function CardList({
-  ref,
   items,
   renderRow,
   getKey = getId,
@@ -24,10 +27,15 @@ export function CardList({
   isLoadingMore,
   onEndReached,
   onRefresh,
+  scrollResetKey,
 }) {
   const styles = useStyles()
   const colors = useColors()
   const paddingBottom = useBottomInset() + FLOATING_BUTTON_CLEARANCE
+  const listRef = useRef(null)
+  useEffect(() => {
+    if (scrollResetKey !== undefined) listRef.current.scrollToOffset({ offset: 0, animated: false })
+  }, [scrollResetKey])
 
   function renderItem({ item, index }) {
     const title = getSectionTitle?.(item)
@@ -46,7 +54,7 @@ export function CardList({
 
   return (
     <FlashList
-      ref={ref}
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={getKey}

@@ -73,7 +73,7 @@ export function ContactsScreen() {
         />
       )}
       <PagedList
-        key={type}
+        scrollResetKey={`${type}:${search}`}
         query={query}
         items={contacts}
         onRefresh={() => Promise.all([query.refetch(), summary.refetch()])}

@@ -56,6 +56,7 @@ export function PriceListIndex({ search, onClearSearch }) {
     <>
       <PagedList
         query={catalog}
+        scrollResetKey={search}
         items={matches}
         getKey={(list) => list.scopeId}
         getSectionTitle={(list) => t(`priceLists.sections.${list.scope}`)}

@@ -61,6 +61,7 @@ function PriceList({ owner }) {
     <Screen header={header}>
       <PagedList
         query={catalog}
+        scrollResetKey={search}
         items={filterBySearch(prices, search)}
         getSectionTitle={({ status }) => t(`prices.statuses.${status}`)}
         renderRow={(price) => (

@@ -45,7 +45,7 @@ const schema = Joi.object({
 export function PriceSheet({ override, onClose }) {
   const { t } = useTranslation('catalog')
   const { showSuccess } = useFeedback()
-  const { formatDate, formatMoney, getToday } = useFormat()
+  const { formatMoney, getToday } = useFormat()
   const { getOwnerName } = usePriceOwners()
   const { productId = null, scope, scopeId, price = '', validFrom = getToday() } = override
   const [isNew, setIsNew] = useState(!override.id)
@@ -91,12 +91,7 @@ export function PriceSheet({ override, onClose }) {
           hint={product && t('prices.base', { price: formatMoney(product.basePrice) })}
           isFlexible
         />
-        <DateField
-          name="validFrom"
-          label={t('fields.validFrom')}
-          text={formatDate(values.validFrom)}
-          isFlexible
-        />
+        <DateField name="validFrom" label={t('fields.validFrom')} isFlexible />
       </Row>
       {product && <PriceMargin product={product} price={values.price} />}
       {!isNew && override.status === 'current' && (

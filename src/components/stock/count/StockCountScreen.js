@@ -86,7 +86,7 @@ function WarehouseCount({ warehouses, warehouseId, selectWarehouse }) {
     <Screen header={header} footer={hasProducts && footer}>
       {hasProducts && <ChipBar {...filters.chips} />}
       <PagedList
-        key={filters.chips.value}
+        scrollResetKey={`${filters.chips.value}:${filters.search}`}
         query={catalog}
         items={matches}
         renderRow={(product) => (
