@@ -39,7 +39,6 @@ export function addCompensationEntry(state, member, fields) {
     method: null,
     note: null,
     sourceDocumentId: null,
-    sourceDocumentNumber: null,
     attendanceRecordId: null,
     salaryEndDate: null,
     reversedEntryId: null,

@@ -60,4 +60,4 @@ def test_cancellation_adds_a_negative_entry(admin, agent, sale):
 def test_commission_entry_names_its_sale(agent, sale):
     (entry,) = agent.list_items("/compensation")
 
-    assert entry["sourceDocumentNumber"] == sale["number"]
+    assert entry["note"] == sale["number"]

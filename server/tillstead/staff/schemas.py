@@ -147,7 +147,6 @@ class CompensationResponse(ResponseModel):
     method: TenderMethod | None
     note: str | None
     source_document_id: UUID | None
-    source_document_number: str | None = None
     attendance_record_id: UUID | None
     salary_end_date: dt.date | None
     reversed_entry_id: UUID | None

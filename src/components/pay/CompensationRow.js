@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { ListRow } from '@/src/components/common'
 import { useFormat } from '@/src/context/SessionContext'
 import { i18n } from '@/src/locales/i18n'
-import { getBalanceChange, getEntryKind } from './payLabels'
+import { getBalanceChange, getDocumentNumber, getEntryKind } from './payLabels'
 
 const APPEARANCES_BY_KIND = {
   wages: { icon: 'time-outline', tone: 'primary' },
@@ -23,7 +23,7 @@ export function CompensationRow({ entry, onPress }) {
   const { t } = useTranslation('people')
   const { formatDay, formatMoney } = useFormat()
   const change = getBalanceChange(entry)
-  const source = entry.method ? t(`codes:${entry.method}`) : entry.sourceDocumentNumber
+  const source = entry.method ? t(`codes:${entry.method}`) : getDocumentNumber(entry)
   const details = [formatDay(entry.date), source]
 
   return (

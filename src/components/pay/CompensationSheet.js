@@ -7,12 +7,14 @@ import { useFeedback } from '@/src/context/FeedbackContext'
 import { useFormat, useSession } from '@/src/context/SessionContext'
 import { findById } from '@/src/utils/records'
 import { getEntryTitle } from './CompensationRow'
+import { getDocumentNumber } from './payLabels'
 
 export function CompensationSheet({ entry, member, onClose }) {
   const { t } = useTranslation('people')
   const { can, member: viewer, posUnits } = useSession()
   const { formatDay, formatMoney } = useFormat()
   const pos = findById(posUnits, entry.posId)
+  const documentNumber = getDocumentNumber(entry)
   const isReversible = Boolean(entry.createdBy) && !entry.reversedEntryId && !entry.isReversed
   // A negative commission may come from a return, which an agent cannot open.
   const canOpenDocument = can(entry.amount.startsWith('-') ? 'manage' : 'sell')
@@ -32,14 +34,14 @@ export function CompensationSheet({ entry, member, onClose }) {
         <DetailRow label={t('columns:date')} value={formatDay(entry.date)} />
         {pos && <DetailRow label={t('common:store')} value={pos.name} />}
         {entry.method && <DetailRow label={t('pay.method')} value={t(`codes:${entry.method}`)} />}
-        {entry.note && <DetailRow label={t('pay.note')} value={entry.note} />}
+        {entry.note && !documentNumber && <DetailRow label={t('pay.note')} value={entry.note} />}
         <DetailRow label={t('columns:amount')} value={formatMoney(entry.amount)} isTotal />
       </Card>
-      {entry.sourceDocumentId && canOpenDocument && (
+      {documentNumber && canOpenDocument && (
         <ListCard>
           <ListRow
             icon="receipt-outline"
-            title={t('entry.openDocument', { number: entry.sourceDocumentNumber })}
+            title={t('entry.openDocument', { number: documentNumber })}
             onPress={openDocument}
           />
         </ListCard>

@@ -31,3 +31,8 @@ export function getEntryKind({ type, attendanceRecordId, salaryEndDate }) {
 export function getBalanceChange({ type, amount }) {
   return PAYOUT_TYPES.includes(type) ? Big(amount).neg() : Big(amount)
 }
+
+/** The note of a document's commission is that document's number. */
+export function getDocumentNumber({ sourceDocumentId, note }) {
+  return sourceDocumentId && note
+}

@@ -9,7 +9,6 @@ from sqlalchemy.orm import Session
 from tillstead.auth.dependencies import AnyPrincipal, ManagerPrincipal
 from tillstead.core.database import RequestSession, build_id_filter
 from tillstead.core.pagination import Page, fetch_page
-from tillstead.documents.models import Document
 from tillstead.staff import compensation, manual_entries
 from tillstead.staff.access import build_list_filters, get_staff_record
 from tillstead.staff.models import CompensationEntry
@@ -24,25 +23,15 @@ from tillstead.staff.schemas import (
 router = APIRouter(prefix="/compensation", tags=["staff"])
 
 
-def load_document_numbers(
-    session: Session, entries: Sequence[CompensationEntry]
-) -> dict[UUID | None, str | None]:
-    document_ids = [entry.source_document_id for entry in entries if entry.source_document_id]
-    query = select(Document.id, Document.number).where(build_id_filter(Document.id, document_ids))
-    return {row.id: row.number for row in session.execute(query)}
-
-
 def serialize_entries(
     session: Session, entries: Sequence[CompensationEntry]
 ) -> list[CompensationResponse]:
     column = CompensationEntry.reversed_entry_id
     is_reversal = build_id_filter(column, [entry.id for entry in entries])
     reversed_ids = set(session.scalars(select(column).where(is_reversal)))
-    numbers_by_document_id = load_document_numbers(session, entries)
     responses = [CompensationResponse.model_validate(entry) for entry in entries]
     for response in responses:
         response.is_reversed = response.id in reversed_ids
-        response.source_document_number = numbers_by_document_id.get(response.source_document_id)
     return responses
 
 
