@@ -95,6 +95,16 @@ describe('a posted sale', () => {
     expect(screen.getByText('The items go back into Shop floor.')).toBeOnTheScreen()
   })
 
+  test('asks for its return to be cancelled first', async () => {
+    const saleReturn = { id: crypto.randomUUID(), type: 'sale_return', status: 'posted' }
+    const returns = [{ ...saleReturn, number: 'OT-R-1', date: '2027-03-15', total: '10.00' }]
+    await renderDocument((api) => addPostedDocument(api, { ...CREDIT_SALE, returns }))
+
+    await openCancelSheet()
+
+    expect(screen.getByText('Cancel its return OT-R-1 first.')).toBeOnTheScreen()
+  })
+
   test('shows the note of its cancellation', async () => {
     await renderDocument(addSale)
     await openCancelSheet()

@@ -1,6 +1,7 @@
 import { Big } from 'big.js'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
+import { useFeedback } from '@/src/context/FeedbackContext'
 import { useSession } from '@/src/context/SessionContext'
 import { goBack } from '@/src/utils/navigation'
 import { findById } from '@/src/utils/records'
@@ -16,7 +17,8 @@ function defineLink(title, icon, route) {
 export function useDocumentActions(document, { onPost, onCancel }) {
   const { t } = useTranslation('documents')
   const { can, posUnits } = useSession()
-  const { id, type, status, posId, lines } = document
+  const { showError } = useFeedback()
+  const { id, type, status, posId, lines, returns } = document
   const deleteDraft = useDraftDeletion()
   // The POS that received a transfer may only read it.
   if (!findById(posUnits, posId)) return []
@@ -41,11 +43,12 @@ export function useDocumentActions(document, { onPost, onCancel }) {
   const isReturnable =
     isPosted && returnType && lines.some((line) => Big(line.quantity).gt(line.returnedQuantity))
   const returnRoute = buildEditorRoute({ type: returnType, originalId: id })
+  const showReturnError = () => showError({ code: 'document_has_returns', details: returns[0] })
   const cancelAction = {
     title: t('cancellation.action', { type: t(`codes:${type}`).toLowerCase() }),
     icon: 'close-circle-outline',
     tone: 'danger',
-    onPress: onCancel,
+    onPress: returns.length > 0 ? showReturnError : onCancel,
   }
   return [
     isReturnable &&
