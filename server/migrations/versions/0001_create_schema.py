@@ -9,6 +9,7 @@ down_revision = None
 
 
 def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "businesses",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -664,6 +665,14 @@ def upgrade() -> None:
         ["business_id", sa.literal_column("lower(name)"), "id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_contacts_search_text"),
+        "contacts",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
     op.create_table(
         "document_counters",
         sa.Column("pos_id", sa.Uuid(), nullable=False),
@@ -814,6 +823,14 @@ def upgrade() -> None:
         "products",
         ["business_id", sa.literal_column("lower(name)"), "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_products_search_text"),
+        "products",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_index("uq_products_barcode", "products", ["business_id", "barcode"], unique=True)
     op.create_index(
@@ -1482,6 +1499,14 @@ def upgrade() -> None:
         "journal_entries",
         ["business_id", "source", "date", "sequence"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_journal_entries_memo"),
+        "journal_entries",
+        ["memo"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"memo": "gin_trgm_ops"},
     )
     op.create_index(
         op.f("ix_journal_entries_pos_id_date_sequence"),

@@ -4,9 +4,10 @@ from sqlalchemy.orm import Session, selectinload
 from tillstead.accounting.models import Account, JournalEntry, JournalLine
 from tillstead.accounting.schemas import JournalEntryResponse, JournalQuery
 from tillstead.accounting.scope import build_book_filter
-from tillstead.core.pagination import Page, build_search_filter, fetch_page
+from tillstead.core.pagination import Page, fetch_page
 from tillstead.core.principal import Principal
 from tillstead.core.records import get_record
+from tillstead.core.search import build_search_filter
 
 
 def build_journal_filters(

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from tillstead.audit.models import NOT_AUDITED
 from tillstead.core.models import BusinessRow, MoneyColumn, Record, SequenceKey
 from tillstead.core.money import sum_amounts
+from tillstead.core.search import define_trigram_index
 from tillstead.core.totals import PeriodTotal, define_total_key
 from tillstead.members.models import Member
 from tillstead.pos.models import Pos
@@ -115,6 +116,7 @@ class JournalEntry(Record):
         Index(None, "business_id", "date", "sequence"),
         Index(None, "business_id", "source", "date", "sequence"),
         Index(None, "pos_id", "date", "sequence"),
+        define_trigram_index("memo"),
     )
 
     sequence: Mapped[int] = mapped_column(BigInteger, Identity(), info=NOT_AUDITED)

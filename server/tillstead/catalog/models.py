@@ -6,8 +6,8 @@ from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, column, fu
 from sqlalchemy.orm import Mapped, MappedColumn, mapped_column, relationship
 
 from tillstead.audit.models import NOT_AUDITED
-from tillstead.core.accents import define_search_text
 from tillstead.core.models import MoneyColumn, PercentColumn, QuantityColumn, Record
+from tillstead.core.search import define_search_text, define_trigram_index
 
 
 class ProductKind(StrEnum):
@@ -37,6 +37,7 @@ class Product(Record):
     __tablename__ = "products"
     __table_args__ = (
         Index("ix_products_name", "business_id", func.lower(column("name")), "id"),
+        define_trigram_index("search_text"),
         Index("uq_products_sku", "business_id", func.lower(column("sku")), unique=True),
         Index("uq_products_barcode", "business_id", "barcode", unique=True),
     )

@@ -5,8 +5,8 @@ from sqlalchemy import ForeignKey, Index, column, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from tillstead.audit.models import NOT_AUDITED
-from tillstead.core.accents import define_search_text
 from tillstead.core.models import Record
+from tillstead.core.search import define_search_text, define_trigram_index
 
 
 class ContactType(StrEnum):
@@ -16,7 +16,10 @@ class ContactType(StrEnum):
 
 class Contact(Record):
     __tablename__ = "contacts"
-    __table_args__ = (Index("ix_contacts_name", "business_id", func.lower(column("name")), "id"),)
+    __table_args__ = (
+        Index("ix_contacts_name", "business_id", func.lower(column("name")), "id"),
+        define_trigram_index("search_text"),
+    )
 
     type: Mapped[ContactType]
     name: Mapped[str]

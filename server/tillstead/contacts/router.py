@@ -13,13 +13,13 @@ from tillstead.catalog.price_overrides import list_override_ids, publish_price_l
 from tillstead.contacts import editing, visibility
 from tillstead.contacts.models import Contact
 from tillstead.contacts.schemas import ContactCreate, ContactQuery, ContactResponse, ContactUpdate
-from tillstead.core.accents import build_search_text_filter
 from tillstead.core.database import RequestSession
 from tillstead.core.money import sum_amounts
 from tillstead.core.pagination import Page, fetch_page
 from tillstead.core.principal import Principal
 from tillstead.core.schemas import DeletionResponse
 from tillstead.core.scope import build_scope_filter
+from tillstead.core.search import build_search_text_filter
 from tillstead.documents.usage import is_contact_in_use
 from tillstead.members.visibility import get_member
 

@@ -5,14 +5,10 @@ from typing import Annotated, Any, Generic, TypeVar
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import (
-    ColumnElement,
     Label,
     Row,
     Select,
     SQLColumnExpression,
-    and_,
-    or_,
-    true,
     tuple_,
 )
 from sqlalchemy.orm import Session
@@ -84,12 +80,3 @@ def fetch_page(
     if len(rows) <= page.limit:
         return rows, None
     return rows[: page.limit], encode_cursor(rows[page.limit - 1][-len(labels) :])
-
-
-def build_search_filter(search: str, *columns: SQLColumnExpression[Any]) -> ColumnElement[bool]:
-    """Match rows in which every word of `search` occurs, as literal text, in one of `columns`."""
-    word_filters = [
-        or_(*(column.icontains(word, autoescape=True) for column in columns))
-        for word in search.split()
-    ]
-    return and_(true(), *word_filters)

@@ -9,12 +9,12 @@ from sqlalchemy.orm import Session, contains_eager, selectinload
 from tillstead.catalog.models import Product
 from tillstead.contacts.models import Contact
 from tillstead.contacts.visibility import get_contact
-from tillstead.core.accents import build_search_text_filter, strip_accents
 from tillstead.core.database import build_id_filter
-from tillstead.core.pagination import Page, build_search_filter, fetch_page
+from tillstead.core.pagination import Page, fetch_page
 from tillstead.core.principal import Principal
 from tillstead.core.records import get_record
 from tillstead.core.scope import build_scope_filter
+from tillstead.core.search import build_search_filter, build_search_text_filter, strip_accents
 from tillstead.documents.access import build_document_filter
 from tillstead.documents.models import Document, DocumentLine
 from tillstead.documents.schemas import DocumentQuery, DocumentSummary, LineSummary

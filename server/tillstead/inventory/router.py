@@ -6,12 +6,12 @@ from sqlalchemy.orm import Session
 
 from tillstead.auth.dependencies import ManagerPrincipal, SellerPrincipal
 from tillstead.catalog.models import Product
-from tillstead.core.accents import build_search_text_filter
 from tillstead.core.database import RequestSession
 from tillstead.core.pagination import AnySelect, Page, fetch_page
 from tillstead.core.principal import Principal
 from tillstead.core.records import get_record
 from tillstead.core.scope import build_scope_filter
+from tillstead.core.search import build_search_text_filter
 from tillstead.documents import stock_counts
 from tillstead.documents.models import Document
 from tillstead.inventory.levels import IS_LOW_STOCK, RECEIPT_UNIT_COST, list_changed_quantities

@@ -9,12 +9,12 @@ from sqlalchemy.orm import Session
 from tillstead.auth.account import revoke_credentials
 from tillstead.auth.dependencies import AdminPrincipal, AnyPrincipal, ManagerPrincipal
 from tillstead.catalog.price_overrides import publish_price_list_change
-from tillstead.core.accents import strip_accents
 from tillstead.core.database import RequestSession
 from tillstead.core.money import ZERO
-from tillstead.core.pagination import Page, build_search_filter, fetch_page
+from tillstead.core.pagination import Page, fetch_page
 from tillstead.core.principal import Principal
 from tillstead.core.scope import require_pos_in_scope
+from tillstead.core.search import build_search_filter, strip_accents
 from tillstead.members import administration, visibility
 from tillstead.members.models import Member
 from tillstead.members.schemas import MemberQuery, MemberResponse, MemberUpdate

@@ -14,12 +14,12 @@ from tillstead.catalog.schemas import (
     PriceOverrideResponse,
     PriceOverrideUpdate,
 )
-from tillstead.core.accents import build_search_text_filter
 from tillstead.core.database import RequestSession
 from tillstead.core.errors import MissingFieldError
 from tillstead.core.pagination import Page, fetch_page
 from tillstead.core.records import get_record
 from tillstead.core.scope import build_scope_filter
+from tillstead.core.search import build_search_text_filter
 
 router = APIRouter(prefix="/price-overrides", tags=["catalog"])
 

@@ -9,13 +9,13 @@ from tillstead.business.locking import lock_business
 from tillstead.catalog import products
 from tillstead.catalog.models import Product, ProductKind
 from tillstead.catalog.schemas import ProductCreate, ProductQuery, ProductResponse, ProductUpdate
-from tillstead.core.accents import build_search_text_filter
 from tillstead.core.database import RequestSession
 from tillstead.core.errors import ConflictError
 from tillstead.core.pagination import Page, fetch_page
 from tillstead.core.records import get_record
 from tillstead.core.schemas import DeletionResponse
 from tillstead.core.scope import build_scope_filter
+from tillstead.core.search import build_search_text_filter
 from tillstead.documents.adjustments import create_stocked_product
 from tillstead.documents.usage import is_product_in_use
 from tillstead.inventory.levels import has_stock_history

@@ -1,18 +1,30 @@
 import re
+from typing import Any
 from unicodedata import normalize
 
 from sqlalchemy import (
     ColumnElement,
     Computed,
+    Index,
     SQLColumnExpression,
     Text,
     and_,
     func,
     literal_column,
+    or_,
     true,
 )
 
 COMBINING_MARKS = r"[\u0300-\u036f]"
+
+
+def build_search_filter(search: str, *columns: SQLColumnExpression[Any]) -> ColumnElement[bool]:
+    """Match rows in which every word of `search` occurs, as literal text, in one of `columns`."""
+    word_filters = [
+        or_(*(column.icontains(word, autoescape=True) for column in columns))
+        for word in search.split()
+    ]
+    return and_(true(), *word_filters)
 
 
 def strip_accents(column: SQLColumnExpression[str]) -> ColumnElement[str]:
@@ -26,6 +38,13 @@ def define_search_text(*column_names: str) -> Computed:
     joined = " || ' ' || ".join(f"coalesce({name}, '')" for name in column_names)
     stripped = f"regexp_replace(normalize({joined}, NFD), '{COMBINING_MARKS}', '', 'g')"
     return Computed(f"lower({stripped})", persisted=True)
+
+
+def define_trigram_index(column_name: str) -> Index:
+    """Define an index for LIKE '%text%'. It needs the pg_trgm extension."""
+    return Index(
+        None, column_name, postgresql_using="gin", postgresql_ops={column_name: "gin_trgm_ops"}
+    )
 
 
 def build_search_text_filter(search: str, column: SQLColumnExpression[str]) -> ColumnElement[bool]:
