@@ -65,6 +65,15 @@ def test_return_on_credit_lowers_the_running_balance(admin, customer):
     assert list_statement_amounts(admin, customer) == [("-60.00", "0.00"), ("60.00", "60.00")]
 
 
+def test_purchase_return_lowers_the_running_balance_of_the_supplier(admin):
+    purchase = post_purchase(admin, create_product(admin), "10", "4.00")
+    post_return(admin, purchase)
+
+    amounts = list_statement_amounts(admin, {"id": purchase["contactId"]})
+
+    assert amounts == [("-4.00", "36.00"), ("40.00", "40.00")]
+
+
 def test_backdated_document_is_ordered_by_its_date(admin, customer):
     post_credit_sale(admin, customer, "10.00")
     post_credit_sale(admin, customer, "5.00", date="2027-03-01")
