@@ -38,7 +38,7 @@ test('goes from the chart to a day of its report and on to that day’s sales', 
   await app.openAs(admin)
 
   await app.getText(/ – /).click()
-  await app.getText('Today').click()
+  await app.pressButton(/^Today \d/)
   await app.pressButton(SALES_CHART)
   await app.pressButton('Sort by Net revenue')
   await app.pressButton(/:00, Net revenue \$10\.00/)

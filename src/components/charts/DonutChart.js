@@ -33,7 +33,12 @@ export function DonutChart({ items, caption, otherLabel }) {
   return (
     <Row gap="lg" style={styles.chart}>
       <View style={styles.donut}>
-        <Svg viewBox={`${-RADIUS} ${-RADIUS} ${SIZE} ${SIZE}`} style={StyleSheet.absoluteFill}>
+        <Svg
+          width={SIZE}
+          height={SIZE}
+          viewBox={`${-RADIUS} ${-RADIUS} ${SIZE} ${SIZE}`}
+          style={StyleSheet.absoluteFill}
+        >
           {visibleSlices.length === 0 && (
             <Circle
               r={RADIUS - THICKNESS / 2}

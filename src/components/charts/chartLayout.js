@@ -5,7 +5,7 @@ export const AXIS_LINE_HEIGHT = 14
 
 // The average width of a character of an axis label.
 const CHARACTER_WIDTH = 6.6
-const MIN_LABEL_GAP = 8
+const MIN_LABEL_GAP = 12
 const MIN_TICK_DISTANCE = 20
 const TICK_COUNT = 3
 const MIN_BAR_FRACTION = 0.015

@@ -150,6 +150,21 @@ test('holding the chart shows the value under the finger', async () => {
   expect(within(chart).getByText('$2,712.00')).toBeOnTheScreen()
 })
 
+test('the chart of one day starts at its first hour with a sale', async () => {
+  const rows = Array.from({ length: 24 }, (_, hour) => ({
+    date: '2027-03-15',
+    endDate: '2027-03-15',
+    hour: `${String(hour).padStart(2, '0')}:00`,
+    grossRevenue: hour === 5 ? '10.00' : '0.00',
+    netRevenue: hour === 5 ? '10.00' : '0.00',
+    quantitySold: '0.000',
+  }))
+
+  await renderHomeWith({ chart: { interval: 'hour', rows, previousRows: [] } })
+
+  expect(screen.getAllByText(/^\d+:00$/)[0]).toHaveTextContent('5:00')
+})
+
 test.each([
   [SALES_CHART, '/reports/sales-overview'],
   ['New sale', '/sale'],

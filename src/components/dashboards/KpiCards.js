@@ -2,7 +2,6 @@ import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { Sparkline } from '@/src/components/charts/Sparkline'
-import { useShortFormat } from '@/src/components/charts/useShortFormat'
 import { Column, Icon, KpiCard, Row, Text, Touchable } from '@/src/components/common'
 import { useFormat } from '@/src/context/SessionContext'
 import { ChangeIndicator } from './ChangeIndicator'
@@ -43,14 +42,14 @@ export function TrendCard({ dashboard, kpiKey }) {
 
 function ComparedKpiCard({ kpi, trailing }) {
   const { t } = useTranslation('dashboards')
-  const { formatValue } = useFormat()
-  const formatShort = useShortFormat()
+  const { formatCompactMoney, formatValue } = useFormat()
   const change = calculateKpiChange(kpi)
 
   function formatComparison() {
     if (!change) return t('change.unknown')
     const hasSize = change.percent ?? change.points
-    return hasSize && t('change.from', { value: formatShort(kpi.previousValue, kpi.type) })
+    const formatPrevious = kpi.type === 'money' ? formatCompactMoney : formatValue
+    return hasSize && t('change.from', { value: formatPrevious(kpi.previousValue, kpi.type) })
   }
 
   return (

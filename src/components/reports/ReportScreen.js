@@ -24,7 +24,8 @@ import { useRowLabel } from './useRowLabel'
 /** The table of a dashboard, or the evidence of an insight. Its filters don't change Home's. */
 export function ReportScreen() {
   const { name, ...params } = useLocalSearchParams()
-  return name in ROW_KINDS_BY_REPORT ? <Report name={name} params={params} /> : <HomeRedirect />
+  if (!Object.hasOwn(ROW_KINDS_BY_REPORT, name)) return <HomeRedirect />
+  return <Report name={name} params={params} />
 }
 
 function Report({ name, params }) {

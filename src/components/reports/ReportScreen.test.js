@@ -73,3 +73,9 @@ test('an unknown report redirects to Home', async () => {
 
   expect(getPathname()).toBe('/')
 })
+
+test('a link with an invalid date opens on the range of Home', async () => {
+  await renderApp('/reports/top-customers?from=soon&to=2027-03-14')
+
+  expect(await screen.findByText('14 Feb – 15 Mar')).toBeOnTheScreen()
+})

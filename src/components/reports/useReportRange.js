@@ -1,3 +1,4 @@
+import { isValid, parseISO } from 'date-fns'
 import { useState } from 'react'
 import { useDashboardRange } from '@/src/components/dashboards/useDashboardRange'
 import { useFormat, useSession } from '@/src/context/SessionContext'
@@ -8,7 +9,8 @@ export function useReportRange({ from, to }) {
   const { fiscalStartMonth } = useSession().business
   const today = useFormat().getToday()
   const homeRange = useDashboardRange()
-  const isHomeRange = !from || !to || (from === homeRange.from && to === homeRange.to)
+  const hasDates = [from, to].every((date) => date && isValid(parseISO(date)))
+  const isHomeRange = !hasDates || (from === homeRange.from && to === homeRange.to)
   const [selection, selectRange] = useState(
     isHomeRange ? homeRange : { preset: 'custom', from, to },
   )
