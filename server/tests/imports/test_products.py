@@ -120,7 +120,13 @@ def test_stocked_product_cannot_become_a_service(admin):
 
 
 def test_spellings_of_a_category_become_the_most_frequent_one(admin):
-    import_column(admin, "Category", "BAKERY", "Bakery", "bakery.", "Bakery")
+    import_column(admin, "Category", "Diy", "DIY", "diy.", "DIY")
+
+    assert set(list_stored(admin, "category")) == {"DIY"}
+
+
+def test_equally_frequent_spellings_of_a_category_become_the_capitalized_one(admin):
+    import_column(admin, "Category", "BAKERY", "Bakery.", "Bakery")
 
     assert set(list_stored(admin, "category")) == {"Bakery"}
 

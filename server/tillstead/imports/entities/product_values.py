@@ -61,9 +61,15 @@ def index_spellings(*sources: Iterable[str | None]) -> dict[str, str]:
     """Map each normalized label to its most frequent spelling in the first source that has it."""
     spellings: dict[str, str] = {}
     for labels in sources:
-        for label, _ in Counter(filter(None, labels)).most_common():
+        counts = Counter(filter(None, labels))
+        for label in sorted(counts, key=lambda label: (-counts[label], not is_capitalized(label))):
             spellings.setdefault(normalize_label(label), label)
     return spellings
+
+
+def is_capitalized(label: str) -> bool:
+    """Match "Bakery", but neither "BAKERY" nor "Bakery."."""
+    return label == normalize_label(label).capitalize()
 
 
 def check_quantity_unit(row: ImportRow, field_key: str, product_unit: str | None) -> None:
