@@ -21,7 +21,7 @@ async function openReview(arrange) {
 }
 
 async function enableSwitch(name) {
-  fireEvent(screen.getByRole('switch', { name }), 'valueChange', true)
+  fireEvent(screen.getByLabelText(name), 'valueChange', true)
   await advanceTime(50)
 }
 

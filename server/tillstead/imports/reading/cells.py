@@ -8,8 +8,8 @@ from openpyxl.utils.escape import unescape
 
 from tillstead.imports.reading.text import clean_text, format_number
 
-# Far above the limit of any field, so that a truncated text is still refused as too long.
-MAX_TEXT_LENGTH = 2000
+# Above the limit of any field, so that a truncated text is still refused as too long.
+MAX_TEXT_LENGTH = 600
 ERROR_VALUE = re.compile(r"#(N/A|NAME\?|(DIV/0|NULL|NUM|REF|VALUE|SPILL|CALC|ERROR)!)")
 # Quoted text, escaped and padding characters, colours and locales.
 FORMAT_LITERALS = re.compile(r'"[^"]*"|[\\_*].|\[[^]]*]')

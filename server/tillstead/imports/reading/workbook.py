@@ -6,7 +6,7 @@ from collections import defaultdict
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
-from functools import cached_property, lru_cache
+from functools import cache, cached_property, lru_cache
 from itertools import islice
 from typing import Any, NamedTuple
 
@@ -21,6 +21,7 @@ from tillstead.imports.reading.cells import UNCALCULATED_FORMULA, Cell, convert_
 MAX_ROW_NUMBER = 1_048_576
 MAX_COLUMN_COUNT = 256
 LEADING_ROW_COUNT = 30
+CELL_CACHE_SIZE = 1024
 # openpyxl's streaming reader reports neither merged ranges nor formulas without a stored value.
 MERGED_RANGE = re.compile(rb'mergeCell ref="(\w+:\w+)"')
 FORMULA_WITHOUT_VALUE = re.compile(
@@ -81,7 +82,7 @@ class Sheet:
                 yield row
 
     def iterate_stored_rows(self) -> Iterator[SheetRow]:
-        convert_cached_cell = lru_cache(maxsize=None, typed=True)(convert_cell)
+        convert_cached_cell = lru_cache(CELL_CACHE_SIZE, typed=True)(convert_cell)
         # The dimensions that a sheet declares are often wrong.
         self.worksheet.reset_dimensions()
         for number, stored_cells in enumerate(self.worksheet.iter_rows(max_row=MAX_ROW_NUMBER), 1):
@@ -111,7 +112,7 @@ def load_visible_sheets(content: bytes, file_name: str) -> dict[str, Sheet]:
         archive = expand_archive(content, file_name)
         reader = ExcelReader(archive, read_only=True, data_only=True, keep_links=False)
         reader.read()
-        read_part = lru_cache(maxsize=None)(reader.archive.read)
+        read_part = cache(reader.archive.read)
         paths = {sheet.name: relation.target for sheet, relation in reader.parser.find_sheets()}
         sheets = [
             Sheet(worksheet.title, worksheet, read_part(paths[worksheet.title]), reader.wb.epoch)
