@@ -180,3 +180,10 @@ def test_empty_period_has_no_setup_after_the_first_sale(admin, service):
     dashboard = get_dashboard(admin, "sales-overview", TODAY)
 
     assert (dashboard["isEmpty"], dashboard["setup"]) == (True, None)
+
+
+def test_dashboard_is_not_empty_when_a_debt_and_a_credit_cancel_out(admin, service):
+    post_sale(admin, service)
+    post_customer_payment(admin, create_customer(admin, "Corner Deli"), "10.00")
+
+    assert get_dashboard(admin, "receivables-payables", TODAY)["isEmpty"] is False

@@ -15,7 +15,9 @@ def build_dashboard(context: ReportContext, name: DashboardName) -> DashboardRes
         Kpi(key=key, type=VALUE_TYPES[key], value=values[key], previous_value=previous_values[key])
         for key in dashboard.kpi_keys
     ]
-    is_empty = not any(figures.totals[key] for key in dashboard.kpi_keys)
+    # Totals alone would miss amounts that cancel out, such as a debt and an equal credit.
+    rows = (figures.totals, *figures.chart_rows, *figures.ranking)
+    is_empty = not any(row.get(key) for row in rows for key in dashboard.kpi_keys)
     return DashboardResponse(
         name=name,
         start_date=context.start_date,

@@ -81,7 +81,7 @@ class DashboardResponse(ResponseModel):
     chart: Chart
     ranking: list[dict[str, Cell]] = Field(description="The largest parts of the main figure.")
     insights: list[Insight]
-    is_empty: bool = Field(description="True when every KPI is zero or null.")
+    is_empty: bool = Field(description="True when every KPI and each of its parts is zero.")
     setup: Setup | None = Field(description="Set on an empty dashboard until the first sale.")
 
 

@@ -88,7 +88,7 @@ function DashboardBody({ dashboard, range, filters }) {
       )}
       <KpiCardRow dashboard={dashboard} posId={filters.posId} />
       <InsightList insights={dashboard.insights} filters={filters} />
-      {trendKey && <TrendCard dashboard={dashboard} kpiKey={trendKey} />}
+      {trendKey && !dashboard.isEmpty && <TrendCard dashboard={dashboard} kpiKey={trendKey} />}
       <RankingCard dashboard={dashboard} />
     </>
   )
