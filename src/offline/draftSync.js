@@ -2,11 +2,12 @@ const SYNC_STATES_KEY = 'draftSyncStates'
 const MAX_SYNC_STATE_COUNT = 100
 
 /**
- * Returns what this phone knows about a draft on the server:
+ * Returns what this phone knows about a draft:
  *
  * - `version`: the last one that it saved, so that its own earlier save is not a conflict.
  * - `unconfirmedSave`: a save that was sent and got no reply.
  * - `isPostUnconfirmed`: the same for a post.
+ * - `paymentMethod`: the method chosen for a sale. Pay later has no tender to record it.
  */
 export function readSyncState(storage, id) {
   return storage.read(SYNC_STATES_KEY)?.[id] ?? {}

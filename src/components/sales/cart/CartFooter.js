@@ -2,9 +2,8 @@ import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { useQueueDraft } from '@/src/api/drafts'
 import { Button, FieldError, Row } from '@/src/components/common'
-import { useFeedback } from '@/src/context/FeedbackContext'
+import { useServices } from '@/src/context/ServicesContext'
 import { useFormat } from '@/src/context/SessionContext'
-import { useIsOnline } from '@/src/hooks/useIsOnline'
 import { getErrorMessage } from '@/src/utils/errorMessages'
 import { ReceiptSection } from '../receipt/ReceiptCard'
 import { listTotalRows } from '../receipt/receiptRows'
@@ -16,8 +15,7 @@ import { useReturnToSell } from '../useSaleNavigation'
 export function CartFooter({ sale, error }) {
   const { t } = useTranslation('sales')
   const format = useFormat()
-  const isOnline = useIsOnline()
-  const { showSuccess } = useFeedback()
+  const { haptics } = useServices()
   const { clearCart } = useCartActions()
   const queueDraft = useQueueDraft()
   const returnToSell = useReturnToSell()
@@ -27,8 +25,8 @@ export function CartFooter({ sale, error }) {
   function saveDraft() {
     queueDraft(convertSaleToDraft(sale))
     returnToSell()
-    clearCart()
-    showSuccess(t(isOnline ? 'drafts.saved' : 'drafts.savedOffline'))
+    clearCart(sale.cart.id)
+    haptics.signalSuccess()
   }
 
   return (

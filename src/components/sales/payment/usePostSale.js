@@ -6,6 +6,8 @@ import { usePostDraft } from '@/src/api/drafts'
 import { invalidateEntities } from '@/src/api/queries'
 import { cacheShortages } from '@/src/api/stock'
 import { useServices } from '@/src/context/ServicesContext'
+import { useMemberStorage } from '@/src/hooks/useStoredState'
+import { updateSyncState } from '@/src/offline/draftSync'
 import { convertSaleToDraft } from '../state/cartDrafts'
 import { useCartActions } from '../state/useCart'
 import { useCompleteSale, useReturnToSell } from '../useSaleNavigation'
@@ -26,6 +28,7 @@ function useBlockBackNavigation(isBlocked) {
  */
 export function usePostSale() {
   const queryClient = useQueryClient()
+  const storage = useMemberStorage()
   const { haptics } = useServices()
   const { recordPostState } = useCartActions()
   const postDraft = usePostDraft()
@@ -64,6 +67,7 @@ export function usePostSale() {
   function postSale(sale, tenders, paymentMethod) {
     const { posId, warehouseId } = sale.cart
     setSubmittedSale(sale)
+    updateSyncState(storage, sale.cart.id, { paymentMethod })
     recordPostState({
       posId,
       warehouseId,

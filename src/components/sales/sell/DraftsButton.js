@@ -15,11 +15,14 @@ import { useDraftDeletion } from '@/src/components/documents/useDraftDeletion'
 import { useFormat } from '@/src/context/SessionContext'
 import { useDisclosure } from '@/src/hooks/useDisclosure'
 
+export function useDraftSales(posId) {
+  return useDocumentSummaries({ type: 'sale', status: 'draft', posId }, { isPersisted: true })
+}
+
 /** Counts the draft sales of a POS, and opens their list. */
 export function DraftsButton({ posId }) {
   const { t } = useTranslation('sales')
-  const filters = { type: 'sale', status: 'draft', posId }
-  const { query, documents: drafts } = useDocumentSummaries(filters, { isPersisted: true })
+  const { query, documents: drafts } = useDraftSales(posId)
   const sheet = useDisclosure()
 
   function resumeDraft(draftId) {

@@ -7,6 +7,8 @@ import { Button, QueryFallback } from '@/src/components/common'
 import { useFeedback } from '@/src/context/FeedbackContext'
 import { useOutbox } from '@/src/context/OutboxContext'
 import { useServices } from '@/src/context/ServicesContext'
+import { useMemberStorage } from '@/src/hooks/useStoredState'
+import { readSyncState } from '@/src/offline/draftSync'
 import { EMPTY_CART } from '../state/cart'
 import {
   convertSaleToDraft,
@@ -36,6 +38,7 @@ export function SaleLoader({ draftId, duplicateId, contactId }) {
   const { t } = useTranslation('sales')
   const navigation = useNavigation()
   const outbox = useOutbox()
+  const storage = useMemberStorage()
   const { generateId } = useServices()
   const { showSuccess } = useFeedback()
   const queueDraft = useQueueDraft()
@@ -67,7 +70,8 @@ export function SaleLoader({ draftId, duplicateId, contactId }) {
       queueDraft(convertSaleToDraft({ cart, total }))
       showSuccess(t('drafts.previousSaved'))
     }
-    replaceCart(loadedCart)
+    const { paymentMethod = loadedCart.paymentMethod } = readSyncState(storage, loadedCart.id)
+    replaceCart({ ...loadedCart, paymentMethod })
     if (!contactId) router.push('/sale/cart')
   })
   // After a deep link the navigator mounts with this screen, and ignores `setParams` until it has.

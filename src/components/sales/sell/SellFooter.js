@@ -2,33 +2,17 @@ import { router } from 'expo-router'
 import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Keyboard } from 'react-native'
-import { useDocument } from '@/src/api/documents'
-import { Banner, Button, Row } from '@/src/components/common'
+import { Button, Row } from '@/src/components/common'
 import { useFormat } from '@/src/context/SessionContext'
 import { countItems } from '../state/cart'
 import { isChargeable } from '../state/cartErrors'
 import { useSale } from '../state/useSale'
-import { openReceipt } from '../useSaleNavigation'
+import { ConfirmationBar } from './ConfirmationBar'
 import { DraftsButton } from './DraftsButton'
 
 function openStep(route) {
   Keyboard.dismiss()
   router.navigate(route)
-}
-
-/** Reads only the query cache, so it does not outlast a restart. */
-function PostedBar({ id }) {
-  const { t } = useTranslation('sales')
-  const { formatMoney } = useFormat()
-  const sale = useDocument(id, { enabled: false }).data
-  if (sale?.status !== 'posted') return null
-  return (
-    <Banner
-      tone="success"
-      title={t('sell.posted', { total: formatMoney(sale.total) })}
-      action={{ label: t('sell.receipt'), onPress: () => openReceipt(id) }}
-    />
-  )
 }
 
 export const SellFooter = memo(function SellFooter() {
@@ -40,7 +24,7 @@ export const SellFooter = memo(function SellFooter() {
   const total = formatMoney(sale.total)
   return (
     <>
-      {cart.postedId && <PostedBar id={cart.postedId} />}
+      {cart.previousId && <ConfirmationBar id={cart.previousId} posId={cart.posId} />}
       <Row gap="sm" align="stretch">
         {cart.id ? (
           <Button

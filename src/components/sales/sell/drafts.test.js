@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native'
 import { buildFakeDocument } from '@/dev/fake-api/routes/documents'
 import { pressButton, renderApp } from '@/dev/testing/renderApp'
 import {
+  chooseCustomer,
   findNamed,
   getButton,
   listCreatedDocuments,
@@ -83,4 +84,22 @@ test('a draft that was deleted offline leaves the server after reconnecting', as
   await setIsOnline(services, true)
 
   expect(api.state.documents).toEqual([])
+})
+
+test('a pay-later sale that was made offline resumes as pay later', async () => {
+  const { services } = await renderCart({ arrange: arrangeSale({ status: 'posted' }) })
+  await chooseCustomer('Café Lumen')
+  await setIsOnline(services, false)
+  await pressButton(/^Charge/)
+  await pressButton('Pay later', 'tab')
+  await pressButton('Post sale')
+  await pressButton('New sale')
+  await setIsOnline(services, true)
+
+  await pressButton('1 draft')
+  await pressButton(/^Café Lumen/)
+  await screen.findByText('Save draft')
+  await pressButton(/^Charge/)
+
+  expect(screen.getByRole('tab', { name: 'Pay later' })).toBeSelected()
 })

@@ -27,8 +27,8 @@ export const EMPTY_CART = {
   isPostUnconfirmed: false,
   /** The server's last refusal, `{ code, details }`, until the next change. */
   refusal: null,
-  /** The id of the sale that emptied the cart. */
-  postedId: null,
+  /** The id of the sale that was just posted or saved. */
+  previousId: null,
 }
 
 const OPTIONAL_FIELDS = ['contactId', 'agentId', 'date', 'note', 'fixedDiscount']

@@ -43,7 +43,7 @@ export function useCartActions() {
       changeCart,
       changeLine,
       recordPostState: (fields) => replaceCart({ ...readCart(), refusal: null, ...fields }),
-      clearCart: (postedId = null) => replaceCart({ ...EMPTY_CART, postedId }),
+      clearCart: (previousId = null) => replaceCart({ ...EMPTY_CART, previousId }),
     }
   }, [generateId, posId, storage])
 }
