@@ -146,3 +146,11 @@ def test_list_applies_the_filter(admin, manager, query, expected_names):
     send_change(admin, manager, active=False)
 
     assert list_names(admin, **query) == expected_names
+
+
+def test_new_terms_of_an_hourly_member_cannot_start_after_today(admin):
+    employee = create_member(admin, "employee", payType="hourly", payRate="12.00")
+
+    response = send_change(admin, employee, payRate="14.00", payStartDate="2027-03-16")
+
+    assert get_error(response) == (422, "future_date", "payStartDate")

@@ -1,3 +1,4 @@
+from datetime import date
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, select
@@ -72,16 +73,27 @@ def update_member(
     if body.active and member.email is None:
         message = f"member_id={member.id} has deleted the account and cannot be reactivated"
         raise ConflictError("account_deleted", message, field="active")
+    today = get_today(principal.time_zone)
+    is_paid_hourly = member.pay_type is PayType.HOURLY and (member.pay_start_date or today) <= today
     with audit_changes(session, principal, member):
         if body.role and body.role is not member.role:
             member.can_override_price = body.role in DEFAULT_PRICE_OVERRIDE_ROLES
         assign_fields(member, body)
         member.pos_ids = resolve_pos_ids(session, principal, member.role, member.pos_ids)
         if member.pay_type is not PayType.NONE and member.pay_start_date is None:
-            member.pay_start_date = get_today(principal.time_zone)
+            member.pay_start_date = today
+    if is_paid_hourly and body.pay_start_date:
+        require_uninterrupted_wages(member, body.pay_start_date, today)
     require_active_admin(session, principal.business_id)
     publish_member_change(session, member)
     return member
+
+
+def require_uninterrupted_wages(member: Member, start_date: date, today: date) -> None:
+    """New terms replace an hourly rate at once, so a later start would leave shifts unpaid."""
+    if member.pay_type is not PayType.NONE and start_date > today:
+        message = f"payStartDate {start_date} is after today {today} for an hourly member"
+        raise InvalidRequestError("future_date", message, field="payStartDate")
 
 
 def has_active_member(
