@@ -1,8 +1,8 @@
 // Times the Sell screen with a large catalog and a slowed CPU. `npm run dev` must be running.
 import { chromium } from '@playwright/test'
 import { getLaunchOptions, PHONE_CONTEXT } from './chromium.js'
-import { signInToDemo } from './demoApi.mjs'
-import { environment } from './environment.mjs'
+import { signInToDemo } from './demoApi.js'
+import { apiUrl, environment } from './environment.mjs'
 import { buildLoginEntries } from './services/storedLogin.js'
 
 const PRODUCT_COUNT = 10_000
@@ -54,7 +54,7 @@ async function reportLatency(page, label, actions) {
   }
 }
 
-const { login, getJson } = await signInToDemo('manager')
+const { login, getJson } = await signInToDemo('manager', apiUrl)
 const demoCatalog = await getJson('/catalog/changes?since=0')
 const products = repeatRecords(demoCatalog.products, PRODUCT_COUNT).map((product) => ({
   ...product,

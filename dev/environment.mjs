@@ -23,6 +23,8 @@ export const environment = {
   ...process.env,
 }
 
+export const apiUrl = `http://127.0.0.1:${environment.API_PORT}`
+
 const pythonFile = process.platform === 'win32' ? 'Scripts/python.exe' : 'bin/python'
 export const pythonPath = path.join(serverDirectory, '.venv', pythonFile)
 

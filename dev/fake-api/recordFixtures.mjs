@@ -7,10 +7,11 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { format, resolveConfig } from 'prettier'
-import { signInToDemo } from '../demoApi.mjs'
+import { signInToDemo } from '../demoApi.js'
+import { apiUrl } from '../environment.mjs'
 
 const fixtureDirectory = path.join(import.meta.dirname, 'fixtures')
-const { getJson, fillPlaceholders } = await signInToDemo()
+const { getJson, fillPlaceholders } = await signInToDemo('admin', apiUrl)
 
 async function recordFixture(file, request) {
   const reply = await getJson(await fillPlaceholders(request))

@@ -9,7 +9,7 @@ import path from 'node:path'
 import { API_URL } from '../../e2e/support/addresses'
 import { registerBusiness } from '../../e2e/support/api'
 import { expect, test } from '../../e2e/support/fixtures'
-import { signInToDemo } from '../demoApi.mjs'
+import { signInToDemo } from '../demoApi'
 
 const ANIMATION_DURATION_MS = 500
 const sceneDirectory = path.join(__dirname, 'scenes')

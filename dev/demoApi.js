@@ -1,9 +1,7 @@
-import { format, subDays } from 'date-fns'
-import { environment } from './environment.mjs'
+const { format, subDays } = require('date-fns')
 
 // The logins that seed/records.py creates.
 const DEMO_PASSWORD = 'harbor-demo'
-const DEVELOPMENT_API_URL = `http://127.0.0.1:${environment.API_PORT}`
 
 async function fetchJson(url, options) {
   const response = await fetch(url, options)
@@ -12,7 +10,7 @@ async function fetchJson(url, options) {
 }
 
 /** Signs in to the demo business of a running server. */
-export async function signInToDemo(role = 'admin', apiUrl = DEVELOPMENT_API_URL) {
+async function signInToDemo(role, apiUrl) {
   const login = await fetchJson(`${apiUrl}/auth/login`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
@@ -42,3 +40,5 @@ export async function signInToDemo(role = 'admin', apiUrl = DEVELOPMENT_API_URL)
 
   return { login, getJson, fillPlaceholders }
 }
+
+module.exports = { signInToDemo }

@@ -1,5 +1,5 @@
-import { chooseFile } from '../../e2e/support/files.js'
-import { writeWorkbook } from '../testing/workbooks.js'
+import { chooseFile } from '../../../e2e/support/files'
+import { writeWorkbook } from '../../testing/workbooks'
 
 const CUSTOMER_ROWS = [
   ['Trade customers'],
