@@ -20,8 +20,9 @@ def test_closing_a_record_earns_the_rounded_hours_times_the_rate(admin, employee
     assert list_dated_amounts(admin, employee) == [("2027-03-15", "19.29")]
 
 
-def test_record_before_the_pay_start_date_earns_nothing(admin, employee):
-    admin.patch(f"/members/{employee.member_id}", payStartDate="2027-03-16")
+def test_record_before_the_pay_start_date_earns_nothing(admin):
+    terms = {"payType": "hourly", "payRate": "15.00", "payStartDate": "2027-03-16"}
+    employee = create_member(admin, "employee", **terms)
 
     record_two_hours(employee)
 
