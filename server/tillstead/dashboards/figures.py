@@ -32,12 +32,15 @@ def load_ranked_figures(context: ReportContext, build_report: ReportBuilder) -> 
     return Figures(current.totals, previous_totals, current.rows)
 
 
-def load_ranking(context: ReportContext, report: Report) -> list[Values]:
-    # PostgreSQL skips the sums that the outer query does not select.
+def narrow_report(report: Report, *keys: str) -> Report:
+    """Keep only the labels, the sort key and `keys`, so that PostgreSQL skips the other sums."""
     source = report.query.subquery()
-    columns = [source.c[key] for key in (*LABEL_KEYS, report.sort_key) if key in source.c]
-    narrow_report = replace(report, query=select(*columns))
-    rows = load_report(context.session, narrow_report, limit=RANKING_ROW_COUNT).rows
+    columns = [source.c[key] for key in (*LABEL_KEYS, report.sort_key, *keys) if key in source.c]
+    return replace(report, query=select(*columns))
+
+
+def load_ranking(context: ReportContext, report: Report) -> list[Values]:
+    rows = load_report(context.session, narrow_report(report), limit=RANKING_ROW_COUNT).rows
     return [row for row in rows if row[report.sort_key]]
 
 

@@ -5,7 +5,7 @@ from itertools import islice
 from tillstead.dashboards import insight_rules as rules
 from tillstead.dashboards.columns import VALUE_TYPES
 from tillstead.dashboards.context import ReportContext
-from tillstead.dashboards.figures import ReportBuilder
+from tillstead.dashboards.figures import ReportBuilder, narrow_report
 from tillstead.dashboards.schemas import Insight, InsightName
 from tillstead.dashboards.tables import ReportResult, load_report
 from tillstead.reports.table import ValueType
@@ -51,7 +51,7 @@ def find_insight(context: ReportContext, name: InsightName) -> Insight | None:
         return find_insight(context, InsightName.PRODUCT_CHANGE)
     if name is InsightName.PRODUCT_CHANGE and context.day_count > MAX_PRODUCT_CHANGE_DAY_COUNT:
         return None
-    report = EVIDENCE_BUILDERS[name](context)
+    report = narrow_report(EVIDENCE_BUILDERS[name](context), "revenueChange", "previousRevenue")
     evidence = load_report(context.session, report, limit=1)
     if not evidence.rows:
         return None

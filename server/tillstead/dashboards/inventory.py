@@ -52,6 +52,13 @@ def load_values_by_location(context: ReportContext) -> list[Values]:
     return [row for row in load_report(context.session, report).rows if row["inventoryValue"]]
 
 
+def load_most_valuable_products(context: ReportContext) -> list[Values]:
+    stock = select_closing_stock(context)
+    sums = select(*label_sums(inventoryValue=stock.c.value))
+    query = group_by_record(sums, stock.c.product_id, Product)
+    return load_ranking(context, Report(query, ("name", "inventoryValue"), "inventoryValue"))
+
+
 def count_low_stock(context: ReportContext) -> int:
     """Count a product once for each POS in which it is low."""
     query = (
@@ -87,5 +94,5 @@ def load_inventory_figures(context: ReportContext) -> Figures:
         # Reorder levels keep no history, so the count exists for today only.
         previous_totals=load_inventory_totals(context.previous) | {"lowStockCount": None},
         chart_rows=load_values_by_location(context),
-        ranking=load_ranking(context, build_inventory_report(context)),
+        ranking=load_most_valuable_products(context),
     )

@@ -8,7 +8,12 @@ from tillstead.core.pagination import AnySelect
 from tillstead.core.totals import PeriodTotal
 from tillstead.dashboards.columns import Expression, label_sums
 from tillstead.dashboards.context import ReportContext
-from tillstead.dashboards.figures import RANKING_ROW_COUNT, Figures, load_ranked_figures
+from tillstead.dashboards.figures import (
+    RANKING_ROW_COUNT,
+    Figures,
+    load_ranked_figures,
+    narrow_report,
+)
 from tillstead.dashboards.queries import add_name_code, group_by_record
 from tillstead.dashboards.sales import select_sales_sums
 from tillstead.dashboards.tables import Report, Values, load_report
@@ -39,12 +44,13 @@ def get_product_total_model(context: ReportContext) -> type[ProductAmounts]:
 
 def select_sales_by_product(context: ReportContext) -> AnySelect:
     model = get_product_total_model(context)
-    net_revenue, cogs = label_sums(netRevenue=model.net_revenue, cogs=model.cogs)
     sums: AnySelect = select(
-        net_revenue,
-        cogs,
-        (net_revenue - cogs).label("grossProfit"),
-        func.sum(model.quantity).label("quantitySold"),
+        *label_sums(
+            netRevenue=model.net_revenue,
+            cogs=model.cogs,
+            grossProfit=model.net_revenue - model.cogs,
+            quantitySold=model.quantity,
+        ),
         count_group_with_sales(model.line_count).label("productCount"),
     ).where(context.match_totals(model), match_nonzero_totals(model))
     return group_by_record(sums, model.product_id, Product)
@@ -93,7 +99,10 @@ def load_product_totals(context: ReportContext) -> Values:
 
 
 def load_product_figures(context: ReportContext) -> Figures:
-    current = load_report(context.session, build_product_report(context), limit=RANKING_ROW_COUNT)
+    report = narrow_report(
+        build_product_report(context), "productCount", "quantitySold", "grossProfit"
+    )
+    current = load_report(context.session, report, limit=RANKING_ROW_COUNT)
     return Figures(current.totals, load_product_totals(context.previous), current.rows)
 
 
