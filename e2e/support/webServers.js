@@ -6,7 +6,7 @@ const SERVER_OPTIONS = { cwd: path.resolve(__dirname, '../..'), timeout: 600_000
 /** Playwright's `webServer` entries: the API on a new database, and the exported preview. */
 function defineWebServers({ seedsDemo }) {
   if (usesDevelopmentServers) return []
-  const exportCommand = 'expo export --platform web --clear dev/preview'
+  const exportCommand = 'expo export --clear --platform web dev/preview'
   const serveOptions = `--single --quiet --host 127.0.0.1 --port ${new URL(PREVIEW_URL).port}`
   return [
     {
