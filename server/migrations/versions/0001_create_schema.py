@@ -873,6 +873,27 @@ def upgrade() -> None:
         sa.UniqueConstraint("pos_id", "position", name=op.f("uq_warehouses_pos_id_position")),
     )
     op.create_table(
+        "business_stock_levels",
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("quantity", sa.Numeric(precision=18, scale=3), nullable=False),
+        sa.Column("value", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("last_movement_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"], ["businesses.id"], name=op.f("fk_business_stock_levels_business_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_business_stock_levels_product_id")
+        ),
+        sa.PrimaryKeyConstraint("product_id", name=op.f("pk_business_stock_levels")),
+    )
+    op.create_index(
+        op.f("ix_business_stock_levels_business_id"),
+        "business_stock_levels",
+        ["business_id"],
+        unique=False,
+    )
+    op.create_table(
         "documents",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("business_id", sa.Uuid(), nullable=False),

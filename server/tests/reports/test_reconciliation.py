@@ -59,6 +59,7 @@ def test_every_check_passes_on_consistent_books(trading_admin):
         ("wages_ledger", "compensation_entries", "amount = amount + 1", "true"),
         ("clearing_zero", "journal_lines", "debit = 9", f"debit > 0 AND {IS_CLEARING}"),
         ("stock_quantities", "stock_levels", "quantity = quantity + 1", "true"),
+        ("stock_values", "business_stock_levels", "value = value + 1", "true"),
         ("stock_values", "stock_movements", "value = value + 1", "true"),
         ("account_totals", "account_totals", "credit = credit + 1", "period = 'day'"),
         ("account_totals", "account_totals", "debit = debit + 1", "period = 'month'"),

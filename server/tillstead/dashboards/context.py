@@ -49,6 +49,10 @@ class ReportContext:
         return min(self.end_date, self.today)
 
     @property
+    def is_whole_business(self) -> bool:
+        return self.principal.is_admin and self.pos_id is None
+
+    @property
     def has_several_pos_units(self) -> bool:
         return self.pos_id is None and len(self.principal.pos_ids) > 1
 

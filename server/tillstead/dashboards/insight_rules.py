@@ -13,6 +13,7 @@ from tillstead.dashboards.attendance import match_attendance
 from tillstead.dashboards.columns import build_ratio, label_columns, label_sums
 from tillstead.dashboards.context import ReportContext
 from tillstead.dashboards.debts import select_aged_balances
+from tillstead.dashboards.inventory import get_level_model
 from tillstead.dashboards.queries import NamedModel, group_by_record
 from tillstead.dashboards.rankings import select_sales_by_product
 from tillstead.dashboards.sales import select_sales_by_pos
@@ -102,14 +103,15 @@ def build_low_best_seller_report(context: ReportContext) -> Report:
 
 
 def build_idle_stock_report(context: ReportContext) -> Report:
-    value, quantity = label_sums(inventoryValue=StockLevel.value, stockQuantity=StockLevel.quantity)
-    last_date = func.max(StockLevel.last_movement_date).label("lastMovementDate")
+    model = get_level_model(context)
+    value, quantity = label_sums(inventoryValue=model.value, stockQuantity=model.quantity)
+    last_date = func.max(model.last_movement_date).label("lastMovementDate")
     sums = (
         select(value, quantity, last_date)
-        .where(context.match_scope(StockLevel))
+        .where(context.match_scope(model))
         .having(quantity > 0, last_date <= context.today - dt.timedelta(days=IDLE_DAY_COUNT))
     )
-    query = group_by_record(sums, StockLevel.product_id, Product)
+    query = group_by_record(sums, model.product_id, Product)
     keys = ("name", "inventoryValue", "lastMovementDate", "stockQuantity")
     return Report(query, keys, "inventoryValue")
 

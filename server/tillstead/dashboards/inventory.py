@@ -1,6 +1,6 @@
 from decimal import ROUND_HALF_UP, Decimal
 
-from sqlalchemy import Subquery, func, select, tuple_, union_all
+from sqlalchemy import Subquery, func, select, union_all
 
 from tillstead.balances.totals_models import MovementTotal
 from tillstead.catalog.models import Product
@@ -11,27 +11,28 @@ from tillstead.dashboards.figures import Figures, load_ranking
 from tillstead.dashboards.queries import group_by_record
 from tillstead.dashboards.tables import Report, Values, load_report
 from tillstead.documents.totals_models import SalesTotal
-from tillstead.inventory.levels import IS_LOW_STOCK
-from tillstead.inventory.models import StockLevel, StockMovement
+from tillstead.inventory.levels import count_low_stock
+from tillstead.inventory.models import BusinessStockLevel, StockLevel, StockMovement
 from tillstead.pos.models import Pos, Warehouse
 
+LevelModel = type[StockLevel] | type[BusinessStockLevel]
 
-def select_closing_stock(context: ReportContext) -> Subquery:
+
+def get_level_model(context: ReportContext) -> LevelModel:
+    return BusinessStockLevel if context.is_whole_business else StockLevel
+
+
+def select_closing_stock(context: ReportContext, model: LevelModel, key_name: str) -> Subquery:
     """Select rows that sum to the stock on the last day: the levels, less later movements."""
-    levels = select(
-        StockLevel.warehouse_id, StockLevel.product_id, StockLevel.quantity, StockLevel.value
-    ).where(context.match_scope(StockLevel))
+    levels = select(getattr(model, key_name), model.quantity, model.value)
     later_movements = select(
-        StockMovement.warehouse_id,
-        StockMovement.product_id,
-        -StockMovement.quantity,
-        -StockMovement.value,
+        getattr(StockMovement, key_name), -StockMovement.quantity, -StockMovement.value
     ).where(context.match_scope(StockMovement), StockMovement.date > context.end_date)
-    return union_all(levels, later_movements).subquery()
+    return union_all(levels.where(context.match_scope(model)), later_movements).subquery()
 
 
 def build_inventory_report(context: ReportContext) -> Report:
-    stock = select_closing_stock(context)
+    stock = select_closing_stock(context, get_level_model(context), "product_id")
     value, quantity = label_sums(inventoryValue=stock.c.value, stockQuantity=stock.c.quantity)
     sums = select(value, quantity).having((value != 0) | (quantity != 0))
     query = group_by_record(sums, stock.c.product_id, Product)
@@ -45,7 +46,7 @@ def load_values_by_location(context: ReportContext) -> list[Values]:
         sums = sums.where(context.match_cumulative_totals(MovementTotal))
         query = group_by_record(sums, MovementTotal.pos_id, Pos)
     else:
-        stock = select_closing_stock(context)
+        stock = select_closing_stock(context, StockLevel, "warehouse_id")
         sums = select(*label_sums(inventoryValue=stock.c.value))
         query = group_by_record(sums, stock.c.warehouse_id, Warehouse)
     report = Report(query, ("name", "inventoryValue"), "inventoryValue")
@@ -53,21 +54,10 @@ def load_values_by_location(context: ReportContext) -> list[Values]:
 
 
 def load_most_valuable_products(context: ReportContext) -> list[Values]:
-    stock = select_closing_stock(context)
+    stock = select_closing_stock(context, get_level_model(context), "product_id")
     sums = select(*label_sums(inventoryValue=stock.c.value))
     query = group_by_record(sums, stock.c.product_id, Product)
     return load_ranking(context, Report(query, ("name", "inventoryValue"), "inventoryValue"))
-
-
-def count_low_stock(context: ReportContext) -> int:
-    """Count a product once for each POS in which it is low."""
-    query = (
-        select(func.count(tuple_(StockLevel.pos_id, StockLevel.product_id).distinct()))
-        .join(Product, Product.id == StockLevel.product_id)
-        .where(context.match_scope(StockLevel), context.match_scope(Product))
-        .where(IS_LOW_STOCK)
-    )
-    return context.session.scalars(query).one()
 
 
 def calculate_days_of_stock(value: Decimal, cogs: Decimal, day_count: int) -> Decimal | None:
@@ -89,8 +79,10 @@ def load_inventory_totals(context: ReportContext) -> Values:
 
 
 def load_inventory_figures(context: ReportContext) -> Figures:
+    level_filter = context.match_scope(StockLevel)
+    low_stock_count = count_low_stock(context.session, context.principal, level_filter)
     return Figures(
-        totals=load_inventory_totals(context) | {"lowStockCount": count_low_stock(context)},
+        totals=load_inventory_totals(context) | {"lowStockCount": low_stock_count},
         # Reorder levels keep no history, so the count exists for today only.
         previous_totals=load_inventory_totals(context.previous) | {"lowStockCount": None},
         chart_rows=load_values_by_location(context),

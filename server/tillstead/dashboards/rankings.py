@@ -38,8 +38,7 @@ def count_group_with_sales(sale_count: Expression) -> Expression:
 
 
 def get_product_total_model(context: ReportContext) -> type[ProductAmounts]:
-    is_whole_business = context.principal.is_admin and context.pos_id is None
-    return BusinessProductTotal if is_whole_business else ProductTotal
+    return BusinessProductTotal if context.is_whole_business else ProductTotal
 
 
 def select_sales_by_product(context: ReportContext) -> AnySelect:

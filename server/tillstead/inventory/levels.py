@@ -2,12 +2,14 @@ from collections.abc import Iterable, Sequence
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ColumnElement, Text, cast, func, select
+from sqlalchemy import BigInteger, ColumnElement, Text, cast, func, select, tuple_
 from sqlalchemy.orm import Session, aliased
 
 from tillstead.catalog.models import Product
 from tillstead.core.database import build_id_filter
 from tillstead.core.errors import ConflictError
+from tillstead.core.principal import Principal
+from tillstead.core.scope import build_scope_filter
 from tillstead.inventory.models import StockLevel
 from tillstead.inventory.schemas import StockQuantities
 
@@ -59,6 +61,22 @@ def list_changed_quantities(
     )
     quantities = {row.product_id: row.quantity for row in rows}
     return StockQuantities(quantities=quantities, revision=revision)
+
+
+def count_low_stock(
+    session: Session, principal: Principal, *conditions: ColumnElement[bool]
+) -> int:
+    """Count a product once for each POS in which one of the matching levels is low."""
+    product_filter = build_scope_filter(principal, Product)
+    max_reorder_level = select(func.max(Product.reorder_level)).where(product_filter)
+    query = (
+        select(func.count(tuple_(StockLevel.pos_id, StockLevel.product_id).distinct()))
+        .join(Product, Product.id == StockLevel.product_id)
+        # This drops most levels before the join.
+        .where(StockLevel.quantity <= max_reorder_level.correlate(None).scalar_subquery())
+        .where(product_filter, IS_LOW_STOCK, *conditions)
+    )
+    return session.scalars(query).one()
 
 
 def has_stock_history(session: Session, product_id: UUID) -> bool:

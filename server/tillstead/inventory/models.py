@@ -44,6 +44,18 @@ class StockLevel(BusinessRow):
     transaction_id: Mapped[int] = mapped_column(BigInteger, server_default=CURRENT_TRANSACTION_ID)
 
 
+class BusinessStockLevel(BusinessRow):
+    """`StockLevel` over all warehouses. It has no scope, so only an admin's query may read it."""
+
+    __tablename__ = "business_stock_levels"
+    __table_args__ = (Index(None, "business_id"),)
+
+    product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"), primary_key=True)
+    quantity: Mapped[QuantityColumn]
+    value: Mapped[MoneyColumn]
+    last_movement_date: Mapped[dt.date]
+
+
 class StockMovement(BusinessRow):
     """One immutable change to a stock level. Inbound is positive; `id` is the posting order."""
 

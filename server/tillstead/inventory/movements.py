@@ -15,6 +15,7 @@ from tillstead.core.database import build_id_parameter_filter
 from tillstead.core.errors import InactiveRecordError
 from tillstead.core.money import require_amounts_in_range
 from tillstead.core.totals import increment_totals
+from tillstead.inventory.business_levels import increment_business_levels
 from tillstead.inventory.costing import CostedLevel, UnitCost
 from tillstead.inventory.models import StockLevel, StockMovement
 from tillstead.pos.models import Warehouse
@@ -136,4 +137,5 @@ def write_stock_movements(
     )
     execute_with_rows(session, STORE_LEVELS, level_rows)
     insert_rows(session, StockMovement, movement_rows)
+    increment_business_levels(session, movement_rows)
     increment_totals(session, MovementTotal, movement_rows)

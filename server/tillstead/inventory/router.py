@@ -1,7 +1,7 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Query
-from sqlalchemy import ColumnElement, Text, func, select, tuple_
+from sqlalchemy import ColumnElement, Text, func, select
 from sqlalchemy.orm import Session
 
 from tillstead.auth.dependencies import ManagerPrincipal, SellerPrincipal
@@ -14,7 +14,12 @@ from tillstead.core.scope import build_scope_filter
 from tillstead.core.search import build_search_text_filter
 from tillstead.documents import stock_counts
 from tillstead.documents.models import Document
-from tillstead.inventory.levels import IS_LOW_STOCK, RECEIPT_UNIT_COST, list_changed_quantities
+from tillstead.inventory.levels import (
+    IS_LOW_STOCK,
+    RECEIPT_UNIT_COST,
+    count_low_stock,
+    list_changed_quantities,
+)
 from tillstead.inventory.models import StockLevel, StockMovement
 from tillstead.inventory.schemas import (
     StockCount,
@@ -84,16 +89,10 @@ def list_stock_levels(
 def get_stock_level_summary(
     session: RequestSession, principal: ManagerPrincipal, filters: Annotated[StockFilters, Query()]
 ) -> StockLevelSummary:
-    pos_product = tuple_(StockLevel.pos_id, StockLevel.product_id)
-    query = (
-        select(
-            func.coalesce(func.sum(StockLevel.value), 0).label("value"),
-            func.count(pos_product.distinct()).filter(IS_LOW_STOCK).label("low_stock_count"),
-        )
-        .join(Product, Product.id == StockLevel.product_id)
-        .where(*build_stock_filters(session, principal, StockLevel, filters))
-    )
-    return StockLevelSummary.model_validate(session.execute(query).one())
+    conditions = build_stock_filters(session, principal, StockLevel, filters)
+    value = session.scalar(select(func.coalesce(func.sum(StockLevel.value), 0)).where(*conditions))
+    low_stock_count = count_low_stock(session, principal, *conditions)
+    return StockLevelSummary(value=value, low_stock_count=low_stock_count)
 
 
 @router.get("/stock-levels/quantities")

@@ -19,7 +19,7 @@ from tillstead.core.totals import Period, PeriodTotal
 from tillstead.documents.enums import DocumentStatus
 from tillstead.documents.models import Document, DocumentCounter, DocumentLine
 from tillstead.documents.totals_models import BusinessProductTotal, ProductTotal
-from tillstead.inventory.models import StockLevel, StockMovement
+from tillstead.inventory.models import BusinessStockLevel, StockLevel, StockMovement
 from tillstead.pos.models import Pos
 from tillstead.reports.reconciliation_comparison import Comparison, run_comparison
 from tillstead.reports.reconciliation_sources import SOURCES_BY_TOTAL
@@ -109,13 +109,18 @@ def define_total_check(in_scope: ScopeFilter, model: type[PeriodTotal]) -> list[
     ]
 
 
-def define_product_rollup_check(in_scope: ScopeFilter) -> list[Comparison]:
-    names = ("period", "date", "product_id", *ProductTotal.amount_columns)
+def define_rollup_check(
+    in_scope: ScopeFilter,
+    models: tuple[type[BusinessRow], type[BusinessRow]],
+    key_names: tuple[str, ...],
+    amount_names: tuple[str, ...],
+) -> list[Comparison]:
+    """Compare the rows per POS of the first model with the business-wide rows of the second."""
     pos_rows, business_rows = (
-        select(*model.__table__.columns[names]).where(in_scope(model))
-        for model in (ProductTotal, BusinessProductTotal)
+        select(*model.__table__.columns[*key_names, *amount_names]).where(in_scope(model))
+        for model in models
     )
-    return compare_queries(3, pos_rows, business_rows)
+    return compare_queries(len(key_names), pos_rows, business_rows)
 
 
 def define_document_total_check(in_scope: ScopeFilter) -> list[Comparison]:
@@ -165,7 +170,15 @@ def define_checks(business: Business, principal: Principal, pos_id: UUID | None)
         "document_numbers": define_number_check(in_scope),
     }
     if is_whole_business:
-        checks["product_totals"] += define_product_rollup_check(in_scope)
+        checks["product_totals"] += define_rollup_check(
+            in_scope,
+            (ProductTotal, BusinessProductTotal),
+            ("period", "date", "product_id"),
+            ProductTotal.amount_columns,
+        )
+        checks["stock_values"] += define_rollup_check(
+            in_scope, (StockLevel, BusinessStockLevel), ("product_id",), ("value", "quantity")
+        )
     return checks
 
 
