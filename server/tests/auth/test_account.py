@@ -1,7 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor, wait
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, text
 
 from tests.support.accounts import (
     create_invite,
@@ -11,12 +11,19 @@ from tests.support.accounts import (
     send_invite_acceptance,
     send_login,
 )
-from tests.support.client import get_error, run_concurrently
-from tests.support.factories import PASSWORD, create_member, create_stocked_product, post_sale
+from tests.support.client import ApiClient, get_error, run_concurrently
+from tests.support.factories import (
+    PASSWORD,
+    create_member,
+    create_stocked_product,
+    generate_email,
+    post_sale,
+)
 from tests.support.staff import POSITION, build_ping
 from tillstead.auth import sessions
 from tillstead.core.clock import get_now
 from tillstead.core.database import begin_transaction
+from tillstead.core.models import Base
 from tillstead.staff.models import AttendanceRecord, LocationPing
 
 NEW_PASSWORD = "correct horse"
@@ -132,12 +139,33 @@ def test_deletion_frees_the_email(admin, agent, anonymous):
     assert send_invite_acceptance(anonymous, code, email=get_email(agent)).status_code == 201
 
 
-def test_deletion_leaves_no_email_in_the_audit_log(admin, agent):
+def list_tables_containing(value):
+    query = "SELECT 1 FROM {table} AS record WHERE strpos(record::text, :value) > 0"
+    with begin_transaction() as session:
+        return [
+            table
+            for table in Base.metadata.tables
+            if session.scalar(text(query.format(table=table)), {"value": value})
+        ]
+
+
+def test_deletion_leaves_the_email_in_no_table(admin, anonymous, smtp_server):
+    email = generate_email()
+    used_invite, _ = (create_invite(admin, email=email) for _ in range(2))
+    login = send_invite_acceptance(anonymous, used_invite["code"], email=email).json()
+    anonymous.post("/auth/password-reset", email=email)
+
+    send_deletion(ApiClient(admin.http, login))
+
+    assert list_tables_containing(email) == []
+
+
+def test_deletion_keeps_the_invite_of_another_business_usable(agent, other_admin, anonymous):
+    code = create_invite(other_admin, email=get_email(agent))["code"]
+
     send_deletion(agent)
 
-    (event,) = admin.list_items("/audit-events", entityId=agent.member_id)
-
-    assert get_email(agent) not in str(event)
+    assert send_invite_acceptance(anonymous, code, email=get_email(agent)).status_code == 201
 
 
 def test_deletion_removes_pings_and_clock_in_positions(agent):

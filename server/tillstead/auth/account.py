@@ -6,6 +6,7 @@ from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
 from tillstead.audit.log import audit_changes, write_audit_event
+from tillstead.auth.invites import delete_invites_by_email
 from tillstead.auth.models import AuthSession, PasswordReset
 from tillstead.auth.passwords import hash_password, verify_password
 from tillstead.auth.rate_limits import LimitedAction, enforce_rate_limit
@@ -69,6 +70,8 @@ def delete_account(session: Session, principal: Principal) -> Member:
     # The exclusive lock prevents two admins from leaving concurrently.
     lock_business(session, principal.business_id, is_shared=False)
     member = lock_own_member(session, principal)
+    if member.email:
+        delete_invites_by_email(session, principal, member.email)
     with audit_changes(session, principal, member, action="delete_account"):
         member.email = None
         member.password_hash = None

@@ -29,6 +29,7 @@ from tillstead.core.clock import get_now
 from tillstead.core.errors import InvalidRequestError
 from tillstead.core.principal import Principal, Role
 from tillstead.core.records import find_created_record, get_record
+from tillstead.core.scope import build_scope_filter
 from tillstead.core.settings import get_settings
 from tillstead.events.publishing import LiveEvent, publish_events
 from tillstead.mail.outbox import cancel_mail, queue_mail
@@ -102,6 +103,13 @@ def delete_invite(
     delete_with_audit(session, principal, invite, action)
     cancel_mail(session, invite.id)
     publish_invite_change(session, invite)
+
+
+def delete_invites_by_email(session: Session, principal: Principal, email: str) -> None:
+    """Delete the business's unused invites to `email`, with their unsent mail."""
+    query = select(Invite).where(build_scope_filter(principal, Invite), Invite.email == email)
+    for invite in session.scalars(query.with_for_update()).all():
+        delete_invite(session, principal, invite)
 
 
 def get_pending_invite(session: Session, code: str, *, for_update: bool = False) -> Invite:
