@@ -245,3 +245,18 @@ def test_late_clock_out_keeps_a_managers_correction(employee, manager, auto_clos
     record = employee.post("/attendance/clock-out", occurredAt="2027-03-15T20:00:00Z")
 
     assert record["hours"] == "6.00"
+
+
+def test_earlier_shift_is_accepted_after_a_later_one(employee):
+    record_shift(employee, "2027-03-15T08:00:00Z", "2027-03-15T10:00:00Z")
+
+    record = record_shift(employee, "2027-03-14T08:00:00Z", "2027-03-14T11:00:00Z")
+
+    assert (record["date"], record["hours"]) == ("2027-03-14", "3.00")
+
+
+def test_earlier_shift_without_a_clock_out_is_closed_before_the_later_one(employee):
+    record_shift(employee, "2027-03-15T08:00:00Z", "2027-03-15T10:00:00Z")
+    employee.post("/attendance/clock-in", occurredAt="2027-03-14T08:00:00Z")
+
+    assert employee.post("/attendance/clock-out")["clockOut"] == "2027-03-15T00:00:00Z"

@@ -80,9 +80,8 @@ def require_no_overlap(session: Session, record: AttendanceRecord) -> None:
         AttendanceRecord.member_id == record.member_id,
         AttendanceRecord.id != record.id,
         or_(AttendanceRecord.clock_out.is_(None), AttendanceRecord.clock_out > record.clock_in),
+        AttendanceRecord.clock_in < record.end_time,
     )
-    if record.clock_out:
-        query = query.where(AttendanceRecord.clock_in < record.clock_out)
     if other_id := session.scalar(query.limit(1)):
         message = f"attendance_record_id={record.id} overlaps attendance_record_id={other_id}"
         raise ConflictError("attendance_overlap", message)

@@ -98,10 +98,14 @@ def get_record_to_close(session: Session, member_id: UUID, event: ClockEvent) ->
     record = find_latest_record(session, member_id, has_started)
     if record and record.clock_out_id is None:
         return record
-    if open_record := find_open_record(session, member_id):
+    open_record = find_open_record(session, member_id)
+    if open_record is None:
+        message = f"member_id={member_id} has no open attendance record"
+        raise ConflictError("not_clocked_in", message)
+    if event.occurred_at < open_record.clock_in:
         message = f"occurredAt is before clockIn {open_record.clock_in.isoformat()}"
         raise InvalidRequestError("clock_out_before_clock_in", message, field="occurredAt")
-    raise ConflictError("not_clocked_in", f"member_id={member_id} has no open attendance record")
+    return open_record
 
 
 def clock_out(session: Session, principal: Principal, event: ClockEvent) -> AttendanceRecord:
