@@ -99,6 +99,15 @@ def test_cash_transfer_reaches_the_other_pos(admin):
     assert admin.get(f"/pos/{pos_id}/day")["cash"]["closing"] == "50.00"
 
 
+@pytest.mark.parametrize(
+    ("method", "expected_method"), [("cash", "bank_transfer"), ("bank_transfer", "cash")]
+)
+def test_cash_transfer_defaults_to_the_other_of_cash_and_bank(admin, method, expected_method):
+    fields = CASH_TRANSFER | {"tenders": [build_tender("50.00", method)]}
+
+    assert post_document(admin, "cash_adjustment", **fields)["destinationMethod"] == expected_method
+
+
 def test_cash_transfer_to_its_own_source_is_refused(admin):
     error = get_post_error(admin, "cash_adjustment", **CASH_TRANSFER, destinationMethod="cash")
 

@@ -1,6 +1,8 @@
 from tests.support.documents import get_save_error
 from tests.support.factories import (
     cancel_document,
+    create_customer,
+    create_member,
     create_pos,
     create_product,
     create_stocked_product,
@@ -49,6 +51,29 @@ def test_return_without_tenders_lowers_the_balance(admin):
     post_return(admin, sale)
 
     assert get_contact_balance(admin, sale["contactId"]) == "20.00"
+
+
+def test_return_takes_the_contact_and_agent_of_the_original(admin):
+    agent = create_member(admin, "agent")
+    sale = post_sale(agent, create_stocked_product(admin))
+
+    sale_return = post_return(admin, sale)
+
+    assert (sale_return["contactName"], sale_return["agentName"]) == ("Café Lumen", "Agent")
+
+
+def test_return_may_repeat_the_contact_of_the_original(admin):
+    sale = post_sale(admin, create_stocked_product(admin))
+
+    assert post_return(admin, sale, contactId=sale["contactId"])["status"] == "posted"
+
+
+def test_return_for_another_contact_is_refused(admin):
+    sale = post_sale(admin, create_stocked_product(admin))
+
+    error = get_return_error(admin, sale, contactId=create_customer(admin)["id"])
+
+    assert error == (422, "field_not_applicable", "contactId")
 
 
 def test_return_defaults_to_the_warehouse_of_the_original(admin):

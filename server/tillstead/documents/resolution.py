@@ -8,10 +8,11 @@ from tillstead.core.money import ZERO, require_amounts_in_range, sum_amounts
 from tillstead.core.principal import Principal
 from tillstead.documents import references
 from tillstead.documents.commission import assign_sale_commission
-from tillstead.documents.enums import DocumentType
+from tillstead.documents.enums import DocumentType, Reason
 from tillstead.documents.models import Document
 from tillstead.documents.pricing import price_purchase, price_sale
 from tillstead.documents.returns import ORIGINAL_TYPES, resolve_return
+from tillstead.documents.rules.money import assign_default_destination_method
 
 SUMMED_COLUMNS = ("subtotal", "discount", "tax", "total", "total_cost")
 
@@ -39,6 +40,8 @@ def resolve_document(
         assign_sale_commission(document)
     elif document.type is DocumentType.PURCHASE:
         price_purchase(session, principal, document)
+    elif document.reason is Reason.TRANSFER:
+        assign_default_destination_method(document)
     assign_document_totals(document)
 
 

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from decimal import Decimal
 from uuid import UUID
 
+from pydantic.alias_generators import to_camel
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session, selectinload
 
@@ -73,6 +74,11 @@ def validate_original(document: Document, original: Document) -> None:
     if original.pos_id != document.pos_id:
         message = f"posId must equal the original's pos_id={original.pos_id}"
         raise InvalidRequestError("pos_mismatch", message, field="posId")
+    for name in ("contact_id", "agent_id"):
+        if getattr(document, name) not in (None, getattr(original, name)):
+            field = to_camel(name)
+            message = f"{field} must equal the original's {name}={getattr(original, name)}"
+            raise InvalidRequestError("field_not_applicable", message, field=field)
     if document.date < original.date:
         message = f"date {document.date} is before the original's date {original.date}"
         raise InvalidRequestError("return_before_original", message, field="date")

@@ -4,6 +4,7 @@ from decimal import Decimal
 
 from tillstead.accounting.entries import PendingEntry, credit_account, debit_account
 from tillstead.accounting.models import AccountKey, EntrySource
+from tillstead.balances.models import TenderMethod
 from tillstead.balances.movements import CashChange, get_cash_account_key
 from tillstead.contacts.models import ContactType
 from tillstead.core.errors import InvalidRequestError, MissingFieldError
@@ -124,3 +125,13 @@ def list_destination_changes(document: Document) -> list[CashChange]:
         CashChange(pos_id, document.destination_method or tender.method, tender.amount)
         for tender in document.tenders
     ]
+
+
+def assign_default_destination_method(document: Document) -> None:
+    """Within one POS, a transfer goes by default to the other of cash and bank."""
+    is_within_pos = document.destination_pos_id in (None, document.pos_id)
+    if is_within_pos and document.tenders and document.destination_method is None:
+        is_deposit = document.tenders[0].method is TenderMethod.CASH
+        document.destination_method = (
+            TenderMethod.BANK_TRANSFER if is_deposit else TenderMethod.CASH
+        )

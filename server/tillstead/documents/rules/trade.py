@@ -32,7 +32,7 @@ class TradeRules(DocumentRules):
 
 class ReturnRules(TradeRules):
     required_fields = ("original_document_id", "lines")
-    optional_fields = ("warehouse_id", "tenders")
+    optional_fields = ("warehouse_id", "contact_id", "agent_id", "tenders")
     required_line_fields = ("original_line_id",)
 
     def calculate_balance_change(self, document: Document) -> Decimal:
