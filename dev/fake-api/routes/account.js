@@ -48,6 +48,7 @@ export const handlers = {
   'POST /auth/invite/accept': logIn,
   'GET /invites': ({ state }) => buildPage(state.invites),
   'POST /invites': createInvite,
+  'GET /invites/{id}': ({ state, path }) => getRecord(state.invites, path.id),
   'POST /invites/{id}/renew': ({ state, path }) => issueCode(getRecord(state.invites, path.id)),
   'DELETE /invites/{id}'({ state, path }) {
     state.invites = state.invites.filter(({ id }) => id !== path.id)

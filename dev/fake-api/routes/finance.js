@@ -87,4 +87,5 @@ export const handlers = {
   'GET /reports/tax-summary': () => taxSummary.reply,
   'GET /reports/reconciliation': () => reconciliation.reply,
   'GET /audit-events': ({ state, query }) => buildPage(state.auditEvents, query),
+  'GET /audit-events/{id}': ({ state, path }) => getRecord(state.auditEvents, path.id),
 }

@@ -3,6 +3,8 @@ import json
 import pytest
 
 from tests.support.accounts import create_invite, send_invite_acceptance
+from tests.support.books import get_account
+from tests.support.client import get_error
 from tests.support.factories import (
     create_customer,
     create_member,
@@ -43,9 +45,14 @@ def test_event_names_the_records_that_it_refers_to(admin):
 
 
 def test_log_outlives_a_deleted_record(admin):
-    admin.delete(f"/products/{create_product(admin)['id']}")
+    product_id = create_product(admin)["id"]
 
-    assert list_actions(admin, entity="product") == [("delete", "product"), ("create", "product")]
+    admin.delete(f"/products/{product_id}")
+
+    assert list_actions(admin, entityId=product_id) == [
+        ("delete", "product"),
+        ("create", "product"),
+    ]
 
 
 def test_log_filters_by_member(admin):
@@ -66,8 +73,14 @@ def test_date_filter_uses_the_business_time_zone(http, clock, date, expected_cou
     assert len(actions) == expected_count
 
 
-def test_log_omits_other_businesses(admin, other_admin):
-    assert list_actions(admin, entityId=create_product(other_admin)["id"]) == []
+def test_entity_filter_returns_404_for_a_record_of_another_business(admin, other_admin):
+    response = admin.send("GET", "/audit-events", entityId=create_product(other_admin)["id"])
+
+    assert get_error(response) == (404, "not_found", "entityId")
+
+
+def test_entity_filter_accepts_a_record_without_events(admin):
+    assert list_actions(admin, entityId=get_account(admin, "1000")["id"]) == []
 
 
 def test_manager_may_not_read_the_log(admin):

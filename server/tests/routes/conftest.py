@@ -50,6 +50,7 @@ def create_records(admin, agent):
         "draft": factories.create_cash_sale_draft(agent, product),
         "sale": factories.post_sale(agent, product, contactId=contact["id"]),
         "journalEntry": admin.post("/journals", **entry),
+        "auditEvent": admin.list_items("/audit-events")[0],
         "compensation": record_compensation(admin, agent, "advance", "20.00"),
     }
 

@@ -1,21 +1,8 @@
 import json
 import re
-from pathlib import Path
 from string import Template
 
 from tests.routes.expectations import EXPECTATIONS
-
-OPENAPI = json.loads((Path(__file__).parents[2] / "openapi.json").read_text(encoding="utf-8"))
-OPERATIONS = {
-    f"{method.upper()} {path}": operation
-    for path, operations in OPENAPI["paths"].items()
-    for method, operation in operations.items()
-}
-
-
-def get_query_schemas(route):
-    parameters = OPERATIONS[route].get("parameters", [])
-    return {item["name"]: item["schema"] for item in parameters if item["in"] == "query"}
 
 
 def substitute_records(value, records):

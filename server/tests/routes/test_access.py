@@ -1,7 +1,11 @@
 import pytest
 
 from tests.routes.expectations import EXPECTATIONS, Owner
-from tests.routes.requests import OPERATIONS, get_query_schemas, send_route_request
+from tests.routes.openapi import (
+    OPERATIONS,
+    get_query_schemas,
+)
+from tests.routes.requests import send_route_request
 
 CALLERS = ("admin", "manager", "agent", "employee", "other_manager", "other_admin", "anonymous")
 HIDDEN_OWNERS = {"other_manager": {Owner.POS}, "other_admin": {Owner.POS, Owner.BUSINESS}}

@@ -1,7 +1,10 @@
 import pytest
 
 from tests.routes.expectations import EXPECTATIONS
-from tests.routes.requests import OPERATIONS, send_route_request
+from tests.routes.openapi import (
+    OPERATIONS,
+)
+from tests.routes.requests import send_route_request
 
 UNAUDITED_ROUTES = {
     # These change no business data.

@@ -14,7 +14,7 @@ from tillstead.core.money import ZERO
 from tillstead.core.pagination import Page, fetch_page
 from tillstead.core.principal import Principal
 from tillstead.core.records import find_created_record, get_record, reject_duplicates
-from tillstead.core.schemas import assign_fields
+from tillstead.core.schemas import assign_fields, require_unchanged_fields
 from tillstead.core.scope import build_scope_filter
 from tillstead.core.search import build_search_filter
 from tillstead.core.totals import Period
@@ -84,6 +84,7 @@ def update_account(
     session: Session, principal: Principal, account_id: UUID, body: AccountUpdate
 ) -> Account:
     account = get_record(session, principal, Account, account_id, for_update=True)
+    require_unchanged_fields(account, body, "account_class", "is_cash")
     if account.key:
         validate_keyed_account_update(account, body)
     with reject_duplicates(FIELDS_BY_CONSTRAINT), audit_changes(session, principal, account):

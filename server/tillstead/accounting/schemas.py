@@ -9,7 +9,7 @@ from tillstead.accounting.scope import BookQuery
 from tillstead.core.fields import DateInput, Money, MoneyInput, Name, constrain_text
 from tillstead.core.money import ZERO
 from tillstead.core.pagination import SearchQuery
-from tillstead.core.schemas import UNSET, RequestModel, ResponseModel
+from tillstead.core.schemas import IMMUTABLE, UNSET, RequestModel, ResponseModel
 
 MAX_ENTRY_LINE_COUNT = 200
 
@@ -30,6 +30,8 @@ class AccountCreate(RequestModel):
 class AccountUpdate(RequestModel):
     code: AccountCode = UNSET
     name: Name = UNSET
+    account_class: AccountClass = IMMUTABLE
+    is_cash: bool = IMMUTABLE
     cash_flow_category: CashFlowCategory = UNSET
     active: bool = UNSET
 

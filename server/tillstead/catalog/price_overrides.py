@@ -11,7 +11,7 @@ from tillstead.contacts.models import Contact, ContactType
 from tillstead.contacts.visibility import build_sale_contact_filter
 from tillstead.core.principal import Principal
 from tillstead.core.records import find_created_record, get_record, reject_duplicates
-from tillstead.core.schemas import assign_fields
+from tillstead.core.schemas import assign_fields, require_unchanged_fields
 from tillstead.core.scope import require_pos_in_scope
 from tillstead.events.models import CatalogEntity
 from tillstead.events.publishing import publish_catalog_changes
@@ -72,6 +72,7 @@ def update_price_override(
     session: Session, principal: Principal, override_id: UUID, body: PriceOverrideUpdate
 ) -> PriceOverride:
     override = get_record(session, principal, PriceOverride, override_id, for_update=True)
+    require_unchanged_fields(override, body, "product_id", "scope", "scope_id")
     with reject_duplicates(UNIQUE_FIELDS), audit_changes(session, principal, override):
         assign_fields(override, body)
     publish_override_change(session, override)

@@ -20,7 +20,7 @@ from tillstead.core.fields import (
 )
 from tillstead.core.money import ZERO
 from tillstead.core.pagination import SearchQuery
-from tillstead.core.schemas import UNSET, RequestModel, ResponseModel
+from tillstead.core.schemas import IMMUTABLE, UNSET, RequestModel, ResponseModel
 
 
 class TaxRateCreate(RequestModel):
@@ -109,6 +109,9 @@ class PriceOverrideCreate(RequestModel):
 
 
 class PriceOverrideUpdate(RequestModel):
+    product_id: UUID = IMMUTABLE
+    scope: PriceScope = IMMUTABLE
+    scope_id: UUID = IMMUTABLE
     price: MoneyInput = UNSET
     valid_from: DateInput = UNSET
 

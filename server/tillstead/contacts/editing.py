@@ -9,7 +9,7 @@ from tillstead.contacts.visibility import build_contact_filter
 from tillstead.core.errors import ForbiddenError, InvalidRequestError
 from tillstead.core.principal import Principal
 from tillstead.core.records import find_created_record
-from tillstead.core.schemas import assign_fields
+from tillstead.core.schemas import assign_fields, require_unchanged_fields
 from tillstead.events.models import CatalogEntity
 from tillstead.events.publishing import publish_catalog_changes
 from tillstead.members.visibility import get_agent
@@ -47,6 +47,7 @@ def create_contact(session: Session, principal: Principal, body: ContactCreate) 
 def update_contact(
     session: Session, principal: Principal, contact: Contact, body: ContactUpdate
 ) -> None:
+    require_unchanged_fields(contact, body, "type")
     if "agent_id" in body.model_fields_set and body.agent_id != contact.agent_id:
         validate_agent_assignment(session, principal, contact.type, body.agent_id)
     with audit_changes(session, principal, contact):

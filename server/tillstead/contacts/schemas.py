@@ -6,7 +6,7 @@ from tillstead.contacts.models import ContactType
 from tillstead.core.fields import Email, Money, Name, ShortText
 from tillstead.core.money import ZERO
 from tillstead.core.pagination import SearchQuery
-from tillstead.core.schemas import UNSET, RequestModel, ResponseModel
+from tillstead.core.schemas import IMMUTABLE, UNSET, RequestModel, ResponseModel
 
 
 class ContactCreate(RequestModel):
@@ -20,6 +20,7 @@ class ContactCreate(RequestModel):
 
 
 class ContactUpdate(RequestModel):
+    type: ContactType = IMMUTABLE
     name: Name = UNSET
     phone: ShortText | None = UNSET
     email: Email | None = UNSET

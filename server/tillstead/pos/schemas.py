@@ -5,7 +5,7 @@ from pydantic import Field, StringConstraints
 
 from tillstead.core.fields import Name
 from tillstead.core.pagination import PageQuery
-from tillstead.core.schemas import UNSET, RequestModel, ResponseModel
+from tillstead.core.schemas import IMMUTABLE, UNSET, RequestModel, ResponseModel
 
 PosCode = Annotated[
     str, StringConstraints(strip_whitespace=True, to_upper=True, pattern=r"^[A-Za-z0-9]{1,8}$")
@@ -35,6 +35,7 @@ class WarehouseCreate(RequestModel):
 
 
 class WarehouseUpdate(RequestModel):
+    pos_id: UUID = IMMUTABLE
     name: Name = UNSET
     active: bool = UNSET
 

@@ -4,7 +4,7 @@ from tillstead.audit.log import audit_changes, insert_with_audit
 from tillstead.core.errors import ConflictError
 from tillstead.core.principal import Principal
 from tillstead.core.records import find_created_record, get_record
-from tillstead.core.schemas import assign_fields
+from tillstead.core.schemas import assign_fields, require_unchanged_fields
 from tillstead.pos.models import Pos, Warehouse
 from tillstead.pos.schemas import WarehouseCreate, WarehouseUpdate
 from tillstead.pos.units import publish_pos_change
@@ -25,6 +25,7 @@ def create_warehouse(session: Session, principal: Principal, body: WarehouseCrea
 def update_warehouse(
     session: Session, principal: Principal, warehouse: Warehouse, body: WarehouseUpdate
 ) -> None:
+    require_unchanged_fields(warehouse, body, "pos_id")
     if body.active is False and warehouse.pos.warehouse_ids == [warehouse.id]:
         message = f"warehouse_id={warehouse.id} is the last active warehouse of its POS"
         raise ConflictError("last_active_warehouse", message, field="active")

@@ -2,11 +2,11 @@
 
 import datetime as dt
 import re
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, select, union_all
+from sqlalchemy import ColumnElement, exists, or_, select, union_all
 from sqlalchemy.orm import Session
 
 from tillstead.accounting.models import Account, JournalEntry
@@ -15,6 +15,7 @@ from tillstead.audit.schemas import AuditEventResponse, AuditQuery
 from tillstead.catalog.models import Product, TaxRate
 from tillstead.contacts.models import Contact
 from tillstead.core.database import build_id_filter
+from tillstead.core.errors import NotFoundError
 from tillstead.core.pagination import Page, fetch_page
 from tillstead.core.principal import Principal
 from tillstead.core.scope import build_scope_filter
@@ -22,6 +23,7 @@ from tillstead.documents.models import Document
 from tillstead.members.models import Member
 from tillstead.members.visibility import get_member
 from tillstead.pos.models import Pos, Warehouse
+from tillstead.staff.models import CompensationEntry
 
 UUID_PATTERN = re.compile(r"[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}")
 
@@ -44,12 +46,20 @@ def list_audit_events(
     query = select(AuditEvent).where(*build_audit_filters(session, principal, filters))
     sort_keys = (AuditEvent.created_at, AuditEvent.sequence)
     rows, next_cursor = fetch_page(session, query, filters, sort_keys, is_descending=True)
-    events = [AuditEventResponse.model_validate(row.AuditEvent) for row in rows]
-    id_sets = [extract_record_ids(event) for event in events]
+    items = serialize_events(session, principal, [row.AuditEvent for row in rows])
+    return Page(items=items, next_cursor=next_cursor)
+
+
+def serialize_events(
+    session: Session, principal: Principal, events: Sequence[AuditEvent]
+) -> list[AuditEventResponse]:
+    responses = [AuditEventResponse.model_validate(event) for event in events]
+    id_sets = [extract_record_ids(response) for response in responses]
     names = load_record_names(session, principal, set().union(*id_sets))
-    for event, record_ids in zip(events, id_sets, strict=True):
-        event.names = {str(record_id): names[record_id] for record_id in record_ids & names.keys()}
-    return Page(items=events, next_cursor=next_cursor)
+    for response, record_ids in zip(responses, id_sets, strict=True):
+        named_ids = record_ids & names.keys()
+        response.names = {str(record_id): names[record_id] for record_id in named_ids}
+    return responses
 
 
 def build_audit_filters(
@@ -64,10 +74,23 @@ def build_audit_filters(
         conditions.append(AuditEvent.member_id == member.id)
     if filters.entity:
         conditions.append(AuditEvent.entity == filters.entity)
-    # An unknown entity_id is not a 404, because the log outlives deleted records.
     if filters.entity_id:
+        require_known_entity(session, principal, filters.entity_id)
         conditions.append(AuditEvent.entity_id == filters.entity_id)
     return conditions
+
+
+def require_known_entity(session: Session, principal: Principal, entity_id: UUID) -> None:
+    """Raise 404 unless the business has the record, or has an event that outlives it."""
+    # A default account or a commission entry has no event of its own.
+    models = (CompensationEntry, *(model for model, _ in NAME_COLUMNS))
+    id_columns = [(AuditEvent, AuditEvent.entity_id), *((model, model.id) for model in models)]
+    matches = (
+        exists().where(build_scope_filter(principal, model), column == entity_id)
+        for model, column in id_columns
+    )
+    if not session.scalar(select(or_(*matches))):
+        raise NotFoundError("record", entity_id, "entityId")
 
 
 def build_time_filters(

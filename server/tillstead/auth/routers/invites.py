@@ -50,6 +50,12 @@ def create_invite(
     return invites.create_invite(session, principal, body)
 
 
+@router.get("/invites/{id}")
+def get_invite(session: RequestSession, principal: AdminPrincipal, id: UUID) -> InviteResponse:
+    invite = get_record(session, principal, Invite, id, invites.build_pending_filter())
+    return InviteResponse.model_validate(invite)
+
+
 @router.post("/invites/{id}/renew")
 def renew_invite(
     session: RequestSession, principal: AdminPrincipal, address: ClientAddress, id: UUID
