@@ -24,12 +24,19 @@ module.exports = {
       backgroundColor: lightColors.card,
     },
     permissions: ['RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS'],
+    // Expo's template requests these, and the app uses none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   extra: { hasGoogleMapsKey: Boolean(googleMapsApiKey) },
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-font',
-    'expo-localization',
+    // The app is in English, so a right-to-left phone must not mirror its charts and tables.
+    ['expo-localization', { supportsRTL: false }],
     'expo-sqlite',
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],
@@ -48,6 +55,8 @@ module.exports = {
         locationWhenInUsePermission: LOCATION_USAGE,
         locationAlwaysPermission: LOCATION_USAGE,
         locationAlwaysAndWhenInUsePermission: LOCATION_USAGE,
+        // expo-location links Core Motion, for which the App Store requires a usage text.
+        motionUsagePermission: 'Tillstead does not read your motion activity.',
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },
