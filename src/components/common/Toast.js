@@ -1,4 +1,5 @@
 import { View } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/src/config/theme'
 import { useFeedback } from '@/src/context/FeedbackContext'
@@ -15,7 +16,8 @@ const BOTTOM_OFFSET = 88
 export function Toast({ message, action, isError }) {
   const styles = useStyles()
   const { dismissToast } = useFeedback()
-  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0))
+  const bottom = Math.max(useSafeAreaInsets().bottom, keyboardHeight) + BOTTOM_OFFSET
 
   function runAction() {
     dismissToast()
