@@ -20,7 +20,8 @@ export function SwitchInput({ label, hint, error, value, onChange, isDisabled })
         <FieldError message={error} />
       </Column>
       <Switch
-        aria-label={label}
+        // Unlike `View`, `Switch` does not translate `aria-label` for the platform.
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         disabled={isDisabled}
