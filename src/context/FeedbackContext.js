@@ -67,7 +67,7 @@ export function useIsToastVisible() {
 
 /**
  * Returns `{ toast, confirmation }` to the most recently mounted caller only. Each sheet is a
- * host, because iOS shows nothing above a modal that is not inside it.
+ * host, because it covers every view that is not inside it.
  */
 export function useHostedFeedback() {
   const { toast, confirmation, hostIds, setHostIds } = use(StateContext)

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next'
-import { Modal, View } from 'react-native'
+import { View } from 'react-native'
 import { radius, spacing } from '@/src/config/theme'
 import { createStylesHook } from '@/src/hooks/useTheme'
 import { Button } from './Button'
+import { Overlay } from './Overlay'
 import { Text } from './Text'
 
 export function ConfirmationDialog({
@@ -16,12 +17,7 @@ export function ConfirmationDialog({
   const { t } = useTranslation()
   const styles = useStyles()
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={() => onAnswer(false)}
-    >
+    <Overlay onClose={() => onAnswer(false)}>
       <View style={styles.backdrop}>
         <View role="alertdialog" testID="confirmation" style={styles.dialog}>
           <Text role="heading" variant="title" align="center">
@@ -42,7 +38,7 @@ export function ConfirmationDialog({
           />
         </View>
       </View>
-    </Modal>
+    </Overlay>
   )
 }
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Animated, Easing, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { Animated, Easing, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { radius, spacing } from '@/src/config/theme'
@@ -8,6 +8,7 @@ import { createStylesHook } from '@/src/hooks/useTheme'
 import { IconButton } from './Button'
 import { FeedbackHost } from './FeedbackHost'
 import { Row } from './Layout'
+import { Overlay } from './Overlay'
 import { Text } from './Text'
 
 const ENTRANCE = {
@@ -19,9 +20,10 @@ const ENTRANCE = {
 
 /**
  * A bottom sheet, open for as long as it is mounted. Its content scrolls. With `isFullHeight` it
- * fills the screen and leaves margins and scrolling to its content, such as a list.
+ * fills the screen and leaves margins and scrolling to its content, such as a list. Content that
+ * shares a file or text needs `opensShareSheet`.
  */
-export function Sheet({ title, onClose, footer, isFullHeight, children }) {
+export function Sheet({ title, onClose, footer, isFullHeight, opensShareSheet, children }) {
   const { t } = useTranslation()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
@@ -31,7 +33,7 @@ export function Sheet({ title, onClose, footer, isFullHeight, children }) {
   const position = { paddingBottom: insets.bottom, transform: [{ translateY }] }
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Overlay opensShareSheet={opensShareSheet} onClose={onClose}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, { opacity: progress }]} />
       <KeyboardAvoidingView
         behavior="padding"
@@ -67,7 +69,7 @@ export function Sheet({ title, onClose, footer, isFullHeight, children }) {
         </Animated.View>
       </KeyboardAvoidingView>
       <FeedbackHost />
-    </Modal>
+    </Overlay>
   )
 }
 

@@ -73,7 +73,7 @@ export function ExportSheet({ route, path, query = {}, title, onClose }) {
   )
 
   return (
-    <Sheet title={title} onClose={onClose} footer={footer}>
+    <Sheet title={title} onClose={onClose} footer={footer} opensShareSheet>
       <ExportScope query={query} pos={pos} />
       <Section title={t('format')}>
         <ListCard>

@@ -84,7 +84,12 @@ function InviteSheet({ invite, onClose }) {
 
   if (renewedInvite) {
     return (
-      <Sheet title={title} onClose={onClose} footer={<ShareInviteButton invite={renewedInvite} />}>
+      <Sheet
+        title={title}
+        onClose={onClose}
+        footer={<ShareInviteButton invite={renewedInvite} />}
+        opensShareSheet
+      >
         <InviteCode invite={renewedInvite} />
       </Sheet>
     )
