@@ -1,22 +1,24 @@
 const path = require('node:path')
 const { API_URL, PREVIEW_URL, usesDevelopmentServers } = require('./addresses')
 
-const SERVER_OPTIONS = { cwd: path.resolve(__dirname, '../..'), timeout: 600_000 }
+const ROOT_DIRECTORY = path.resolve(__dirname, '../..')
+const START_TIMEOUT_MS = 600_000
 
 /** Playwright's `webServer` entries: the API on a new database, and the exported preview. */
 function defineWebServers({ seedsDemo }) {
   if (usesDevelopmentServers) return []
-  const exportCommand = 'expo export --clear --platform web dev/preview'
   const serveOptions = `--single --quiet --host 127.0.0.1 --port ${new URL(PREVIEW_URL).port}`
   return [
     {
-      ...SERVER_OPTIONS,
+      cwd: ROOT_DIRECTORY,
+      timeout: START_TIMEOUT_MS,
       command: `node e2e/support/startApi.mjs ${API_URL} ${PREVIEW_URL} ${seedsDemo ? '--seed' : ''}`,
       url: `${API_URL}/health`,
     },
     {
-      ...SERVER_OPTIONS,
-      command: `${exportCommand} && sirv dev/preview/dist ${serveOptions}`,
+      cwd: path.join(ROOT_DIRECTORY, 'dev/preview'),
+      timeout: START_TIMEOUT_MS,
+      command: `expo export --clear --platform web && sirv dist ${serveOptions}`,
       env: { EXPO_PUBLIC_API_PORT: new URL(API_URL).port, EXPO_NO_TELEMETRY: '1' },
       url: PREVIEW_URL,
     },
