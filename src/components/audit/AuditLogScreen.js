@@ -38,7 +38,7 @@ export function AuditLogScreen() {
 
   const header = (
     <Header title={t('finance:links.audit.title')}>
-      <Row gap="sm">
+      <Row gap="sm" isWrapping>
         <DateRangeFilter range={range} />
         <MemberFilter memberId={memberId} onSelect={setMemberId} />
       </Row>

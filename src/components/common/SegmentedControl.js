@@ -47,7 +47,8 @@ export function SegmentBar(props) {
 const useStyles = createStylesHook((colors) => ({
   bar: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
   track: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.border },
-  touchArea: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  // Widths follow the labels, so that large text doesn't break inside a word.
+  touchArea: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -45,7 +45,7 @@ function SlimBanner({ tone, icon, text }) {
       style={[styles.banner, { backgroundColor }]}
     >
       <Icon name={icon} size={16} color={tone} />
-      <Text variant="captionStrong" color={tone}>
+      <Text variant="captionStrong" color={tone} style={styles.text}>
         {text}
       </Text>
       <Icon name="chevron-forward" size={14} color={tone} />
@@ -60,5 +60,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: 32,
+    paddingHorizontal: spacing.lg,
   },
+  text: { flexShrink: 1 },
 })

@@ -50,7 +50,7 @@ export function DashboardScreen() {
         <ShareTableAction route="/reports/{name}" path={{ name }} query={filters} title={title} />
       }
     >
-      <Row gap="sm">
+      <Row gap="sm" isWrapping>
         <DateRangeFilter range={range} />
         <PosFilter />
       </Row>

@@ -33,7 +33,7 @@ export function ExportScreen() {
 
   const header = (
     <Header title={t('title')}>
-      <Row gap="sm">
+      <Row gap="sm" isWrapping>
         <DateRangeFilter range={range} />
         <PosFilter />
       </Row>

@@ -49,7 +49,7 @@ function Report({ name, params }) {
 
   const header = (
     <Header title={title} actions={<ShareTableAction title={title} {...request} />}>
-      <Row gap="sm">
+      <Row gap="sm" isWrapping>
         {!insight?.isAboutToday && <DateRangeFilter range={{ ...range, selectRange }} />}
         <PosFilterPill posId={posId} onSelect={setPosId} />
       </Row>
