@@ -31,7 +31,7 @@ export const initialState = {
   dashboards: Object.fromEntries(DASHBOARD_FIXTURES.map(({ reply }) => [reply.name, reply])),
   reports: {
     'sales-overview': salesOverviewReport.reply,
-    'store-change': storeChangeReport.reply,
+    'pos-change': storeChangeReport.reply,
     'top-customers': topCustomersReport.reply,
   },
 }

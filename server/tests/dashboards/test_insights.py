@@ -46,11 +46,11 @@ def service(admin):
         pytest.param((0, 10), (0, 20), None, id="no previous sales"),
     ],
 )
-def test_store_change(admin, service, main_quantities, riverside_quantities, expected):
+def test_pos_change(admin, service, main_quantities, riverside_quantities, expected):
     post_sales_in_both_periods(admin, service, *main_quantities)
     post_sales_in_both_periods(admin, service, *riverside_quantities, posId=create_pos(admin)["id"])
 
-    assert find_insight(admin, "sales-overview", "store-change", DEFAULT_RANGE) == expected
+    assert find_insight(admin, "sales-overview", "pos-change", DEFAULT_RANGE) == expected
 
 
 def test_only_store_and_only_product_are_not_named_as_drivers(admin, service):

@@ -4,7 +4,14 @@ import pytest
 from fastapi import WebSocketDisconnect
 from sqlalchemy import text
 
-from tests.support.factories import create_draft, create_member, create_pos, create_product
+from tests.support.factories import (
+    build_tender,
+    create_draft,
+    create_member,
+    create_pos,
+    create_product,
+    post_document,
+)
 from tillstead.core.database import begin_transaction
 
 
@@ -82,6 +89,15 @@ def test_admin_receives_nothing_from_another_business(admin, other_admin):
         create_product(other_admin)
 
         assert receive_pending_events(admin, socket) == []
+
+
+def test_manager_receives_a_cash_transfer_to_own_pos(admin):
+    manager = create_member(admin, "manager", [create_pos(admin)["id"]])
+    content = {"reason": "transfer", "direction": "out", "destinationPosId": manager.pos_id}
+    with connect_socket(manager) as socket:
+        post_document(admin, "cash_adjustment", **content, tenders=[build_tender("5.00")])
+
+        assert [event["entity"] for event in receive_pending_events(admin, socket)] == ["document"]
 
 
 def test_scope_change_applies_to_an_open_connection(admin):

@@ -57,7 +57,7 @@ def build_change_report(
     return Report(query, keys, "sharePercent")
 
 
-def build_store_change_report(context: ReportContext) -> Report:
+def build_pos_change_report(context: ReportContext) -> Report:
     return build_change_report(context, select_sales_by_pos, Pos)
 
 

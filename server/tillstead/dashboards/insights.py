@@ -17,7 +17,7 @@ MIN_DRIVER_SHARE_PERCENT = 10
 MAX_PRODUCT_CHANGE_DAY_COUNT = 92
 
 EVIDENCE_BUILDERS: dict[InsightName, ReportBuilder] = {
-    InsightName.STORE_CHANGE: rules.build_store_change_report,
+    InsightName.POS_CHANGE: rules.build_pos_change_report,
     InsightName.PRODUCT_CHANGE: rules.build_product_change_report,
     InsightName.BELOW_COST: rules.build_below_cost_report,
     InsightName.LOW_BEST_SELLERS: rules.build_low_best_seller_report,
@@ -47,7 +47,7 @@ def summarize_change(name: InsightName, evidence: ReportResult) -> Insight | Non
 
 
 def find_insight(context: ReportContext, name: InsightName) -> Insight | None:
-    if name is InsightName.STORE_CHANGE and not context.has_several_pos_units:
+    if name is InsightName.POS_CHANGE and not context.has_several_pos_units:
         return find_insight(context, InsightName.PRODUCT_CHANGE)
     if name is InsightName.PRODUCT_CHANGE and context.day_count > MAX_PRODUCT_CHANGE_DAY_COUNT:
         return None
@@ -55,7 +55,7 @@ def find_insight(context: ReportContext, name: InsightName) -> Insight | None:
     evidence = load_report(context.session, report, limit=1)
     if not evidence.rows:
         return None
-    if name in (InsightName.STORE_CHANGE, InsightName.PRODUCT_CHANGE):
+    if name in (InsightName.POS_CHANGE, InsightName.PRODUCT_CHANGE):
         return summarize_change(name, evidence)
     has_amount = VALUE_TYPES[report.sort_key] is ValueType.MONEY
     return Insight(

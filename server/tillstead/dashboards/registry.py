@@ -23,7 +23,7 @@ DASHBOARDS = {
         sales.load_sales_figures,
         sales.build_overview_report,
         (
-            InsightName.STORE_CHANGE,
+            InsightName.POS_CHANGE,
             InsightName.LOW_BEST_SELLERS,
             InsightName.OVERDUE_DEBTS,
             InsightName.FLAGGED_ATTENDANCE,
@@ -33,7 +33,7 @@ DASHBOARDS = {
         ("grossRevenue", "discounts", "returns", "netRevenue"),
         sales.load_sales_figures,
         sales.build_revenue_report,
-        (InsightName.STORE_CHANGE, InsightName.LAPSED_CUSTOMERS),
+        (InsightName.POS_CHANGE, InsightName.LAPSED_CUSTOMERS),
     ),
     DashboardName.PROFIT_MARGINS: Dashboard(
         ("netRevenue", "cogs", "grossProfit", "grossMarginPercent"),

@@ -25,7 +25,7 @@ class DashboardName(StrEnum):
 
 
 class InsightName(StrEnum):
-    STORE_CHANGE = "store-change"
+    POS_CHANGE = "pos-change"
     PRODUCT_CHANGE = "product-change"
     BELOW_COST = "below-cost"
     LOW_BEST_SELLERS = "low-best-sellers"

@@ -37,16 +37,20 @@ def record_document_change(
     after = None if action == "delete" else take_document_snapshot(document)
     write_audit_event(session, principal, action, document, before=before, after=after)
 
+    is_draft = document.status is DocumentStatus.DRAFT
+    pos_ids = [document.pos_id]
+    if document.destination_pos_id and not is_draft:
+        pos_ids.append(document.destination_pos_id)
     events = [
         LiveEvent(
             business_id=document.business_id,
             entity="document",
             entity_id=document.id,
-            pos_ids=[document.pos_id],
+            pos_ids=pos_ids,
             member_id=document.agent_id,
         )
     ]
-    if document.status is not DocumentStatus.DRAFT:
+    if not is_draft:
         events += [
             LiveEvent(
                 business_id=document.business_id,

@@ -178,7 +178,7 @@ test.each([
 
 test('words each insight with its figures', async () => {
   const insights = [
-    buildInsight('store-change', { amount: '3410.20', sharePercent: '60.37' }),
+    buildInsight('pos-change', { amount: '3410.20', sharePercent: '60.37' }),
     buildInsight('product-change', { amount: '-90.00', sharePercent: '140.00' }),
     buildInsight('low-best-sellers', { count: 3 }),
   ]
@@ -191,13 +191,13 @@ test('words each insight with its figures', async () => {
 })
 
 test('an insight opens its evidence for the same dates', async () => {
-  const insights = [buildInsight('store-change', { amount: '10.00', sharePercent: '60.00' })]
+  const insights = [buildInsight('pos-change', { amount: '10.00', sharePercent: '60.00' })]
   const { api } = await renderHomeWith({ insights })
 
   await pressButton(/Old Town grew the most/)
 
   expect(getLastRequest(api, 'GET /reports/{name}')).toMatchObject({
-    path: { name: 'store-change' },
+    path: { name: 'pos-change' },
     query: { from: '2027-02-14', to: '2027-03-15' },
   })
 })

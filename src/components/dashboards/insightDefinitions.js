@@ -1,6 +1,6 @@
 /** `isAboutToday` marks a rule that looks at today's stock, whatever the date range. */
 export const INSIGHTS = {
-  'store-change': { isChange: true },
+  'pos-change': { isChange: true },
   'product-change': { icon: 'pricetags-outline', isChange: true },
   'below-cost': { icon: 'pricetag-outline', tone: 'danger' },
   'low-best-sellers': { icon: 'alert-circle-outline', tone: 'warning', isAboutToday: true },

@@ -34,7 +34,7 @@ export const ROW_KINDS_BY_REPORT = {
   attendance: 'member',
   'receivables-payables': 'contact',
   'cash-position': 'documents',
-  'store-change': 'pos',
+  'pos-change': 'pos',
   'product-change': 'product',
   'below-cost': 'product',
   'low-best-sellers': 'product',
