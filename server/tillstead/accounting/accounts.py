@@ -20,7 +20,7 @@ from tillstead.core.search import build_search_filter
 from tillstead.core.totals import Period
 from tillstead.events.publishing import LiveEvent, publish_events
 
-FIELDS_BY_CONSTRAINT = {"uq_accounts_business_id_code": "code"}
+UNIQUE_FIELDS = {"uq_accounts_business_id_code": "code"}
 
 
 def list_accounts(
@@ -74,7 +74,7 @@ def create_account(session: Session, principal: Principal, body: AccountCreate) 
     category = body.cash_flow_category or get_default_cash_flow_category(body.account_class)
     fields = body.model_dump() | {"cash_flow_category": category}
     account = Account(business_id=principal.business_id, **fields)
-    with reject_duplicates(FIELDS_BY_CONSTRAINT):
+    with reject_duplicates(UNIQUE_FIELDS):
         insert_with_audit(session, principal, account)
     publish_account_change(session, account)
     return account
@@ -87,7 +87,7 @@ def update_account(
     require_unchanged_fields(account, body, "account_class", "is_cash")
     if account.key:
         validate_keyed_account_update(account, body)
-    with reject_duplicates(FIELDS_BY_CONSTRAINT), audit_changes(session, principal, account):
+    with reject_duplicates(UNIQUE_FIELDS), audit_changes(session, principal, account):
         assign_fields(account, body)
     publish_account_change(session, account)
     return account

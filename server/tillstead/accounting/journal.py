@@ -4,7 +4,8 @@ from sqlalchemy.orm import Session, selectinload
 from tillstead.accounting.models import Account, JournalEntry, JournalLine
 from tillstead.accounting.schemas import JournalEntryResponse, JournalQuery
 from tillstead.accounting.scope import build_book_filter
-from tillstead.core.pagination import Page, fetch_page
+from tillstead.core.date_ranges import build_date_filter
+from tillstead.core.pagination import Page, fetch_record_page
 from tillstead.core.principal import Principal
 from tillstead.core.records import get_record
 from tillstead.core.search import build_search_filter
@@ -16,15 +17,12 @@ def build_journal_filters(
     conditions = [
         build_book_filter(principal, JournalEntry, filters),
         build_search_filter(filters.search, JournalEntry.memo),
+        build_date_filter(JournalEntry.date, filters),
     ]
     if filters.source:
         conditions.append(JournalEntry.source.in_(filters.source))
     if filters.source_document_id:
         conditions.append(JournalEntry.source_document_id == filters.source_document_id)
-    if filters.start_date:
-        conditions.append(JournalEntry.date >= filters.start_date)
-    if filters.end_date:
-        conditions.append(JournalEntry.date <= filters.end_date)
     if filters.account_id:
         account = get_record(session, principal, Account, filters.account_id, field="accountId")
         conditions.append(JournalEntry.lines.any(JournalLine.account_id == account.id))
@@ -45,6 +43,6 @@ def list_entries(
         )
     )
     sort_keys = (JournalEntry.date, JournalEntry.sequence)
-    rows, next_cursor = fetch_page(session, query, filters, sort_keys, is_descending=True)
-    items = [JournalEntryResponse.model_validate(row.JournalEntry) for row in rows]
-    return Page(items=items, next_cursor=next_cursor)
+    return fetch_record_page(
+        session, query, filters, sort_keys, JournalEntryResponse, is_descending=True
+    )

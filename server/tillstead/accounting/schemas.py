@@ -6,6 +6,7 @@ from pydantic import AliasPath, Field
 
 from tillstead.accounting.models import AccountClass, AccountKey, CashFlowCategory, EntrySource
 from tillstead.accounting.scope import BookQuery
+from tillstead.core.date_ranges import DateRangeQuery
 from tillstead.core.fields import DateInput, Money, MoneyInput, Name, constrain_text
 from tillstead.core.money import ZERO
 from tillstead.core.pagination import SearchQuery
@@ -74,12 +75,10 @@ class ReversalCreate(RequestModel):
     date: DateInput | None = Field(default=None, description="By default the entry's own date.")
 
 
-class JournalQuery(SearchQuery, BookQuery):
+class JournalQuery(SearchQuery, BookQuery, DateRangeQuery):
     source: list[EntrySource] = Field(default_factory=list, max_length=len(EntrySource))
     account_id: UUID | None = None
     source_document_id: UUID | None = None
-    start_date: Annotated[DateInput | None, Field(alias="from")] = None
-    end_date: Annotated[DateInput | None, Field(alias="to")] = None
 
 
 class JournalLineResponse(ResponseModel):

@@ -83,10 +83,14 @@ def write_audit_events(
     insert_rows(session, AuditEvent, [shared_values | change._asdict() for change in changes])
 
 
+def audit_creation(session: Session, actor: Actor, record: Base) -> None:
+    write_audit_event(session, actor, "create", record, after=take_snapshot(record))
+
+
 def insert_with_audit(session: Session, actor: Actor, record: Base) -> None:
     session.add(record)
     session.flush()
-    write_audit_event(session, actor, "create", record, after=take_snapshot(record))
+    audit_creation(session, actor, record)
 
 
 def delete_with_audit(session: Session, actor: Actor, record: Base, action: str = "delete") -> None:

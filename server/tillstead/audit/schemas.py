@@ -1,20 +1,19 @@
 from datetime import datetime
-from typing import Annotated, Any
+from typing import Any
 from uuid import UUID
 
 from pydantic import Field
 
-from tillstead.core.fields import DateInput, ShortText
+from tillstead.core.date_ranges import DateRangeQuery
+from tillstead.core.fields import ShortText
 from tillstead.core.pagination import PageQuery
 from tillstead.core.schemas import ResponseModel
 
 
-class AuditQuery(PageQuery):
+class AuditQuery(PageQuery, DateRangeQuery):
     member_id: UUID | None = None
     entity: ShortText | None = None
     entity_id: UUID | None = None
-    start_date: Annotated[DateInput | None, Field(alias="from")] = None
-    end_date: Annotated[DateInput | None, Field(alias="to")] = None
 
 
 class AuditEventResponse(ResponseModel):

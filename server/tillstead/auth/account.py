@@ -10,7 +10,7 @@ from tillstead.auth.invites import delete_invites_by_email
 from tillstead.auth.models import AuthSession, PasswordReset
 from tillstead.auth.passwords import hash_password, verify_password
 from tillstead.auth.rate_limits import LimitedAction, enforce_rate_limit
-from tillstead.auth.schemas import AccountUpdate
+from tillstead.auth.schemas import ProfileUpdate
 from tillstead.business.locking import lock_business
 from tillstead.core.errors import InvalidRequestError
 from tillstead.core.principal import Principal
@@ -29,7 +29,7 @@ def lock_own_member(session: Session, principal: Principal) -> Member:
     return get_record(session, principal, Member, principal.member_id, for_update=True)
 
 
-def update_account(session: Session, principal: Principal, body: AccountUpdate) -> Member:
+def update_account(session: Session, principal: Principal, body: ProfileUpdate) -> Member:
     member = lock_own_member(session, principal)
     with audit_changes(session, principal, member):
         assign_fields(member, body)

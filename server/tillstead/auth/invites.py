@@ -6,10 +6,9 @@ from sqlalchemy.orm import Session
 
 from tillstead.audit.log import (
     audit_changes,
+    audit_creation,
     delete_with_audit,
     insert_with_audit,
-    take_snapshot,
-    write_audit_event,
 )
 from tillstead.auth.codes import generate_invite_code, hash_invite_code
 from tillstead.auth.mail_templates import build_invite_mail
@@ -148,7 +147,7 @@ def accept_invite(session: Session, body: InviteAcceptance) -> Member:
         pos_ids=invite.pos_ids,
     )
     principal = load_member_principal(session, member.id)
-    write_audit_event(session, principal, "create", member, after=take_snapshot(member))
+    audit_creation(session, principal, member)
     delete_invite(session, principal, invite, action="accept")
     publish_member_change(session, member)
     return member

@@ -30,7 +30,7 @@ class LoginRequest(RequestModel):
     password: Password
 
 
-class AccountCreate(RequestModel):
+class SignUpRequest(RequestModel):
     email: Email
     password: NewPassword
     display_name: Name
@@ -46,7 +46,7 @@ class LoginResponse(SessionResponse):
     token: str
 
 
-class AccountUpdate(RequestModel):
+class ProfileUpdate(RequestModel):
     display_name: Name = UNSET
 
 
@@ -106,5 +106,5 @@ class InvitePreview(ResponseModel):
     email: str | None
 
 
-class InviteAcceptance(AccountCreate):
+class InviteAcceptance(SignUpRequest):
     code: ShortText

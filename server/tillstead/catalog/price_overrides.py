@@ -1,4 +1,4 @@
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, or_, select, true
@@ -9,6 +9,7 @@ from tillstead.catalog.models import PriceOverride, PriceScope, Product
 from tillstead.catalog.schemas import PriceOverrideCreate, PriceOverrideUpdate
 from tillstead.contacts.models import Contact, ContactType
 from tillstead.contacts.visibility import build_sale_contact_filter
+from tillstead.core.database import build_id_filter
 from tillstead.core.principal import Principal
 from tillstead.core.records import find_created_record, get_record, reject_duplicates
 from tillstead.core.schemas import assign_fields, require_unchanged_fields
@@ -85,13 +86,16 @@ def delete_price_override(session: Session, principal: Principal, override_id: U
     publish_override_change(session, override)
 
 
-def list_override_ids(session: Session, scope_id: UUID) -> Sequence[UUID]:
-    return session.scalars(select(PriceOverride.id).where(PriceOverride.scope_id == scope_id)).all()
+def list_override_ids(session: Session, scope_ids: Iterable[UUID]) -> Sequence[UUID]:
+    query = select(PriceOverride.id).where(build_id_filter(PriceOverride.scope_id, scope_ids))
+    return session.scalars(query).all()
 
 
-def publish_price_list_change(session: Session, business_id: UUID, scope_id: UUID) -> None:
-    """Send an agent's or customer's overrides again, after a change of who may read them."""
-    override_ids = list_override_ids(session, scope_id)
+def publish_price_list_changes(
+    session: Session, business_id: UUID, scope_ids: Iterable[UUID]
+) -> None:
+    """Send the overrides of agents or customers again, after a change of who may read them."""
+    override_ids = list_override_ids(session, scope_ids)
     publish_catalog_changes(session, business_id, CatalogEntity.PRICE_OVERRIDE, override_ids)
 
 

@@ -3,13 +3,13 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from sqlalchemy import Text, func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tillstead.auth.dependencies import SellerPrincipal
 from tillstead.balances.contact_balances import build_open_balance_filter, get_pos_balances
 from tillstead.business.locking import lock_business
-from tillstead.catalog.price_overrides import list_override_ids, publish_price_list_change
+from tillstead.catalog.price_overrides import list_override_ids, publish_price_list_changes
 from tillstead.contacts import editing, visibility
 from tillstead.contacts.models import Contact
 from tillstead.contacts.schemas import ContactCreate, ContactQuery, ContactResponse, ContactUpdate
@@ -19,7 +19,7 @@ from tillstead.core.pagination import Page, fetch_page
 from tillstead.core.principal import Principal
 from tillstead.core.schemas import DeletionResponse
 from tillstead.core.scope import build_scope_filter
-from tillstead.core.search import build_search_text_filter
+from tillstead.core.search import build_name_key, build_search_text_filter
 from tillstead.documents.usage import is_contact_in_use
 from tillstead.members.visibility import get_member
 
@@ -55,8 +55,8 @@ def list_contacts(
     if filters.agent_id:
         agent = get_member(session, principal, filters.agent_id, "agentId")
         query = query.where(Contact.agent_id == agent.id)
-    sort_name = func.lower(Contact.name, type_=Text)
-    rows, next_cursor = fetch_page(session, query, filters, [sort_name, Contact.id])
+    sort_keys = (build_name_key(Contact.name), Contact.id)
+    rows, next_cursor = fetch_page(session, query, filters, sort_keys)
     items = serialize_contacts(session, principal, [row.Contact for row in rows])
     return Page(items=items, next_cursor=next_cursor)
 
@@ -84,7 +84,7 @@ def update_contact(
     previous_agent_id = contact.agent_id
     editing.update_contact(session, principal, contact, body)
     if contact.agent_id != previous_agent_id:
-        publish_price_list_change(session, contact.business_id, contact.id)
+        publish_price_list_changes(session, contact.business_id, [contact.id])
     return serialize_contacts(session, principal, [contact])[0]
 
 
@@ -95,7 +95,7 @@ def delete_contact(
     """Delete the contact, or deactivate it if a document or a price list refers to it."""
     lock_business(session, principal.business_id, is_shared=False)
     contact = visibility.get_contact(session, principal, id)
-    if is_contact_in_use(session, id) or list_override_ids(session, id):
+    if is_contact_in_use(session, id) or list_override_ids(session, [id]):
         editing.update_contact(session, principal, contact, ContactUpdate(active=False))
         return DeletionResponse(outcome="deactivated")
     editing.delete_contact(session, principal, contact)

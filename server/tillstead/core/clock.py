@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, time
 from zoneinfo import ZoneInfo
 
 
@@ -12,3 +12,7 @@ def get_local_date(instant: datetime, time_zone: str) -> date:
 
 def get_today(time_zone: str) -> date:
     return get_local_date(get_now(), time_zone)
+
+
+def get_day_start(day: date, time_zone: str) -> datetime:
+    return datetime.combine(day, time(), ZoneInfo(time_zone))

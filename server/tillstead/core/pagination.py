@@ -21,6 +21,7 @@ MAX_PAGE_SIZE = 500
 CURSOR_VALUE_TYPES: dict[type, Any] = {str: LongText, int: Annotated[int, Field(ge=0, lt=2**63)]}
 
 ItemT = TypeVar("ItemT")
+ResponseT = TypeVar("ResponseT", bound=ResponseModel)
 AnyRow = Row[*tuple[Any, ...]]
 AnySelect = Select[*tuple[Any, ...]]
 
@@ -80,3 +81,17 @@ def fetch_page(
     if len(rows) <= page.limit:
         return rows, None
     return rows[: page.limit], encode_cursor(rows[page.limit - 1][-len(labels) :])
+
+
+def fetch_record_page(
+    session: Session,
+    query: AnySelect,
+    page: PageQuery,
+    sort_keys: Sequence[SQLColumnExpression[Any]],
+    schema: type[ResponseT],
+    *,
+    is_descending: bool = False,
+) -> Page[ResponseT]:
+    """Return one page of a `query` that selects one model, with each record as `schema`."""
+    rows, next_cursor = fetch_page(session, query, page, sort_keys, is_descending=is_descending)
+    return Page(items=[schema.model_validate(row[0]) for row in rows], next_cursor=next_cursor)

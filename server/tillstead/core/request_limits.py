@@ -11,7 +11,6 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from tillstead.core.error_handlers import build_error_response
 from tillstead.core.errors import AppError, InvalidRequestError
 
-# The largest JSON body is a stock count of 10,000 products.
 MAX_BODY_BYTES = 2 * 1024 * 1024
 # A 5 MB workbook, its multipart framing and the other form fields.
 MAX_UPLOAD_BYTES = 6 * 1024 * 1024

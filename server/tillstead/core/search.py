@@ -52,3 +52,8 @@ def build_search_text_filter(search: str, column: SQLColumnExpression[str]) -> C
     words = re.sub(COMBINING_MARKS, "", normalize("NFD", search)).split()
     escaped_words = [re.sub(r"[\\%_]", r"\\\g<0>", word) for word in words]
     return and_(true(), *(column.like(func.lower(f"%{word}%")) for word in escaped_words))
+
+
+def build_name_key(name: SQLColumnExpression[str]) -> ColumnElement[str]:
+    """Return the case-insensitive sort key that the name indexes serve."""
+    return func.lower(name, type_=Text)

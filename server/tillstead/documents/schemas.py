@@ -1,11 +1,11 @@
 import datetime as dt
-from typing import Annotated
 from uuid import UUID, uuid4
 
 from pydantic import Field
 
 from tillstead.balances.models import TenderMethod
 from tillstead.catalog.models import ProductKind
+from tillstead.core.date_ranges import DateRangeQuery
 from tillstead.core.fields import (
     DateInput,
     LongText,
@@ -80,15 +80,13 @@ class DocumentCancelRequest(RequestModel):
     cancellation_note: LongText | None = None
 
 
-class DocumentQuery(SearchQuery):
+class DocumentQuery(SearchQuery, DateRangeQuery):
     type: list[DocumentType] = Field(default_factory=list, max_length=len(DocumentType))
     status: DocumentStatus | None = None
     pos_id: UUID | None = None
     contact_id: UUID | None = None
     agent_id: UUID | None = None
     product_id: UUID | None = None
-    start_date: Annotated[DateInput | None, Field(alias="from")] = None
-    end_date: Annotated[DateInput | None, Field(alias="to")] = None
 
 
 class LineResponse(ResponseModel):

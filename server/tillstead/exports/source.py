@@ -4,7 +4,7 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from typing import Any, NamedTuple
 
-from sqlalchemy import ColumnElement, FromClause, SQLColumnExpression, Text, func, select
+from sqlalchemy import ColumnElement, FromClause, SQLColumnExpression, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from tillstead.core.models import BusinessRow
@@ -55,7 +55,3 @@ def define_lookup(
     model = attribute.class_
     query = select(attribute).where(model.id == record_id, *conditions).correlate_except(model)
     return ExportColumn(query.scalar_subquery(), value_type)
-
-
-def build_name_key(name: Expression) -> Expression:
-    return func.lower(name, type_=Text)

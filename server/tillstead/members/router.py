@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from tillstead.auth.account import revoke_credentials
 from tillstead.auth.dependencies import AdminPrincipal, AnyPrincipal, ManagerPrincipal
-from tillstead.catalog.price_overrides import publish_price_list_change
+from tillstead.catalog.price_overrides import publish_price_list_changes
 from tillstead.core.database import RequestSession
 from tillstead.core.money import ZERO
 from tillstead.core.pagination import Page, fetch_page
@@ -68,7 +68,7 @@ def update_member(
     member = administration.update_member(session, principal, id, body)
     apply_member_change(session, member)
     if body.model_fields_set & {"role", "pos_ids"}:
-        publish_price_list_change(session, member.business_id, member.id)
+        publish_price_list_changes(session, member.business_id, [member.id])
     if not member.active:
         # Otherwise a reactivation would make the token on a lost phone valid again.
         revoke_credentials(session, member.id, kept_session_id=None)

@@ -1,7 +1,7 @@
 from sqlalchemy.orm import Session
 
 from tillstead.accounting.default_chart import create_default_accounts
-from tillstead.audit.log import take_snapshot, write_audit_event
+from tillstead.audit.log import audit_creation
 from tillstead.auth.passwords import hash_password
 from tillstead.auth.principals import load_member_principal
 from tillstead.business.models import Business
@@ -32,7 +32,7 @@ def register_business(session: Session, body: RegisterRequest) -> Member:
     )
     principal = load_member_principal(session, admin.id)
     for record in (business, admin):
-        write_audit_event(session, principal, "create", record, after=take_snapshot(record))
+        audit_creation(session, principal, record)
     create_default_accounts(session, business.id)
     create_pos(session, principal, first_pos)
     return admin

@@ -3,13 +3,13 @@ from uuid import UUID
 
 from pydantic import Field
 
-from tillstead.auth.schemas import AccountCreate
+from tillstead.auth.schemas import SignUpRequest
 from tillstead.business.schemas import BusinessCreate
 from tillstead.core.fields import DateInput, Money, SignedMoneyInput
 from tillstead.core.schemas import RequestModel, ResponseModel
 
 
-class RegisterRequest(AccountCreate):
+class RegisterRequest(SignUpRequest):
     business: BusinessCreate
 
 

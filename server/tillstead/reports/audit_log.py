@@ -1,10 +1,8 @@
 """Reads audit events with the names of the records that they refer to."""
 
-import datetime as dt
 import re
 from collections.abc import Collection, Sequence
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, exists, or_, select, union_all
 from sqlalchemy.orm import Session
@@ -15,6 +13,7 @@ from tillstead.audit.schemas import AuditEventResponse, AuditQuery
 from tillstead.catalog.models import Product, TaxRate
 from tillstead.contacts.models import Contact
 from tillstead.core.database import build_id_filter
+from tillstead.core.date_ranges import build_instant_filter
 from tillstead.core.errors import NotFoundError
 from tillstead.core.pagination import Page, fetch_page
 from tillstead.core.principal import Principal
@@ -67,7 +66,9 @@ def build_audit_filters(
 ) -> list[ColumnElement[bool]]:
     conditions = [
         build_scope_filter(principal, AuditEvent),
-        *build_time_filters(principal, filters.start_date, filters.end_date),
+        build_instant_filter(
+            AuditEvent.created_at, filters.start_date, filters.end_date, principal.time_zone
+        ),
     ]
     if filters.member_id:
         member = get_member(session, principal, filters.member_id, "memberId")
@@ -91,23 +92,6 @@ def require_known_entity(session: Session, principal: Principal, entity_id: UUID
     )
     if not session.scalar(select(or_(*matches))):
         raise NotFoundError("record", entity_id, "entityId")
-
-
-def build_time_filters(
-    principal: Principal, start_date: dt.date | None, end_date: dt.date | None
-) -> list[ColumnElement[bool]]:
-    """Match the events of the inclusive date range, in the business's time zone."""
-
-    def get_day_start(date: dt.date) -> dt.datetime:
-        return dt.datetime.combine(date, dt.time(), ZoneInfo(principal.time_zone))
-
-    conditions = []
-    if start_date:
-        conditions.append(AuditEvent.created_at >= get_day_start(start_date))
-    if end_date:
-        next_day = end_date + dt.timedelta(days=1)
-        conditions.append(AuditEvent.created_at < get_day_start(next_day))
-    return conditions
 
 
 def extract_record_ids(event: AuditEventResponse) -> set[UUID]:

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from tillstead.business.locking import lock_business
 from tillstead.business.models import Business
 from tillstead.core.database import acquire_advisory_lock
+from tillstead.core.date_ranges import build_date_filter
 from tillstead.core.errors import ForbiddenError, NotFoundError
 from tillstead.core.principal import Principal
 from tillstead.core.records import get_entity_name
@@ -56,14 +57,13 @@ def build_list_filters(
     model: type[AttendanceRecord | CompensationEntry],
     filters: MemberRecordQuery,
 ) -> list[ColumnElement[bool]]:
-    conditions = [build_staff_filter(principal, model, filters.pos_id)]
+    conditions = [
+        build_staff_filter(principal, model, filters.pos_id),
+        build_date_filter(model.date, filters),
+    ]
     if filters.member_id:
         member = get_member(session, principal, filters.member_id, "memberId")
         conditions.append(model.member_id == member.id)
-    if filters.start_date:
-        conditions.append(model.date >= filters.start_date)
-    if filters.end_date:
-        conditions.append(model.date <= filters.end_date)
     return conditions
 
 

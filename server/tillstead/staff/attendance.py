@@ -1,23 +1,22 @@
-"""Reads, closes and corrects attendance records."""
+"""Reads and closes attendance records."""
 
 import datetime as dt
 from decimal import Decimal
-from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, exists, func, or_, select
 from sqlalchemy.orm import Session
 
 from tillstead.audit.log import Actor, SystemActor, audit_changes
 from tillstead.business.models import Business
-from tillstead.core.clock import get_local_date, get_now
+from tillstead.core.clock import get_now
 from tillstead.core.errors import ConflictError, InvalidRequestError
 from tillstead.core.money import round_money
-from tillstead.core.pagination import Page, fetch_page
+from tillstead.core.pagination import Page, fetch_record_page
 from tillstead.core.principal import Principal
 from tillstead.members.models import Member
-from tillstead.staff.access import build_list_filters, get_staff_record, lock_supervised_member
+from tillstead.staff.access import build_list_filters
 from tillstead.staff.events import publish_staff_event
-from tillstead.staff.locations import delete_pings_outside_record
+from tillstead.staff.location_retention import delete_pings_outside_record
 from tillstead.staff.models import (
     MAX_CLOCK_SKEW,
     AttendanceFlag,
@@ -25,10 +24,9 @@ from tillstead.staff.models import (
     CompensationEntry,
     CompensationType,
 )
-from tillstead.staff.schemas import AttendanceCorrection, AttendanceQuery, AttendanceResponse
+from tillstead.staff.schemas import AttendanceQuery, AttendanceResponse
 from tillstead.staff.wages import get_hourly_rate, write_wage_difference
 
-MAX_CORRECTED_DURATION = dt.timedelta(hours=24)
 MICROSECONDS_PER_HOUR = 3_600_000_000
 
 
@@ -63,9 +61,9 @@ def list_records(
         conditions.append(AttendanceRecord.member_id != principal.member_id)
     query = select(AttendanceRecord).where(*conditions)
     sort_keys = (AttendanceRecord.date, AttendanceRecord.clock_in, AttendanceRecord.id)
-    rows, next_cursor = fetch_page(session, query, filters, sort_keys, is_descending=True)
-    items = [AttendanceResponse.model_validate(row.AttendanceRecord) for row in rows]
-    return Page(items=items, next_cursor=next_cursor)
+    return fetch_record_page(
+        session, query, filters, sort_keys, AttendanceResponse, is_descending=True
+    )
 
 
 def require_past_time(instant: dt.datetime, field: str) -> None:
@@ -116,35 +114,3 @@ def auto_close_record(
         assign_clock_out(record, member, min(instant, record.auto_close_time))
         record.add_flag(AttendanceFlag.AUTO_CLOSED)
     propagate_time_change(session, actor, business, member, record)
-
-
-def validate_corrected_times(clock_in: dt.datetime, clock_out: dt.datetime | None) -> None:
-    require_past_time(clock_in, "clockIn")
-    if clock_out is None:
-        return
-    require_past_time(clock_out, "clockOut")
-    if clock_out < clock_in:
-        message = f"clockOut {clock_out.isoformat()} is before clockIn {clock_in.isoformat()}"
-        raise InvalidRequestError("clock_out_before_clock_in", message, field="clockOut")
-    if clock_out - clock_in > MAX_CORRECTED_DURATION:
-        message = f"duration {clock_out - clock_in} exceeds {MAX_CORRECTED_DURATION}"
-        raise InvalidRequestError("shift_too_long", message, field="clockOut")
-
-
-def correct_record(
-    session: Session, principal: Principal, record_id: UUID, body: AttendanceCorrection
-) -> AttendanceRecord:
-    record = get_staff_record(session, principal, AttendanceRecord, record_id)
-    business, member = lock_supervised_member(session, principal, record.member_id)
-    session.refresh(record)
-    clock_in, clock_out = body.clock_in or record.clock_in, body.clock_out or record.clock_out
-    validate_corrected_times(clock_in, clock_out)
-    with audit_changes(session, principal, record):
-        record.clock_in = clock_in
-        record.date = get_local_date(clock_in, business.time_zone)
-        record.correction_reason = body.reason
-        if clock_out:
-            assign_clock_out(record, member, clock_out)
-        require_no_overlap(session, record)
-    propagate_time_change(session, principal, business, member, record)
-    return record

@@ -13,7 +13,6 @@ from tillstead.balances.movements import CashChange, get_cash_account_key, write
 from tillstead.business.models import Business
 from tillstead.core.database import build_id_filter
 from tillstead.core.principal import Principal, Role
-from tillstead.core.scope import build_scope_filter
 from tillstead.members.models import Member
 from tillstead.members.visibility import get_member
 from tillstead.staff.access import build_staff_filter
@@ -32,11 +31,10 @@ def get_compensation_balances(
     session: Session, principal: Principal, member_ids: Iterable[UUID]
 ) -> dict[UUID, Decimal]:
     """Return what each member is owed within the scope. One's own balance covers every POS."""
-    is_own = CompensationEntry.member_id == principal.member_id
     rows = session.execute(
         select(CompensationEntry.member_id, func.sum(BALANCE_CHANGE).label("balance"))
         .where(
-            build_scope_filter(principal, CompensationEntry) | is_own,
+            build_staff_filter(principal, CompensationEntry),
             build_id_filter(CompensationEntry.member_id, member_ids),
         )
         .group_by(CompensationEntry.member_id)

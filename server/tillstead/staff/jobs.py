@@ -14,7 +14,7 @@ from tillstead.members.models import Member, PayType
 from tillstead.staff.access import lock_member
 from tillstead.staff.attendance import auto_close_record
 from tillstead.staff.clock_events import find_open_record
-from tillstead.staff.locations import delete_expired_locations
+from tillstead.staff.location_retention import delete_expired_locations
 from tillstead.staff.models import MAX_OPEN_DURATION, AttendanceRecord, SalaryPeriod
 from tillstead.staff.salaries import accrue_salary
 

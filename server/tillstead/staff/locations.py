@@ -1,21 +1,21 @@
 """Location pings. Coordinates must never enter the audit log, an error message or a log line."""
 
-import datetime as dt
 from collections.abc import Sequence
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, delete, or_, select, true, update
+from sqlalchemy import or_, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, aliased
 
 from tillstead.core.clock import get_now
-from tillstead.core.pagination import AnyRow, Page, fetch_page
+from tillstead.core.date_ranges import build_instant_filter
+from tillstead.core.pagination import AnyRow, Page, fetch_page, fetch_record_page
 from tillstead.core.principal import Principal
 from tillstead.members.models import Member
 from tillstead.members.visibility import get_member
 from tillstead.staff.access import build_staff_filter, lock_member
 from tillstead.staff.events import publish_staff_event
+from tillstead.staff.location_retention import RETENTION_PERIOD
 from tillstead.staff.models import MAX_CLOCK_SKEW, MAX_OPEN_DURATION, AttendanceRecord, LocationPing
 from tillstead.staff.schemas import (
     LatestLocationQuery,
@@ -24,8 +24,6 @@ from tillstead.staff.schemas import (
     PingQuery,
     PingResponse,
 )
-
-RETENTION_PERIOD = dt.timedelta(days=90)
 
 
 def match_pings_to_records(
@@ -70,16 +68,14 @@ def store_pings(session: Session, principal: Principal, pings: Sequence[PingCrea
 
 def list_pings(session: Session, principal: Principal, filters: PingQuery) -> Page[PingResponse]:
     member = get_member(session, principal, filters.member_id, "memberId")
-    midnight = dt.datetime.combine(filters.date, dt.time(), ZoneInfo(principal.time_zone))
     query = select(LocationPing).where(
         build_staff_filter(principal, LocationPing),
         LocationPing.member_id == member.id,
-        LocationPing.recorded_at >= midnight,
-        LocationPing.recorded_at < midnight + dt.timedelta(days=1),
+        build_instant_filter(
+            LocationPing.recorded_at, filters.date, filters.date, principal.time_zone
+        ),
     )
-    rows, next_cursor = fetch_page(session, query, filters, [LocationPing.recorded_at])
-    items = [PingResponse.model_validate(row.LocationPing) for row in rows]
-    return Page(items=items, next_cursor=next_cursor)
+    return fetch_record_page(session, query, filters, [LocationPing.recorded_at], PingResponse)
 
 
 def get_clock_in_position(record: AttendanceRecord) -> PingResponse | None:
@@ -128,26 +124,3 @@ def list_latest_locations(
     )
     rows, next_cursor = fetch_page(session, query, filters, [Member.display_name, Member.id])
     return Page(items=[serialize_latest_location(row) for row in rows], next_cursor=next_cursor)
-
-
-def delete_pings_outside_record(session: Session, record: AttendanceRecord) -> None:
-    is_within = LocationPing.recorded_at.between(record.clock_in, record.end_time)
-    session.execute(
-        delete(LocationPing).where(LocationPing.attendance_record_id == record.id, ~is_within)
-    )
-
-
-def clear_clock_in_positions(session: Session, condition: ColumnElement[bool]) -> None:
-    statement = update(AttendanceRecord).where(condition, AttendanceRecord.latitude.is_not(None))
-    session.execute(statement.values(latitude=None, longitude=None))
-
-
-def delete_expired_locations(session: Session) -> None:
-    cutoff_time = get_now() - RETENTION_PERIOD
-    clear_clock_in_positions(session, AttendanceRecord.clock_in < cutoff_time)
-    session.execute(delete(LocationPing).where(LocationPing.recorded_at < cutoff_time))
-
-
-def delete_member_locations(session: Session, member_id: UUID) -> None:
-    clear_clock_in_positions(session, AttendanceRecord.member_id == member_id)
-    session.execute(delete(LocationPing).where(LocationPing.member_id == member_id))

@@ -7,6 +7,7 @@ from pydantic import AfterValidator, AwareDatetime, Field, model_validator
 
 from tillstead.balances.models import TenderMethod
 from tillstead.core.clock import get_now
+from tillstead.core.date_ranges import DateRangeQuery
 from tillstead.core.fields import (
     DECIMAL_STRING,
     MAX_DATE,
@@ -35,11 +36,9 @@ Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False)]
 Longitude = Annotated[float, Field(ge=-180, le=180, allow_inf_nan=False)]
 
 
-class MemberRecordQuery(PageQuery):
+class MemberRecordQuery(PageQuery, DateRangeQuery):
     member_id: UUID | None = None
     pos_id: UUID | None = None
-    start_date: Annotated[DateInput | None, Field(alias="from")] = None
-    end_date: Annotated[DateInput | None, Field(alias="to")] = None
 
 
 class ClockEvent(RequestModel):

@@ -5,9 +5,9 @@ from tillstead.auth.dependencies import AnyPrincipal, AuthSessionId, ClientAddre
 from tillstead.auth.rate_limits import LimitedAction, clear_account_attempts, enforce_rate_limit
 from tillstead.auth.schemas import (
     AccountDeletion,
-    AccountUpdate,
     LoginResponse,
     PasswordChange,
+    ProfileUpdate,
     ResetConfirmation,
     ResetRequest,
     ResetResponse,
@@ -16,7 +16,7 @@ from tillstead.auth.sessions import start_session
 from tillstead.core.database import RequestSession
 from tillstead.core.settings import get_settings
 from tillstead.members.schemas import MemberProfile
-from tillstead.staff.locations import delete_member_locations
+from tillstead.staff.location_retention import delete_member_locations
 from tillstead.staff.member_changes import apply_member_change
 
 router = APIRouter(prefix="/auth", tags=["auth"])
@@ -24,7 +24,7 @@ router = APIRouter(prefix="/auth", tags=["auth"])
 
 @router.patch("/account")
 def update_own_account(
-    session: RequestSession, principal: AnyPrincipal, body: AccountUpdate
+    session: RequestSession, principal: AnyPrincipal, body: ProfileUpdate
 ) -> MemberProfile:
     return MemberProfile.model_validate(account.update_account(session, principal, body))
 

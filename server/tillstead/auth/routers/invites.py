@@ -19,7 +19,7 @@ from tillstead.auth.schemas import (
 )
 from tillstead.auth.sessions import start_session
 from tillstead.core.database import RequestSession
-from tillstead.core.pagination import Page, PageQuery, fetch_page
+from tillstead.core.pagination import Page, PageQuery, fetch_record_page
 from tillstead.core.records import get_record
 from tillstead.core.scope import build_scope_filter
 
@@ -34,11 +34,9 @@ def list_invites(
     query = select(Invite).where(
         build_scope_filter(principal, Invite), invites.build_pending_filter()
     )
-    rows, next_cursor = fetch_page(
-        session, query, page, [Invite.created_at, Invite.id], is_descending=True
+    return fetch_record_page(
+        session, query, page, [Invite.created_at, Invite.id], InviteResponse, is_descending=True
     )
-    items = [InviteResponse.model_validate(row.Invite) for row in rows]
-    return Page(items=items, next_cursor=next_cursor)
 
 
 @router.post("/invites", status_code=201)

@@ -16,7 +16,7 @@ from tillstead.catalog.schemas import (
 )
 from tillstead.core.database import RequestSession
 from tillstead.core.errors import MissingFieldError
-from tillstead.core.pagination import Page, fetch_page
+from tillstead.core.pagination import Page, fetch_record_page
 from tillstead.core.records import get_record
 from tillstead.core.scope import build_scope_filter
 from tillstead.core.search import build_search_text_filter
@@ -50,9 +50,7 @@ def list_price_overrides(
         price_overrides.require_price_scope(session, principal, filters.scope, filters.scope_id)
         query = query.where(PriceOverride.scope_id == filters.scope_id)
     sort_keys = (Product.name, PriceOverride.valid_from, PriceOverride.id)
-    rows, next_cursor = fetch_page(session, query, filters, sort_keys)
-    items = [PriceOverrideResponse.model_validate(row.PriceOverride) for row in rows]
-    return Page(items=items, next_cursor=next_cursor)
+    return fetch_record_page(session, query, filters, sort_keys, PriceOverrideResponse)
 
 
 @router.post("", status_code=201)

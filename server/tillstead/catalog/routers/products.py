@@ -2,7 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from sqlalchemy import Text, func, select
+from sqlalchemy import select
 
 from tillstead.auth.dependencies import AdminPrincipal, SellerPrincipal
 from tillstead.business.locking import lock_business
@@ -15,7 +15,7 @@ from tillstead.core.pagination import Page, fetch_page
 from tillstead.core.records import get_record
 from tillstead.core.schemas import DeletionResponse
 from tillstead.core.scope import build_scope_filter
-from tillstead.core.search import build_search_text_filter
+from tillstead.core.search import build_name_key, build_search_text_filter
 from tillstead.documents.adjustments import create_stocked_product
 from tillstead.documents.usage import is_product_in_use
 from tillstead.inventory.levels import has_stock_history
@@ -37,8 +37,8 @@ def list_products(
         query = query.where(Product.kind == filters.kind)
     if filters.active is not None:
         query = query.where(Product.active == filters.active)
-    sort_name = func.lower(Product.name, type_=Text)
-    rows, next_cursor = fetch_page(session, query, filters, [sort_name, Product.id])
+    sort_keys = (build_name_key(Product.name), Product.id)
+    rows, next_cursor = fetch_page(session, query, filters, sort_keys)
     items = [products.serialize_product(principal, row.Product) for row in rows]
     return Page(items=items, next_cursor=next_cursor)
 

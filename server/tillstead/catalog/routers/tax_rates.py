@@ -9,7 +9,7 @@ from tillstead.catalog import tax_rates
 from tillstead.catalog.models import TaxRate
 from tillstead.catalog.schemas import TaxRateCreate, TaxRateResponse, TaxRateUpdate
 from tillstead.core.database import RequestSession
-from tillstead.core.pagination import Page, PageQuery, fetch_page
+from tillstead.core.pagination import Page, PageQuery, fetch_record_page
 from tillstead.core.records import get_record
 from tillstead.core.scope import build_scope_filter
 
@@ -21,9 +21,9 @@ def list_tax_rates(
     session: RequestSession, principal: SellerPrincipal, page: Annotated[PageQuery, Query()]
 ) -> Page[TaxRateResponse]:
     query = select(TaxRate).where(build_scope_filter(principal, TaxRate))
-    rows, next_cursor = fetch_page(session, query, page, [TaxRate.created_at, TaxRate.id])
-    items = [TaxRateResponse.model_validate(row.TaxRate) for row in rows]
-    return Page(items=items, next_cursor=next_cursor)
+    return fetch_record_page(
+        session, query, page, [TaxRate.created_at, TaxRate.id], TaxRateResponse
+    )
 
 
 @router.post("", status_code=201)

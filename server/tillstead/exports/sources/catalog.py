@@ -8,11 +8,11 @@ from tillstead.catalog.price_overrides import build_override_filter
 from tillstead.contacts.models import Contact, ContactType
 from tillstead.core.principal import Principal
 from tillstead.core.scope import build_scope_filter
+from tillstead.core.search import build_name_key
 from tillstead.exports.schemas import ExportQuery
 from tillstead.exports.source import (
     ExportColumn,
     ExportSource,
-    build_name_key,
     define_code,
     define_lookup,
     define_money,

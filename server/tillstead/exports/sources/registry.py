@@ -6,7 +6,7 @@ from tillstead.core.principal import Principal
 from tillstead.documents.enums import DocumentType
 from tillstead.exports.schemas import ExportEntity, ExportQuery
 from tillstead.exports.source import ExportSource
-from tillstead.exports.sources import books, catalog, documents, staff, stock
+from tillstead.exports.sources import audit, catalog, documents, journal, staff, stock
 
 DOCUMENT_TYPES_BY_ENTITY = {
     ExportEntity.SALES: DocumentType.SALE,
@@ -34,8 +34,8 @@ SOURCE_BUILDERS: dict[ExportEntity, Callable[[Principal, ExportQuery], ExportSou
     ExportEntity.SUPPLIERS: partial(catalog.build_contact_source, ContactType.SUPPLIER),
     ExportEntity.STOCK_LEVELS: stock.build_level_source,
     ExportEntity.STOCK_MOVEMENTS: stock.build_movement_source,
-    ExportEntity.JOURNAL: books.build_journal_source,
-    ExportEntity.AUDIT_EVENTS: books.build_audit_source,
+    ExportEntity.JOURNAL: journal.build_journal_source,
+    ExportEntity.AUDIT_EVENTS: audit.build_audit_source,
     ExportEntity.ATTENDANCE: staff.build_attendance_source,
     ExportEntity.COMPENSATION: staff.build_compensation_source,
 }

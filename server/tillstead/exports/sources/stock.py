@@ -3,12 +3,12 @@ from sqlalchemy import func, join
 from tillstead.catalog.models import Product
 from tillstead.core.principal import Principal
 from tillstead.core.scope import build_scope_filter
+from tillstead.core.search import build_name_key
 from tillstead.documents.models import Document
 from tillstead.exports.schemas import ExportQuery
 from tillstead.exports.source import (
     ExportColumn,
     ExportSource,
-    build_name_key,
     define_code,
     define_lookup,
     define_money,

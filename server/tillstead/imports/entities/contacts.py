@@ -2,19 +2,14 @@ from collections.abc import Sequence
 from functools import partial
 from typing import Any
 
-from sqlalchemy import select
-
 from tillstead.business.periods import require_open_date
-from tillstead.catalog.models import PriceOverride
+from tillstead.catalog.price_overrides import publish_price_list_changes
 from tillstead.contacts.models import Contact, ContactType
 from tillstead.contacts.schemas import ContactCreate, ContactUpdate
-from tillstead.core.database import build_id_filter
 from tillstead.core.principal import Role
 from tillstead.documents.bulk_posting import OpeningBalance, post_opening_balances
 from tillstead.documents.enums import DocumentType
 from tillstead.documents.schemas import DocumentContent
-from tillstead.events.models import CatalogEntity
-from tillstead.events.publishing import publish_catalog_changes
 from tillstead.imports.entities import headings
 from tillstead.imports.importer import FieldType, ImportContext, Importer, ImportField
 from tillstead.imports.lookup import (
@@ -99,10 +94,7 @@ def write_contacts(context: ImportContext, rows: Sequence[ImportRow]) -> None:
 
     # The prices of a customer who has another agent now are visible on other phones.
     contact_ids = [row.existing.id for row in rows if row.existing and "agent_id" in row.changes]
-    override_ids = session.scalars(
-        select(PriceOverride.id).where(build_id_filter(PriceOverride.scope_id, contact_ids))
-    ).all()
-    publish_catalog_changes(session, business.id, CatalogEntity.PRICE_OVERRIDE, override_ids)
+    publish_price_list_changes(session, business.id, contact_ids)
 
 
 def define_fields(type_headings: str, *extra_fields: ImportField) -> list[ImportField]:

@@ -8,7 +8,7 @@ from sqlalchemy.orm import selectinload
 from tillstead.auth.dependencies import AdminPrincipal, AnyPrincipal, ManagerPrincipal
 from tillstead.business.locking import lock_business
 from tillstead.core.database import RequestSession
-from tillstead.core.pagination import Page, PageQuery, fetch_page
+from tillstead.core.pagination import Page, PageQuery, fetch_page, fetch_record_page
 from tillstead.core.records import get_record
 from tillstead.core.scope import build_scope_filter
 from tillstead.documents.numbering import require_unused_pos_code
@@ -25,11 +25,13 @@ def list_pos_units(
     session: RequestSession, principal: AnyPrincipal, page: Annotated[PageQuery, Query()]
 ) -> Page[PosResponse]:
     query = select(Pos).where(build_scope_filter(principal, Pos))
-    rows, next_cursor = fetch_page(
-        session, query.options(selectinload(Pos.warehouses)), page, [Pos.created_at, Pos.id]
+    return fetch_record_page(
+        session,
+        query.options(selectinload(Pos.warehouses)),
+        page,
+        [Pos.created_at, Pos.id],
+        PosResponse,
     )
-    items = [PosResponse.model_validate(row.Pos) for row in rows]
-    return Page(items=items, next_cursor=next_cursor)
 
 
 @router.get("/destinations")

@@ -7,7 +7,7 @@ from sqlalchemy import select
 from tillstead.auth.dependencies import AdminPrincipal, SellerPrincipal
 from tillstead.business.locking import lock_business
 from tillstead.core.database import RequestSession
-from tillstead.core.pagination import Page, fetch_page
+from tillstead.core.pagination import Page, fetch_record_page
 from tillstead.core.records import get_record
 from tillstead.core.scope import build_scope_filter
 from tillstead.inventory.levels import require_no_stock
@@ -28,9 +28,9 @@ def list_warehouses(
     session: RequestSession, principal: SellerPrincipal, filters: Annotated[WarehouseQuery, Query()]
 ) -> Page[WarehouseResponse]:
     query = select(Warehouse).where(build_scope_filter(principal, Warehouse, filters.pos_id))
-    rows, next_cursor = fetch_page(session, query, filters, [Warehouse.created_at, Warehouse.id])
-    items = [WarehouseResponse.model_validate(row.Warehouse) for row in rows]
-    return Page(items=items, next_cursor=next_cursor)
+    return fetch_record_page(
+        session, query, filters, [Warehouse.created_at, Warehouse.id], WarehouseResponse
+    )
 
 
 @router.post("", status_code=201)

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from tillstead.auth.dependencies import AnyPrincipal, ManagerPrincipal
 from tillstead.core.database import RequestSession
 from tillstead.core.pagination import Page
-from tillstead.staff import attendance, clock_events
+from tillstead.staff import attendance, attendance_corrections, clock_events
 from tillstead.staff.access import get_staff_record
 from tillstead.staff.models import AttendanceRecord
 from tillstead.staff.schemas import (
@@ -54,5 +54,5 @@ def get_attendance_record(
 def correct_attendance_record(
     session: RequestSession, principal: ManagerPrincipal, id: UUID, body: AttendanceCorrection
 ) -> AttendanceResponse:
-    record = attendance.correct_record(session, principal, id, body)
+    record = attendance_corrections.correct_record(session, principal, id, body)
     return AttendanceResponse.model_validate(record)

@@ -1,52 +1,18 @@
-from sqlalchemy import column, func, join, literal, select
+from sqlalchemy import column, func, literal, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
-from tillstead.accounting.models import Account, JournalEntry, JournalLine
 from tillstead.audit.models import AuditEvent
+from tillstead.core.date_ranges import build_instant_filter
 from tillstead.core.principal import Principal
 from tillstead.core.scope import build_scope_filter
 from tillstead.exports.schemas import ExportQuery
-from tillstead.exports.source import (
-    ExportColumn,
-    ExportSource,
-    Expression,
-    define_code,
-    define_lookup,
-    define_money,
-)
+from tillstead.exports.source import ExportColumn, ExportSource, Expression, define_lookup
 from tillstead.members.models import Member
-from tillstead.pos.models import Pos
-from tillstead.reports.audit_log import build_time_filters
 from tillstead.reports.table import ValueType
 
 # An event with its snapshots is several times the size of any other row.
 MAX_AUDIT_ROW_COUNT = 20_000
 SNAPSHOT_NAME_KEYS = ("name", "displayName", "number", "memo", "fileName")
-
-
-def build_journal_source(principal: Principal, filters: ExportQuery) -> ExportSource:
-    return ExportSource(
-        table=join(JournalEntry, JournalLine),
-        conditions=[
-            build_scope_filter(principal, JournalEntry, filters.pos_id),
-            JournalEntry.date.between(filters.start_date, filters.end_date),
-        ],
-        sort_keys=(JournalEntry.date, JournalEntry.sequence, JournalLine.id),
-        columns={
-            "date": ExportColumn(JournalEntry.date, ValueType.DATE),
-            "source": define_code(JournalEntry.source),
-            "memo": ExportColumn(JournalEntry.memo),
-            "code": define_lookup(Account.code, JournalLine.account_id),
-            "account": define_lookup(Account.name, JournalLine.account_id),
-            "debit": define_money(JournalLine.debit),
-            "credit": define_money(JournalLine.credit),
-            "pos": define_lookup(Pos.name, JournalEntry.pos_id),
-            "isReversal": ExportColumn(
-                JournalEntry.reversed_entry_id.is_not(None), ValueType.BOOLEAN
-            ),
-            "entryId": ExportColumn(JournalEntry.id),
-        },
-    )
 
 
 def build_audit_source(principal: Principal, filters: ExportQuery) -> ExportSource:
@@ -56,7 +22,9 @@ def build_audit_source(principal: Principal, filters: ExportQuery) -> ExportSour
         table=AuditEvent,
         conditions=[
             build_scope_filter(principal, AuditEvent),
-            *build_time_filters(principal, filters.start_date, filters.end_date),
+            build_instant_filter(
+                AuditEvent.created_at, filters.start_date, filters.end_date, principal.time_zone
+            ),
         ],
         sort_keys=(AuditEvent.created_at, AuditEvent.sequence),
         columns={
