@@ -42,7 +42,7 @@ def post_funding(session: Session, demo: Demo, day: date) -> None:
     account = AccountCreate(code=INTEREST, name="Loan interest", account_class="expense")
     create_account(session, demo.admin, account)
     loan = {BANK: 12_000, LOANS: -12_000}
-    post_entry(session, demo, day, demo.stores[0].id, "Loan from Quayside Bank", loan)
+    post_entry(session, demo, day, demo.pos_units[0].id, "Loan from Quayside Bank", loan)
     capital = {BANK: 3_000, OWNER_CAPITAL: -3_000}
     post_entry(session, demo, day, None, "Owner's deposit for office costs", capital)
 
@@ -57,7 +57,7 @@ def post_corrected_fee(session: Session, demo: Demo, day: date) -> None:
 
 def seed_books_day(session: Session, demo: Demo, day: date, day_index: int) -> None:
     demo.set_time(day, 17)
-    pos_id = demo.stores[0].id
+    pos_id = demo.pos_units[0].id
     if day_index == LOAN_DAY_INDEX:
         post_funding(session, demo, day)
     elif day_index % INSTALLMENT_INTERVAL_DAYS == LOAN_DAY_INDEX:

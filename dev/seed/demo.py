@@ -1,16 +1,16 @@
 """The state that the seed steps share, and the function through which they post."""
 
 from dataclasses import dataclass, field
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 from decimal import Decimal
 from random import Random
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy.orm import Session
 from time_machine import Traveller
 
 from tillstead.catalog.models import Product
+from tillstead.core.clock import get_day_start
 from tillstead.core.principal import Principal
 from tillstead.documents.drafts import create_draft
 from tillstead.documents.models import Document
@@ -22,9 +22,8 @@ CLOSING_HOUR = 20
 
 
 @dataclass
-class Store:
+class DemoPos:
     id: UUID
-    name: str
     warehouse_ids: list[UUID]
     daily_sale_count: float
     manager: Principal
@@ -37,7 +36,7 @@ class Demo:
     # The real time at which seeding started.
     end_time: datetime
     random: Random = field(default_factory=lambda: Random(7))
-    stores: list[Store] = field(default_factory=list)
+    pos_units: list[DemoPos] = field(default_factory=list)
     # By the local part of the login, such as "manager".
     members: dict[str, Principal] = field(default_factory=dict)
     products: dict[str, Product] = field(default_factory=dict)
@@ -47,7 +46,7 @@ class Demo:
 
     def set_time(self, day: date, hour: float) -> None:
         """Move the clock to `hour` on `day`. Today's hours are compressed to end at `end_time`."""
-        midnight = datetime.combine(day, time(), ZoneInfo(self.admin.time_zone))
+        midnight = get_day_start(day, self.admin.time_zone)
         scale = min((self.end_time - midnight) / timedelta(hours=CLOSING_HOUR), 1)
         self.clock.move_to((midnight + timedelta(hours=hour * scale)).timestamp())
 

@@ -7,13 +7,13 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from seed.demo import Demo, Store, post_new_document
+from seed.demo import Demo, DemoPos, post_new_document
 from seed.sales import LAPSED_CUSTOMER
 from tillstead.accounting.models import Account
 from tillstead.balances.contact_balances import get_pos_balances
 from tillstead.reports.pos.cash import summarize_cash
 
-# (account code, monthly amount for each daily sale of the store)
+# (account code, monthly amount for each daily sale of the POS)
 MONTHLY_EXPENSES = (("6200", 150), ("6300", 28))
 CASH_FLOAT = 400
 # Monday and Friday.
@@ -21,25 +21,23 @@ DEPOSIT_WEEKDAYS = (0, 4)
 
 
 def post_cash_adjustment(
-    session: Session, store: Store, method: str, amount: int, **fields: object
+    session: Session, pos: DemoPos, method: str, amount: int, **fields: object
 ) -> None:
     tenders = [{"method": method, "amount": amount}]
     post_new_document(
-        session, store.manager, type="cash_adjustment", pos_id=store.id, tenders=tenders, **fields
+        session, pos.manager, type="cash_adjustment", pos_id=pos.id, tenders=tenders, **fields
     )
 
 
 def post_opening_balances(session: Session, demo: Demo) -> None:
-    for store in demo.stores:
-        post_cash_adjustment(session, store, "cash", CASH_FLOAT, reason="opening", direction="in")
-        post_cash_adjustment(
-            session, store, "bank_transfer", 15_000, reason="owner", direction="in"
-        )
+    for pos in demo.pos_units:
+        post_cash_adjustment(session, pos, "cash", CASH_FLOAT, reason="opening", direction="in")
+        post_cash_adjustment(session, pos, "bank_transfer", 15_000, reason="owner", direction="in")
     post_new_document(
         session,
         demo.admin,
         type="balance_adjustment",
-        pos_id=demo.stores[0].id,
+        pos_id=demo.pos_units[0].id,
         contact_id=demo.customer_ids[LAPSED_CUSTOMER],
         reason="opening",
         amount=240,
@@ -63,13 +61,13 @@ def settle_balances(session: Session, demo: Demo, contact_ids: list[UUID], direc
                 )
 
 
-def pay_monthly_expenses(session: Session, store: Store) -> None:
+def pay_monthly_expenses(session: Session, pos: DemoPos) -> None:
     for code, rate in MONTHLY_EXPENSES:
         account_id = session.scalar(select(Account.id).where(Account.code == code))
-        amount = round(rate * store.daily_sale_count)
+        amount = round(rate * pos.daily_sale_count)
         post_cash_adjustment(
             session,
-            store,
+            pos,
             "bank_transfer",
             amount,
             reason="expense",
@@ -78,11 +76,11 @@ def pay_monthly_expenses(session: Session, store: Store) -> None:
         )
 
 
-def deposit_cash(session: Session, store: Store, day: date) -> None:
-    amount = int(summarize_cash(session, store.manager, store.id, day).closing) - CASH_FLOAT
+def deposit_cash(session: Session, pos: DemoPos, day: date) -> None:
+    amount = int(summarize_cash(session, pos.manager, pos.id, day).closing) - CASH_FLOAT
     if amount > 0:
         fields = {"reason": "transfer", "direction": "out", "destination_method": "bank_transfer"}
-        post_cash_adjustment(session, store, "cash", amount, **fields)
+        post_cash_adjustment(session, pos, "cash", amount, **fields)
 
 
 def seed_money_day(session: Session, demo: Demo, day: date, day_index: int) -> None:
@@ -96,8 +94,8 @@ def seed_money_day(session: Session, demo: Demo, day: date, day_index: int) -> N
     if day_index % 5 == 3:
         supplier_ids = list(dict.fromkeys(demo.supplier_ids_by_category.values()))
         settle_balances(session, demo, [supplier_ids[day_index // 5 % len(supplier_ids)]], "out")
-    for store in demo.stores:
+    for pos in demo.pos_units:
         if day.day == 1:
-            pay_monthly_expenses(session, store)
+            pay_monthly_expenses(session, pos)
         if day.weekday() in DEPOSIT_WEEKDAYS:
-            deposit_cash(session, store, day)
+            deposit_cash(session, pos, day)

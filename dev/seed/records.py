@@ -1,4 +1,4 @@
-"""The demo's stores, members, products, contacts and price lists."""
+"""The demo's POS units, members, products, contacts and price lists."""
 
 import csv
 from decimal import Decimal
@@ -6,7 +6,7 @@ from pathlib import Path
 
 from sqlalchemy.orm import Session
 
-from seed.demo import Demo, Store
+from seed.demo import Demo, DemoPos
 from tillstead.auth.passwords import hash_password
 from tillstead.auth.principals import load_member_principal
 from tillstead.catalog.price_overrides import create_price_override
@@ -26,7 +26,7 @@ from tillstead.pos.warehouses import create_warehouse
 EMAIL_DOMAIN = "example.com"
 PASSWORD = "harbor-demo"
 
-# (login, name, role, store index, pay type, pay rate, commission percent)
+# (login, name, role, POS index, pay type, pay rate, commission percent)
 MEMBERS = [
     ("manager", "Marco Alvarez", Role.MANAGER, 0, "monthly", "1200", "0"),
     ("priya", "Priya Raman", Role.MANAGER, 1, "monthly", "1100", "0"),
@@ -48,7 +48,7 @@ CATEGORIES_BY_SUPPLIER = {
 }
 
 
-def seed_stores(session: Session, demo: Demo) -> None:
+def seed_pos_units(session: Session, demo: Demo) -> None:
     (old_town,) = list_pos_units(session, demo.admin)
     update_pos(
         session,
@@ -66,17 +66,17 @@ def seed_stores(session: Session, demo: Demo) -> None:
         session, demo.admin, PosCreate(name="Market Hall", address="Stall 31, Corn Exchange")
     )
     admin = demo.admin = load_member_principal(session, demo.admin.member_id)
-    demo.stores = [
-        Store(old_town.id, old_town.name, [old_town.warehouse_ids[0], back_room.id], 7, admin),
-        Store(riverside.id, riverside.name, riverside.warehouse_ids, 4.5, admin),
-        Store(market_hall.id, market_hall.name, market_hall.warehouse_ids, 3, admin),
+    demo.pos_units = [
+        DemoPos(old_town.id, [old_town.warehouse_ids[0], back_room.id], 7, admin),
+        DemoPos(riverside.id, riverside.warehouse_ids, 4.5, admin),
+        DemoPos(market_hall.id, market_hall.warehouse_ids, 3, admin),
     ]
 
 
 def seed_members(session: Session, demo: Demo) -> None:
     password_hash = hash_password(PASSWORD)
-    for login, name, role, store_index, pay_type, pay_rate, commission_percent in MEMBERS:
-        store = demo.stores[store_index]
+    for login, name, role, pos_index, pay_type, pay_rate, commission_percent in MEMBERS:
+        pos = demo.pos_units[pos_index]
         member = create_member(
             session,
             business_id=demo.admin.business_id,
@@ -84,7 +84,7 @@ def seed_members(session: Session, demo: Demo) -> None:
             password_hash=password_hash,
             display_name=name,
             role=role,
-            pos_ids=[store.id],
+            pos_ids=[pos.id],
         )
         terms = MemberUpdate(
             pay_type=pay_type, pay_rate=pay_rate, commission_percent=commission_percent
@@ -92,7 +92,7 @@ def seed_members(session: Session, demo: Demo) -> None:
         update_member(session, demo.admin, member.id, terms)
         demo.members[login] = load_member_principal(session, member.id)
         if role is Role.MANAGER:
-            store.manager = demo.members[login]
+            pos.manager = demo.members[login]
 
 
 def seed_products(session: Session, demo: Demo) -> None:
@@ -146,7 +146,7 @@ def seed_price_lists(session: Session, demo: Demo) -> None:
         ),
         ("customer", demo.customer_ids["Hotel Meridian"], {"Smoked trout": "10.90", "Fig jam": 6}),
         ("agent", demo.members["agent"].member_id, {"Olive oil 750 ml": "13.50", "Parmesan": 30}),
-        ("pos", demo.stores[2].id, {"Sparkling water": 2, "Butter croissant": "3.20"}),
+        ("pos", demo.pos_units[2].id, {"Sparkling water": 2, "Butter croissant": "3.20"}),
     ]
     for scope, scope_id, prices_by_name in price_lists:
         for name, price in prices_by_name.items():
@@ -161,5 +161,5 @@ def seed_price_lists(session: Session, demo: Demo) -> None:
 
 
 def seed_records(session: Session, demo: Demo) -> None:
-    for step in (seed_stores, seed_members, seed_products, seed_contacts, seed_price_lists):
+    for step in (seed_pos_units, seed_members, seed_products, seed_contacts, seed_price_lists):
         step(session, demo)

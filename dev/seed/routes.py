@@ -15,7 +15,7 @@ Corner = tuple[int, int]
 ORIGIN_LATITUDE, ORIGIN_LONGITUDE = 51.454, -2.595
 # About 200 m each, so a phone sends one ping per corner.
 BLOCK_LATITUDE, BLOCK_LONGITUDE = 0.002, 0.003
-# The first stop is the agent's store.
+# The first stop is the agent's POS.
 STOPS_BY_LOGIN: dict[str, list[Corner]] = {
     "agent": [(0, 0), (-3, 2), (-1, 5), (3, 7), (5, 3), (2, 1)],
     "amara": [(6, -2), (9, 1), (11, -3), (8, -6), (3, -5), (4, -3)],

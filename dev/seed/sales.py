@@ -1,4 +1,4 @@
-"""The demo's sales, with a weekly rhythm and slow growth."""
+"""The demo's sales, which vary by weekday and grow slowly."""
 
 from collections import defaultdict
 from datetime import date
@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from seed.demo import CLOSING_HOUR, OPENING_HOUR, Demo, Store, build_line, post_new_document
+from seed.demo import CLOSING_HOUR, OPENING_HOUR, Demo, DemoPos, build_line, post_new_document
 from seed.records import CUSTOMERS_BY_AGENT
 from seed.stock import load_quantities
 from tillstead.balances.models import TenderMethod
@@ -28,7 +28,7 @@ LAPSE_DAY_INDEX = 28
 def choose_lines(
     demo: Demo, quantities: defaultdict[UUID, Decimal], pack_size: int
 ) -> list[dict[str, object]]:
-    """Fill a basket by popularity, and deduct it from `quantities`."""
+    """Choose products by popularity, and deduct the lines from `quantities`."""
     weights = list(demo.popularity_by_name.values())
     names = demo.random.choices(list(demo.products), weights, k=demo.random.randint(3, 7))
     lines = []
@@ -46,33 +46,33 @@ def choose_lines(
 
 
 def post_counter_sale(
-    session: Session, demo: Demo, store: Store, lines: list[dict[str, object]]
+    session: Session, demo: Demo, pos: DemoPos, lines: list[dict[str, object]]
 ) -> Document:
     if demo.random.random() < 0.25:
         lines[0]["discount_percent"] = demo.random.choice([10, 15, 25])
     customer = demo.random.choice(CUSTOMERS_BY_AGENT[None]) if demo.random.random() < 0.25 else None
     body = DocumentCreate(
-        type="sale", pos_id=store.id, contact_id=demo.customer_ids.get(customer), lines=lines
+        type="sale", pos_id=pos.id, contact_id=demo.customer_ids.get(customer), lines=lines
     )
-    draft = create_draft(session, store.manager, body)
+    draft = create_draft(session, pos.manager, body)
     # The tender needs the resolved total. Adding it here avoids saving the draft a second time.
     method = demo.random.choices([TenderMethod.CASH, TenderMethod.CARD], [2, 3])[0]
     draft.tenders.append(Tender(position=0, method=method, amount=draft.total))
     session.flush()
-    return post_document(session, store.manager, draft.id)
+    return post_document(session, pos.manager, draft.id)
 
 
-def undo_occasional_sale(session: Session, demo: Demo, store: Store, sale: Document) -> None:
-    draw = demo.random.random()
-    if draw < 0.012:
-        cancel_document(session, store.manager, sale.id, "Rung up twice")
-    elif draw < 0.045:
+def cancel_or_return_at_random(session: Session, demo: Demo, pos: DemoPos, sale: Document) -> None:
+    random_value = demo.random.random()
+    if random_value < 0.012:
+        cancel_document(session, pos.manager, sale.id, "Rung up twice")
+    elif random_value < 0.045:
         line = {"original_line_id": sale.lines[0].id, "quantity": sale.lines[0].quantity}
         post_new_document(
             session,
-            store.manager,
+            pos.manager,
             type="sale_return",
-            pos_id=store.id,
+            pos_id=pos.id,
             original_document_id=sale.id,
             lines=[line],
             tenders=[{"method": sale.tenders[0].method, "amount": sale.lines[0].total}],
@@ -81,32 +81,32 @@ def undo_occasional_sale(session: Session, demo: Demo, store: Store, sale: Docum
 
 def seed_sales_day(session: Session, demo: Demo, day: date, day_index: int) -> None:
     factor = WEEKDAY_FACTORS[day.weekday()] * (0.85 + day_index / 280)
-    for store in demo.stores:
-        quantities = load_quantities(session, store)
-        sale_count = round(store.daily_sale_count * factor)
+    for pos in demo.pos_units:
+        quantities = load_quantities(session, pos)
+        sale_count = round(pos.daily_sale_count * factor)
         hours = [
             demo.random.triangular(OPENING_HOUR, CLOSING_HOUR - 1, 12.5) for _ in range(sale_count)
         ]
         for hour in sorted(hours):
             demo.set_time(day, hour)
             if lines := choose_lines(demo, quantities, pack_size=1):
-                sale = post_counter_sale(session, demo, store, lines)
-                undo_occasional_sale(session, demo, store, sale)
+                sale = post_counter_sale(session, demo, pos, lines)
+                cancel_or_return_at_random(session, demo, pos, sale)
 
-    for login, store in zip(AGENT_LOGINS, demo.stores, strict=False):
+    for login, pos in zip(AGENT_LOGINS, demo.pos_units, strict=False):
         names = [
             name
             for name in CUSTOMERS_BY_AGENT[login]
             if name != LAPSED_CUSTOMER or day_index <= LAPSE_DAY_INDEX
         ]
         demo.set_time(day, demo.random.uniform(10, 15))
-        if lines := choose_lines(demo, load_quantities(session, store), round(4 * factor)):
+        if lines := choose_lines(demo, load_quantities(session, pos), round(4 * factor)):
             contact_id = demo.customer_ids[demo.random.choice(names)]
             post_new_document(
                 session,
                 demo.members[login],
                 type="sale",
-                pos_id=store.id,
+                pos_id=pos.id,
                 contact_id=contact_id,
                 lines=lines,
             )
@@ -119,7 +119,7 @@ def seed_drafts(session: Session, demo: Demo) -> None:
     for login, customer in (("manager", None), ("agent", "Hotel Meridian")):
         body = DocumentCreate(
             type="sale",
-            pos_id=demo.stores[0].id,
+            pos_id=demo.pos_units[0].id,
             contact_id=demo.customer_ids.get(customer),
             lines=lines,
         )

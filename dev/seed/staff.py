@@ -1,15 +1,14 @@
 """The demo's shifts, agents' routes, salaries and payouts."""
 
-from datetime import date, datetime, time, timedelta
+from datetime import date, datetime, timedelta
 from uuid import uuid4
-from zoneinfo import ZoneInfo
 
 from sqlalchemy.orm import Session
 
 from seed.demo import Demo
 from seed.routes import STOPS_BY_LOGIN, get_coordinates, insert_route
 from tillstead.business.models import Business
-from tillstead.core.clock import get_local_date
+from tillstead.core.clock import get_day_start, get_local_date
 from tillstead.members.models import Member, PayType
 from tillstead.staff.attendance import assign_clock_out, auto_close_record
 from tillstead.staff.compensation import get_compensation_balances
@@ -78,7 +77,7 @@ def seed_closed_shift(session: Session, demo: Demo, login: str, day: date, age_d
     flag = FLAGS.get((login, age_days))
     if day.weekday() not in weekdays and flag is None:
         return
-    midnight = datetime.combine(day, time(), ZoneInfo(demo.admin.time_zone))
+    midnight = get_day_start(day, demo.admin.time_zone)
     clock_in = midnight + timedelta(hours=start_hour, minutes=demo.random.randint(-10, 10))
     clock_out = clock_in + timedelta(hours=hours, minutes=demo.random.randint(-20, 30))
     record = insert_record(session, demo, login, clock_in, flag)
