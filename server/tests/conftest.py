@@ -8,7 +8,7 @@ from sqlalchemy import delete
 
 from tests.support.client import ApiClient
 from tests.support.database import configure_test_environment, create_migrated_database
-from tests.support.factories import register_business
+from tests.support.factories import create_member, create_pos, create_product, register_business
 from tests.support.smtp import run_smtp_server
 from tillstead.core.database import begin_transaction
 from tillstead.core.settings import get_settings
@@ -48,6 +48,27 @@ def admin(http):
 @pytest.fixture
 def other_admin(http):
     return register_business(http)
+
+
+@pytest.fixture
+def manager(admin):
+    return create_member(admin, "manager")
+
+
+@pytest.fixture
+def other_manager(admin):
+    """The manager of a second POS."""
+    return create_member(admin, "manager", [create_pos(admin)["id"]])
+
+
+@pytest.fixture
+def agent(admin):
+    return create_member(admin, "agent")
+
+
+@pytest.fixture
+def service(admin):
+    return create_product(admin, "Delivery", kind="service")
 
 
 @pytest.fixture

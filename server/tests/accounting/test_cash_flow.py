@@ -1,16 +1,11 @@
-from tests.support.books import (
-    get_account,
-    get_statement,
-    get_statement_amounts,
-    post_cash_adjustment,
-    post_entry,
-)
+from tests.support.books import get_account, get_statement, get_statement_amounts, post_entry
 from tests.support.factories import (
     build_tender,
     cancel_document,
     create_pos,
     create_product,
     create_supplier,
+    post_cash_adjustment,
     post_document,
     post_sale,
 )

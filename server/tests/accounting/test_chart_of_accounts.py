@@ -3,6 +3,7 @@ import pytest
 from tests.support.books import get_account, post_entry
 from tests.support.client import get_error
 from tests.support.factories import create_member, create_pos
+from tests.support.lists import list_values
 
 
 def send_account(client, **fields):
@@ -51,10 +52,6 @@ def test_cash_account_must_be_an_asset(admin):
     assert get_error(send_account(admin, isCash=True)) == (422, "cash_account_not_asset", "isCash")
 
 
-def test_manager_may_not_add_an_account(admin):
-    assert send_account(create_member(admin, "manager")).status_code == 403
-
-
 def test_renamed_account_keeps_its_balance(admin):
     post_entry(admin, {"6200": "80", "1000": "-80"})
 
@@ -66,7 +63,7 @@ def test_renamed_account_keeps_its_balance(admin):
 def test_delete_deactivates_an_account(admin):
     admin.delete(f"/accounts/{get_account(admin, '6200')['id']}")
 
-    assert [account["code"] for account in admin.list_items("/accounts", active=False)] == ["6200"]
+    assert list_values(admin, "/accounts", "code", active=False) == ["6200"]
 
 
 @pytest.mark.parametrize(("field", "value"), [("active", False), ("cashFlowCategory", "investing")])

@@ -1,7 +1,8 @@
 import pytest
 
-from tests.support.books import get_account, post_cash_adjustment, post_entry
-from tests.support.factories import create_member, create_pos
+from tests.support.books import get_account, post_entry
+from tests.support.factories import create_member, create_pos, post_cash_adjustment
+from tests.support.lists import list_values
 
 
 @pytest.fixture(autouse=True)
@@ -17,7 +18,7 @@ def entries_by_memo(admin):
 
 
 def list_memos(client, **query):
-    return [entry["memo"] for entry in client.list_items("/journals", **query)]
+    return list_values(client, "/journals", "memo", **query)
 
 
 @pytest.mark.parametrize(

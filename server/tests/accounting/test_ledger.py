@@ -62,9 +62,3 @@ def test_manager_ledger_omits_head_office_lines(admin):
 
 def test_head_office_ledger_omits_pos_lines(admin):
     assert list_balances(get_ledger(admin, isHeadOffice=True)) == ["0.00", "-20.00"]
-
-
-def test_ledger_of_another_business_returns_404(admin, other_admin):
-    path = f"/accounts/{get_account(admin, '1010')['id']}/ledger"
-
-    assert other_admin.send("GET", path, **CURRENT_MONTH).status_code == 404

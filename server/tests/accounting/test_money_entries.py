@@ -1,7 +1,7 @@
 import pytest
 
-from tests.support.books import get_account, list_document_lines, post_cash_adjustment
-from tests.support.factories import build_tender, create_pos, post_document
+from tests.support.books import get_account, list_document_lines
+from tests.support.factories import build_tender, create_pos, post_cash_adjustment, post_document
 from tests.support.queries import get_ledger_balances
 
 

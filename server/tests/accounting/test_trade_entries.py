@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.books import get_account, list_document_lines, list_entries, list_entry_lines
 from tests.support.factories import (
+    allow_negative_stock,
     build_line,
     build_tender,
     cancel_document,
@@ -112,7 +113,7 @@ def test_agent_sale_accrues_commission(admin, product):
 
 
 def test_revaluation_has_an_entry_of_its_own(admin):
-    admin.patch(f"/pos/{admin.pos_id}", allowNegativeStock=True)
+    allow_negative_stock(admin)
     product = create_product(admin)
     post_sale(admin, product, "10")
 

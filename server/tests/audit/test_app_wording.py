@@ -1,10 +1,8 @@
 """Fails when a model, column or check is added without the app's wording for it."""
 
-import json
-from pathlib import Path
-
 import tillstead.models  # noqa: F401
 from tests.support.factories import enable_financial_mode
+from tests.support.repository import read_repository_json
 from tillstead.audit.log import list_audited_columns
 from tillstead.audit.models import AuditEvent
 from tillstead.auth.models import AuthSession
@@ -12,12 +10,7 @@ from tillstead.business.models import Business
 from tillstead.core.models import Base, Record
 from tillstead.core.records import get_entity_name
 
-APP_DIRECTORY = Path(__file__).parents[3] / "src"
 UNAUDITED_RECORD_MODELS = {AuditEvent, AuthSession}
-
-
-def read_app_json(path):
-    return json.loads((APP_DIRECTORY / path).read_text(encoding="utf-8"))
 
 
 def list_audited_models():
@@ -28,13 +21,13 @@ def list_audited_models():
 def test_app_names_every_audited_entity():
     entities = {get_entity_name(model) for model in list_audited_models()}
 
-    assert entities == read_app_json("locales/en/audit.json")["entities"].keys()
+    assert entities == read_repository_json("src/locales/en/audit.json")["entities"].keys()
 
 
 def test_app_formats_or_hides_every_audited_column():
     keys = {key for model in list_audited_models() for _, key, _ in list_audited_columns(model)}
 
-    assert keys - read_app_json("components/audit/auditFields.json").keys() == set()
+    assert keys - read_repository_json("src/components/audit/auditFields.json").keys() == set()
 
 
 def test_app_names_every_reconciliation_check(admin):
@@ -42,4 +35,4 @@ def test_app_names_every_reconciliation_check(admin):
 
     checks = {row["check"] for row in admin.get("/reports/reconciliation")["rows"]}
 
-    assert checks == read_app_json("locales/en/audit.json")["codes"].keys()
+    assert checks == read_repository_json("src/locales/en/audit.json")["codes"].keys()

@@ -8,7 +8,8 @@ from sqlalchemy import select, text
 
 from tests.support.accounts import create_invite, get_email, send_invite_acceptance
 from tests.support.client import get_error, run_concurrently
-from tests.support.factories import create_member, create_pos, register_business
+from tests.support.factories import create_member, create_pos, update_member
+from tests.support.lists import list_values
 from tillstead.audit.models import AuditEvent
 from tillstead.core.database import begin_transaction
 
@@ -87,12 +88,18 @@ def test_invite_expires_after_seven_days(admin, anonymous, clock, age, expected_
     assert send_invite_acceptance(anonymous, code).status_code == expected_status
 
 
-def test_invite_stays_usable_after_a_refusal_for_a_duplicate_email(admin, anonymous):
+def test_accepting_is_refused_for_a_duplicate_email(admin, anonymous):
     code = create_invite(admin)["code"]
 
     response = send_invite_acceptance(anonymous, code, email=get_email(admin))
 
     assert get_error(response) == (409, "duplicate_value", "email")
+
+
+def test_invite_stays_usable_after_a_refusal(admin, anonymous):
+    code = create_invite(admin)["code"]
+    send_invite_acceptance(anonymous, code, email=get_email(admin))
+
     assert send_invite_acceptance(anonymous, code).status_code == 201
 
 
@@ -107,7 +114,7 @@ def test_accepting_is_refused_for_a_revoked_invite(admin, anonymous):
 def test_accepting_is_refused_when_the_issuer_is_no_longer_an_admin(admin, anonymous, change):
     issuer = create_member(admin, "admin")
     code = create_invite(issuer, "admin")["code"]
-    admin.patch(f"/members/{issuer.member_id}", **change)
+    update_member(admin, issuer, **change)
 
     assert get_error(send_invite_acceptance(anonymous, code)) == INVALID_CODE
 
@@ -134,7 +141,7 @@ def test_repeated_create_keeps_one_invite(admin):
 
     create_invite(admin, id=invite_id)
 
-    assert [invite["id"] for invite in admin.list_items("/invites")] == [invite_id]
+    assert list_values(admin, "/invites", "id") == [invite_id]
 
 
 def test_list_holds_only_pending_invites(admin, anonymous, clock):
@@ -143,11 +150,11 @@ def test_list_holds_only_pending_invites(admin, anonymous, clock):
     send_invite_acceptance(anonymous, create_invite(admin, email="used@example.com")["code"])
     create_invite(admin, email="pending@example.com")
 
-    assert [invite["email"] for invite in admin.list_items("/invites")] == ["pending@example.com"]
+    assert list_values(admin, "/invites", "email") == ["pending@example.com"]
 
 
-def test_list_omits_the_invites_of_another_business(admin, http):
-    create_invite(register_business(http))
+def test_list_omits_the_invites_of_another_business(admin, other_admin):
+    create_invite(other_admin)
 
     assert admin.list_items("/invites") == []
 
@@ -164,8 +171,8 @@ def test_preview_describes_the_invite(admin, anonymous):
     }
 
 
-def test_create_is_refused_for_a_pos_of_another_business(admin, http):
-    response = admin.send("POST", "/invites", role="agent", posIds=[register_business(http).pos_id])
+def test_create_is_refused_for_a_pos_of_another_business(admin, other_admin):
+    response = admin.send("POST", "/invites", role="agent", posIds=[other_admin.pos_id])
 
     assert get_error(response) == (404, "not_found", "posIds")
 

@@ -3,13 +3,12 @@ from functools import partial
 
 import pytest
 
-from tests.support.accounts import get_email, get_session_status, send_login
+from tests.support.accounts import NEW_PASSWORD, get_email, get_session_status, send_login
 from tests.support.client import ApiClient, get_error, run_concurrently
 from tests.support.factories import PASSWORD, create_member, generate_email
 from tests.support.smtp import extract_code
 from tillstead.mail.delivery import send_queued_mail
 
-NEW_PASSWORD = "correct horse"
 INVALID_CODE = (422, "invalid_reset_code", "code")
 
 

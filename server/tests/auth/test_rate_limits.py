@@ -7,16 +7,15 @@ from uuid import uuid4
 import pytest
 from fastapi.testclient import TestClient
 
-from tests.support.accounts import get_email, send_login
+from tests.support.accounts import NEW_BUSINESS, get_email, send_login
 from tests.support.client import ApiClient, get_error, run_concurrently
 from tests.support.factories import PASSWORD, generate_email
 from tillstead.auth.rate_limits import normalize_address
 
 ACCOUNT = {"email": "limited@example.com", "password": "correct horse", "displayName": "Sam Lee"}
-BUSINESS = {"name": "Quay Stores", "currency": "USD", "timeZone": "UTC"}
 BODIES_BY_GUEST_ROUTE = {
     "/auth/login": {"email": "unknown@example.com", "password": "wrong password"},
-    "/auth/register": {**ACCOUNT, "business": BUSINESS},
+    "/auth/register": {**ACCOUNT, "business": NEW_BUSINESS},
     "/auth/invite/preview": {"code": "AAAA-BBBB-CCCC"},
     "/auth/invite/accept": {**ACCOUNT, "code": "AAAA-BBBB-CCCC"},
     "/auth/password-reset": {"email": "unknown@example.com"},

@@ -2,9 +2,9 @@ import pytest
 
 from tests.support.client import get_error
 from tests.support.factories import (
-    create_member,
     create_stocked_product,
     create_tax_rate,
+    post_purchase,
     post_sale,
 )
 
@@ -60,12 +60,6 @@ def test_lock_date_can_be_cleared(admin):
     assert admin.patch("/business", lockDate=None)["lockDate"] is None
 
 
-def test_manager_cannot_update_the_business(admin):
-    manager = create_member(admin, "manager")
-
-    assert manager.send("PATCH", "/business", name="Quay Stores").status_code == 403
-
-
 def test_update_is_audited(admin):
     admin.patch("/business", name="Quay Stores")
 
@@ -88,3 +82,9 @@ def test_tax_inclusive_prices_do_not_change_a_posted_sale(admin, taxed_product):
     admin.patch("/business", pricesIncludeTax=True)
 
     assert admin.get(f"/documents/{sale['id']}")["total"] == "14.40"
+
+
+def test_tax_inclusive_prices_do_not_apply_to_a_purchase(admin, taxed_product):
+    admin.patch("/business", pricesIncludeTax=True)
+
+    assert post_purchase(admin, taxed_product, "1", "10.00")["total"] == "12.00"

@@ -1,4 +1,3 @@
-from tests.support.catalog import create_override
 from tests.support.factories import (
     create_customer,
     create_member,
@@ -6,7 +5,9 @@ from tests.support.factories import (
     create_product,
     create_supplier,
     create_tax_rate,
+    update_member,
 )
+from tests.support.prices import create_override
 
 COLLECTIONS = ("products", "taxRates", "priceOverrides", "contacts")
 
@@ -119,10 +120,6 @@ def test_manager_receives_the_prices_of_an_agent_who_joins_the_pos(admin):
     override = create_override(admin, create_product(admin), "agent", agent.member_id)
     revision = get_revision(manager)
 
-    admin.patch(f"/members/{agent.member_id}", posIds=[admin.pos_id])
+    update_member(admin, agent, posIds=[admin.pos_id])
 
     assert get_changes(manager, revision)["priceOverrides"] == [override]
-
-
-def test_employee_gets_403(admin):
-    assert create_member(admin, "employee").send("GET", "/catalog/changes").status_code == 403

@@ -2,13 +2,6 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.catalog import (
-    build_override,
-    create_override,
-    list_audit_actions,
-    list_page_values,
-    list_values,
-)
 from tests.support.client import get_error
 from tests.support.factories import (
     build_line,
@@ -19,6 +12,8 @@ from tests.support.factories import (
     create_product,
     create_supplier,
 )
+from tests.support.lists import list_audit_actions, list_page_values, list_values
+from tests.support.prices import build_override, create_override
 
 PATH = "/price-overrides"
 
@@ -56,6 +51,18 @@ def test_deleted_override_restores_the_base_price(admin, product, override):
     admin.delete(f"{PATH}/{override['id']}")
 
     assert get_sale_price(admin, product) == "10.00"
+
+
+def test_deleting_a_product_removes_its_overrides(admin, product, override):
+    admin.delete(f"/products/{product['id']}")
+
+    assert admin.list_items(PATH) == []
+
+
+def test_deleting_a_product_audits_its_overrides(admin, product, override):
+    admin.delete(f"/products/{product['id']}")
+
+    assert list_audit_actions(admin, override) == ["create", "delete"]
 
 
 def test_repeated_create_returns_the_same_override(admin, product):
@@ -104,13 +111,6 @@ def test_each_change_writes_an_audit_event(admin, override):
     assert list_audit_actions(admin, override) == ["create", "delete", "update"]
 
 
-@pytest.mark.parametrize("method", ["PATCH", "DELETE"])
-def test_manager_cannot_change_an_override(admin, override, method):
-    manager = create_member(admin, "manager")
-
-    assert manager.send(method, f"{PATH}/{override['id']}").status_code == 403
-
-
 def test_agent_lists_only_the_prices_that_can_apply_to_own_sales(admin, product):
     agent, other_agent = create_member(admin, "agent"), create_member(admin, "agent")
     owners_by_price = {
@@ -133,12 +133,6 @@ def test_manager_lists_no_prices_of_another_pos_or_its_agents(admin, product, ov
     manager = create_member(admin, "manager", [create_pos(admin)["id"]])
 
     assert manager.list_items(PATH) == []
-
-
-def test_override_outside_the_scope_returns_404(admin, override):
-    manager = create_member(admin, "manager", [create_pos(admin)["id"]])
-
-    assert manager.send("GET", f"{PATH}/{override['id']}").status_code == 404
 
 
 def test_list_filters_by_owner(admin, product, override):

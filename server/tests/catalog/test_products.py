@@ -2,7 +2,6 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.catalog import create_override, list_audit_actions, list_page_values, list_values
 from tests.support.client import get_error, run_concurrently
 from tests.support.factories import (
     build_line,
@@ -12,6 +11,7 @@ from tests.support.factories import (
     create_stocked_product,
     create_tax_rate,
 )
+from tests.support.lists import list_audit_actions, list_page_values, list_values
 
 
 def send_product(client, **fields):
@@ -121,16 +121,6 @@ def test_delete_removes_an_unused_product(admin):
     assert admin.send("GET", path).status_code == 404
 
 
-def test_delete_removes_and_audits_the_price_overrides(admin):
-    product = create_product(admin)
-    override = create_override(admin, product, "pos", admin.pos_id)
-
-    admin.delete(f"/products/{product['id']}")
-
-    assert admin.list_items("/price-overrides") == []
-    assert list_audit_actions(admin, override) == ["create", "delete"]
-
-
 def test_delete_deactivates_a_product_that_is_on_a_document(admin):
     product = create_product(admin)
     create_draft(admin, "sale", lines=[build_line(product)])
@@ -154,23 +144,6 @@ def test_cost_is_hidden_from_agents_only(admin, role, expected_cost):
 
     assert member.get(f"/products/{product['id']}")["cost"] == expected_cost
     assert list_values(member, "/products", "cost") == [expected_cost]
-
-
-@pytest.mark.parametrize("role", ["manager", "agent", "employee"])
-def test_only_admins_change_products(admin, role):
-    path = f"/products/{create_product(admin)['id']}"
-    member = create_member(admin, role)
-
-    responses = [send_product(member), member.send("PATCH", path), member.send("DELETE", path)]
-
-    assert [response.status_code for response in responses] == [403, 403, 403]
-
-
-@pytest.mark.parametrize("method", ["GET", "PATCH", "DELETE"])
-def test_product_of_another_business_returns_404(admin, other_admin, method):
-    product = create_product(admin)
-
-    assert other_admin.send(method, f"/products/{product['id']}").status_code == 404
 
 
 def test_list_pages_by_name_ignoring_case(admin):

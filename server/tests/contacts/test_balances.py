@@ -1,7 +1,7 @@
 import pytest
 
-from tests.support.catalog import list_page_values, list_values, post_customer_payment
 from tests.support.client import get_error
+from tests.support.dashboards import TODAY_RANGE, get_kpis
 from tests.support.factories import (
     build_tender,
     cancel_document,
@@ -9,10 +9,13 @@ from tests.support.factories import (
     create_member,
     create_pos,
     create_product,
+    post_payment,
     post_purchase,
     post_return,
     post_sale,
 )
+from tests.support.lists import list_page_values, list_values
+from tests.support.queries import get_contact_balance
 
 
 @pytest.fixture
@@ -46,7 +49,7 @@ def other_pos_id(admin, customer):
 
 def test_statement_holds_the_unpaid_part_of_a_sale_and_its_payment(admin, customer):
     post_credit_sale(admin, customer, "1500.00", tenders=[build_tender("500.00")])
-    post_customer_payment(admin, customer, "400.00")
+    post_payment(admin, customer["id"], "in", "400.00")
 
     amounts = list_statement_amounts(admin, customer)
 
@@ -112,12 +115,20 @@ def test_admin_reads_the_balance_of_each_pos_largest_first(admin, customer, othe
     ]
 
 
-def test_manager_reads_only_the_balance_in_scope(admin, customer, other_pos_id):
-    manager = create_member(admin, "manager")
+def test_manager_reads_only_the_contact_balance_in_scope(manager, customer, other_pos_id):
+    assert get_contact_balance(manager, customer["id"]) == "100.00"
 
-    assert manager.get(f"/contacts/{customer['id']}")["balance"] == "100.00"
+
+def test_manager_summary_covers_only_the_scope(manager, other_pos_id):
     assert manager.get("/balances/summary", type="customer")["balance"] == "100.00"
+
+
+def test_manager_statement_covers_only_the_scope(manager, customer, other_pos_id):
     assert list_statement_amounts(manager, customer) == [("100.00", "100.00")]
+
+
+def test_manager_receivables_cover_only_the_scope(manager, other_pos_id):
+    assert get_kpis(manager, "receivables-payables", TODAY_RANGE)["receivables"] == "100.00"
 
 
 def test_statement_of_a_pos_outside_the_scope_returns_404(admin, customer, other_pos_id):
@@ -147,7 +158,7 @@ def test_agent_gets_404_for_the_statement_of_an_unassigned_customer(admin, custo
 
 def test_summary_is_net_of_credit_balances(admin, customer):
     post_credit_sale(admin, customer, "100.00")
-    post_customer_payment(admin, create_customer(admin, "Prepaid"), "30.00")
+    post_payment(admin, create_customer(admin, "Prepaid")["id"], "in", "30.00")
 
     summary = admin.get("/balances/summary", type="customer")
 
@@ -173,7 +184,7 @@ def test_agent_summary_covers_own_customers_only(admin, customer):
 
 def test_has_balance_filter_excludes_settled_contacts(admin, customer):
     post_credit_sale(admin, customer, "100.00")
-    post_customer_payment(admin, customer, "100.00")
+    post_payment(admin, customer["id"], "in", "100.00")
     post_credit_sale(admin, create_customer(admin, "Anchor Inn"), "5.00")
 
     assert list_values(admin, "/contacts", "name", hasBalance=True) == ["Anchor Inn"]

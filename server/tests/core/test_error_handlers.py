@@ -8,6 +8,7 @@ from sqlalchemy.exc import IntegrityError
 
 from tests.support.client import ApiClient, get_error
 from tests.support.database import disconnect_test_database
+from tests.support.factories import update_member
 from tillstead.business import settings as business_settings
 from tillstead.business.locking import lock_business
 from tillstead.core import database
@@ -101,7 +102,7 @@ def test_database_error_text_omits_the_password_hash_of_the_row(admin):
 
 
 def test_database_error_text_omits_the_coordinates_of_the_row(admin):
-    admin.patch(f"/members/{admin.member_id}", trackLocation=True)
+    update_member(admin, admin, trackLocation=True)
     record = admin.post("/attendance/clock-in", latitude=52.5163, longitude=13.3777)
 
     text = format_failure(update(AttendanceRecord).filter_by(id=record["id"]).values(date=None))

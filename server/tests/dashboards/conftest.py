@@ -40,8 +40,7 @@ from tests.support.factories import (
 def post_main_store_trade(admin, agent, beans):
     roaster = {"contactId": factories.create_supplier(admin)["id"]}
     lumen = {"contactId": factories.create_customer(admin)["id"]}
-    opening = {"reason": "opening", "direction": "in", "tenders": [build_tender("1000.00")]}
-    post_document(admin, "cash_adjustment", date="2027-02-01", **opening)
+    factories.post_cash_adjustment(admin, "opening", "in", "1000.00", date="2027-02-01")
     post_purchase(admin, beans, "100", "4.00", date="2027-02-20", **roaster)
     post_sale(admin, beans, "10", date="2027-02-22", **lumen)
     agent_sale = post_document(
@@ -57,10 +56,10 @@ def post_main_store_trade(admin, agent, beans):
     meridian = factories.create_customer(admin, "Hotel Meridian")
     payment = {"contactId": meridian["id"], "tenders": [build_tender("200.00")]}
     factories.cancel_document(admin, post_sale(admin, beans, "30", date="2027-03-08", **payment))
-    receipt = {"direction": "in", "tenders": [build_tender("60.00")], **lumen}
-    post_document(admin, "payment", date="2027-03-10", **receipt)
-    payout = {"direction": "out", "tenders": [build_tender("150.00", "bank_transfer")], **roaster}
-    post_document(admin, "payment", date="2027-03-11", **payout)
+    factories.post_payment(admin, lumen["contactId"], "in", "60.00", date="2027-03-10")
+    factories.post_payment(
+        admin, roaster["contactId"], "out", "150.00", "bank_transfer", date="2027-03-11"
+    )
 
 
 def post_riverside_trade(admin, pos_id):

@@ -1,38 +1,21 @@
 import pytest
 
-from tests.support.dashboards import TODAY, get_dashboard, get_kpis, list_cells
+from tests.support.dashboards import TODAY_RANGE, get_dashboard, get_kpis
 from tests.support.factories import (
-    build_tender,
-    cancel_document,
-    create_customer,
+    allow_negative_stock,
     create_member,
     create_product,
     create_stocked_product,
     create_warehouse,
-    post_document,
     post_purchase,
     post_sale,
     register_business,
 )
+from tests.support.lists import list_cells
 
 
 def get_sales_chart(client, start_date, end_date):
     return get_dashboard(client, "sales-overview", {"from": start_date, "to": end_date})["chart"]
-
-
-def get_receivable_ages(client, date_range=TODAY):
-    rows = get_dashboard(client, "receivables-payables", date_range)["chart"]["rows"]
-    return [row["receivables"] for row in rows]
-
-
-def post_customer_payment(admin, customer, amount):
-    payment = {"contactId": customer["id"], "direction": "in", "tenders": [build_tender(amount)]}
-    return post_document(admin, "payment", **payment)
-
-
-@pytest.fixture
-def service(admin):
-    return create_product(admin, kind="service")
 
 
 @pytest.mark.parametrize(
@@ -90,12 +73,12 @@ def test_hours_are_in_the_time_zone_of_the_business(http, clock):
 
 
 def test_cogs_of_one_day_includes_revaluations(admin):
-    admin.patch(f"/pos/{admin.pos_id}", allowNegativeStock=True)
+    allow_negative_stock(admin)
     product = create_product(admin)
     post_sale(admin, product, "10")
     post_purchase(admin, product, "5", "10.00")
 
-    assert get_kpis(admin, "profit-margins", TODAY)["cogs"] == "100.00"
+    assert get_kpis(admin, "profit-margins", TODAY_RANGE)["cogs"] == "100.00"
 
 
 def test_inventory_of_one_pos_is_split_by_warehouse(admin):
@@ -103,87 +86,14 @@ def test_inventory_of_one_pos_is_split_by_warehouse(admin):
     product = create_stocked_product(admin, "10", "4.00")
     post_purchase(admin, product, "30", "4.00", warehouseId=create_warehouse(admin)["id"])
 
-    rows = get_dashboard(admin, "inventory-value", TODAY)["chart"]["rows"]
+    rows = get_dashboard(admin, "inventory-value", TODAY_RANGE)["chart"]["rows"]
 
     expected = [("Back room", "120.00"), ("Shop floor", "40.00")]
     assert list_cells(rows, "name", "inventoryValue") == expected
-
-
-@pytest.mark.parametrize(
-    ("sale_date", "expected"),
-    [
-        pytest.param("2027-02-13", ["10.00", "0.00", "0.00", "0.00"], id="30 days"),
-        pytest.param("2027-02-12", ["0.00", "10.00", "0.00", "0.00"], id="31 days"),
-        pytest.param("2027-01-14", ["0.00", "10.00", "0.00", "0.00"], id="60 days"),
-        pytest.param("2027-01-13", ["0.00", "0.00", "10.00", "0.00"], id="61 days"),
-        pytest.param("2026-12-15", ["0.00", "0.00", "10.00", "0.00"], id="90 days"),
-        pytest.param("2026-12-14", ["0.00", "0.00", "0.00", "10.00"], id="91 days"),
-    ],
-)
-def test_debt_falls_in_the_group_of_its_age(admin, service, sale_date, expected):
-    post_sale(admin, service, date=sale_date)
-
-    assert get_receivable_ages(admin) == expected
-
-
-def test_range_that_ends_after_today_makes_no_debt_older(admin, service):
-    post_sale(admin, service)
-
-    ages = get_receivable_ages(admin, {"from": "2027-01-01", "to": "2027-12-31"})
-
-    assert ages == ["10.00", "0.00", "0.00", "0.00"]
-
-
-def test_payment_settles_the_oldest_charges_first(admin, service):
-    customer = create_customer(admin)
-    for date in ("2026-11-01", "2027-02-01", "2027-03-10"):
-        post_sale(admin, service, "10", date=date, contactId=customer["id"])
-
-    post_customer_payment(admin, customer, "130.00")
-
-    assert get_receivable_ages(admin) == ["100.00", "70.00", "0.00", "0.00"]
-
-
-def test_cancelled_payment_leaves_the_debt_at_its_age(admin, service):
-    customer = create_customer(admin)
-    post_sale(admin, service, date="2026-11-01", contactId=customer["id"])
-
-    cancel_document(admin, post_customer_payment(admin, customer, "10.00"))
-
-    assert get_receivable_ages(admin) == ["0.00", "0.00", "0.00", "10.00"]
-
-
-def test_credit_balance_reduces_the_first_age_group(admin):
-    post_customer_payment(admin, create_customer(admin), "25.00")
-
-    assert get_receivable_ages(admin) == ["-25.00", "0.00", "0.00", "0.00"]
 
 
 def test_manager_sees_no_attendance_of_another_manager(admin):
     manager, other_manager = create_member(admin, "manager"), create_member(admin, "manager")
     other_manager.post("/attendance/clock-in")
 
-    assert get_kpis(manager, "attendance", TODAY)["clockedInCount"] == 0
-
-
-def test_setup_shows_the_steps_that_are_done(admin):
-    create_stocked_product(admin)
-
-    setup = get_dashboard(admin, "sales-overview", TODAY)["setup"]
-
-    assert setup == {"hasDocuments": True, "hasProducts": True, "hasStock": True, "hasTeam": False}
-
-
-def test_empty_period_has_no_setup_after_the_first_sale(admin, service):
-    post_sale(admin, service, date="2027-01-10")
-
-    dashboard = get_dashboard(admin, "sales-overview", TODAY)
-
-    assert (dashboard["isEmpty"], dashboard["setup"]) == (True, None)
-
-
-def test_dashboard_is_not_empty_when_a_debt_and_a_credit_cancel_out(admin, service):
-    post_sale(admin, service)
-    post_customer_payment(admin, create_customer(admin, "Corner Deli"), "10.00")
-
-    assert get_dashboard(admin, "receivables-payables", TODAY)["isEmpty"] is False
+    assert get_kpis(manager, "attendance", TODAY_RANGE)["clockedInCount"] == 0

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.dashboards import DEFAULT_RANGE, TODAY, get_dashboard, get_report, list_cells
+from tests.support.dashboards import DEFAULT_RANGE, TODAY_RANGE, get_dashboard, get_report
 from tests.support.factories import (
     build_tender,
     create_customer,
@@ -12,12 +12,13 @@ from tests.support.factories import (
     post_return,
     post_sale,
 )
+from tests.support.lists import list_cells
 from tests.support.staff import record_compensation, record_shift
 
 PREVIOUS_DATE, CURRENT_DATE = "2027-02-20", "2027-03-05"
 
 
-def find_insight(client, dashboard_name, insight_name, date_range=TODAY):
+def find_insight(client, dashboard_name, insight_name, date_range=TODAY_RANGE):
     """Return (count, subject, amount) of the insight, or None."""
     insights = get_dashboard(client, dashboard_name, date_range)["insights"]
     matches = [insight for insight in insights if insight["name"] == insight_name]
@@ -28,11 +29,6 @@ def post_sales_in_both_periods(admin, product, previous_quantity, quantity, **fi
     for date, sold_quantity in ((PREVIOUS_DATE, previous_quantity), (CURRENT_DATE, quantity)):
         if sold_quantity:
             post_sale(admin, product, str(sold_quantity), date=date, **fields)
-
-
-@pytest.fixture
-def service(admin):
-    return create_product(admin, "Delivery", kind="service")
 
 
 @pytest.mark.parametrize(
@@ -46,7 +42,9 @@ def service(admin):
         pytest.param((0, 10), (0, 20), None, id="no previous sales"),
     ],
 )
-def test_pos_change(admin, service, main_quantities, riverside_quantities, expected):
+def test_pos_with_the_largest_share_of_a_revenue_change_is_named(
+    admin, service, main_quantities, riverside_quantities, expected
+):
     post_sales_in_both_periods(admin, service, *main_quantities)
     post_sales_in_both_periods(admin, service, *riverside_quantities, posId=create_pos(admin)["id"])
 
@@ -81,7 +79,7 @@ def test_no_product_drives_a_change_that_is_evenly_spread(admin):
 @pytest.mark.parametrize(
     ("unit_cost", "expected"), [("12.00", (1, "Espresso beans", "6.00")), ("10.00", None)]
 )
-def test_below_cost(admin, unit_cost, expected):
+def test_product_is_reported_only_when_sold_below_its_cost(admin, unit_cost, expected):
     post_sale(admin, create_stocked_product(admin, unit_cost=unit_cost), "3")
 
     assert find_insight(admin, "profit-margins", "below-cost") == expected
@@ -101,7 +99,7 @@ def test_return_of_a_profitable_sale_is_not_below_cost(admin):
         pytest.param("74", None, id="7 days"),
     ],
 )
-def test_low_best_sellers_at_two_units_a_day(admin, purchased_quantity, expected):
+def test_best_seller_is_low_below_seven_days_of_stock(admin, purchased_quantity, expected):
     post_sale(admin, create_stocked_product(admin, purchased_quantity), "60")
 
     assert find_insight(admin, "inventory-value", "low-best-sellers") == expected
@@ -129,7 +127,9 @@ def test_inactive_product_is_not_a_low_best_seller(admin):
         pytest.param("2027-01-14", "10", None, id="sold out"),
     ],
 )
-def test_idle_stock(admin, last_sale_date, sold_quantity, expected):
+def test_stock_is_idle_after_sixty_days_without_a_movement(
+    admin, last_sale_date, sold_quantity, expected
+):
     product = create_product(admin)
     post_purchase(admin, product, "10", "4.00", date="2026-12-01")
     post_sale(admin, product, sold_quantity, date=last_sale_date)
@@ -145,7 +145,9 @@ def test_idle_stock(admin, last_sale_date, sold_quantity, expected):
         pytest.param([], None, id="only two sales"),
     ],
 )
-def test_lapsed_customers(admin, service, later_dates, expected):
+def test_regular_customer_lapses_after_thirty_days_without_a_sale(
+    admin, service, later_dates, expected
+):
     customer = create_customer(admin)
     for date in ("2026-12-01", "2027-01-01", *later_dates):
         post_sale(admin, service, date=date, contactId=customer["id"])
@@ -167,7 +169,7 @@ def test_walk_in_sales_are_not_a_lapsed_customer(admin, service):
         pytest.param("2027-01-14", None, id="60 days"),
     ],
 )
-def test_overdue_debts(admin, service, sale_date, expected):
+def test_debt_is_overdue_after_sixty_days(admin, service, sale_date, expected):
     post_sale(admin, service, "5", date=sale_date)
 
     assert find_insight(admin, "receivables-payables", "overdue-debts") == expected

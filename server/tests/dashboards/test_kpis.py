@@ -7,13 +7,13 @@ import pytest
 from tests.support.client import get_error
 from tests.support.dashboards import (
     DEFAULT_RANGE,
-    TODAY,
+    TODAY_RANGE,
     get_dashboard,
     get_kpis,
     get_report,
-    list_cells,
     sum_column,
 )
+from tests.support.lists import list_cells
 from tests.support.queries import get_ledger_balances
 
 # (key, value, previous value)
@@ -186,7 +186,7 @@ def test_new_business_has_an_empty_dashboard_without_insights(admin, name):
     ],
 )
 def test_ratio_is_null_without_a_denominator(admin, name, key):
-    assert get_kpis(admin, name, TODAY)[key] is None
+    assert get_kpis(admin, name, TODAY_RANGE)[key] is None
 
 
 @pytest.mark.parametrize(

@@ -4,18 +4,15 @@ from tests.support.client import get_error
 from tests.support.documents import get_save_error, send_cancel
 from tests.support.factories import (
     build_line,
+    create_customer,
     create_draft,
     create_member,
-    create_pos,
     create_stocked_product,
     post_document,
+    post_payment,
     post_sale,
 )
-
-
-@pytest.fixture
-def other_manager(admin):
-    return create_member(admin, "manager", [create_pos(admin)["id"]])
+from tests.support.lists import list_values
 
 
 @pytest.fixture
@@ -25,7 +22,7 @@ def transfer(admin, other_manager):
 
 
 def list_document_ids(client):
-    return [document["id"] for document in client.list_items("/documents")]
+    return list_values(client, "/documents", "id")
 
 
 def test_manager_lists_only_documents_of_own_pos(admin, other_manager):
@@ -88,3 +85,35 @@ def test_agent_records_only_sales_and_incoming_payments(admin, document_type, fi
     agent = create_member(admin, "agent")
 
     assert get_save_error(agent, document_type, **fields) == (403, "forbidden", None)
+
+
+def test_agent_sells_to_an_unassigned_customer(admin, agent, service):
+    sale = post_sale(agent, service, contactId=create_customer(admin)["id"])
+
+    assert sale["contactName"] == "Café Lumen"
+
+
+def test_sale_to_the_customer_of_another_agent_returns_404(admin, agent):
+    customer = create_customer(create_member(admin, "agent"))
+
+    assert get_save_error(agent, "sale", contactId=customer["id"]) == (
+        404,
+        "not_found",
+        "contactId",
+    )
+
+
+def test_agent_payment_from_an_unassigned_customer_returns_404(admin, agent):
+    fields = {"direction": "in", "contactId": create_customer(admin)["id"]}
+
+    assert get_save_error(agent, "payment", **fields) == (404, "not_found", "contactId")
+
+
+def test_agent_lists_own_incoming_payment(agent):
+    payment = post_payment(agent, create_customer(agent)["id"], "in", "5.00")
+
+    assert list_document_ids(agent) == [payment["id"]]
+
+
+def test_transfer_is_not_listed_under_the_receiving_pos(other_manager, transfer):
+    assert list_document_ids(other_manager) == []

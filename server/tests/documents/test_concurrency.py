@@ -12,13 +12,14 @@ from tests.support.factories import (
     create_customer,
     create_draft,
     create_pos,
+    create_return_draft,
     create_stocked_product,
     enable_financial_mode,
     post_purchase,
     post_sale,
 )
 from tests.support.invariants import list_failed_checks
-from tests.support.queries import get_stock
+from tests.support.queries import get_ledger_balances, get_stock
 
 # Repeats a race between two requests, so that each of them gets chances to win.
 repeat_race = pytest.mark.parametrize("attempt", range(4))
@@ -30,11 +31,6 @@ def post_concurrently(client, drafts):
 
 def count_statuses(responses):
     return Counter(response.status_code for response in responses)
-
-
-def create_return_draft(client, sale):
-    lines = [{"originalLineId": sale["lines"][0]["id"], "quantity": "1"}]
-    return create_draft(client, "sale_return", originalDocumentId=sale["id"], lines=lines)
 
 
 @pytest.fixture
@@ -139,10 +135,10 @@ def test_stock_matches_the_posted_lines_when_an_update_races_the_post(admin, att
 
 
 @repeat_race
-def test_books_reconcile_when_posts_race_the_financial_mode_switch(admin, attempt):
+def test_each_sale_is_booked_once_when_posts_race_the_financial_mode_switch(admin, attempt):
     product = create_stocked_product(admin)
     posts = [partial(send_post, admin, create_cash_sale_draft(admin, product)) for _ in range(6)]
 
     run_concurrently(*posts[:3], lambda: enable_financial_mode(admin), *posts[3:])
 
-    assert list_failed_checks(admin) == []
+    assert (get_ledger_balances(admin)["1000"], list_failed_checks(admin)) == ("60.00", [])

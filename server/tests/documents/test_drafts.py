@@ -14,6 +14,7 @@ from tests.support.factories import (
     create_supplier,
     post_sale,
 )
+from tests.support.lists import list_values
 
 
 def send_update(client, document, **fields):
@@ -27,7 +28,7 @@ def test_repeated_create_makes_one_draft(admin):
     create_draft(admin, "sale", id=document_id)
     create_draft(admin, "sale", id=document_id)
 
-    assert [document["version"] for document in admin.list_items("/documents")] == [1]
+    assert list_values(admin, "/documents", "version") == [1]
 
 
 def test_repeated_create_returns_409_when_the_content_differs(admin):
@@ -151,3 +152,9 @@ def test_total_beyond_the_amount_limit_is_refused(admin):
     lines = [build_line(create_product(admin), "999999999", unitPrice="999999999999.99")]
 
     assert get_save_error(admin, "sale", lines=lines) == (422, "amount_too_large", None)
+
+
+def test_fixed_discount_above_the_line_amounts_is_refused(admin, service):
+    error = get_save_error(admin, "sale", lines=[build_line(service)], fixedDiscount="10.01")
+
+    assert error == (422, "discount_exceeds_amount", "fixedDiscount")

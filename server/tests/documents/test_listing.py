@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.client import get_error
 from tests.support.factories import (
     cancel_document,
     create_customer,
@@ -7,6 +8,7 @@ from tests.support.factories import (
     post_purchase,
     post_sale,
 )
+from tests.support.lists import list_values
 
 
 @pytest.fixture(autouse=True)
@@ -22,7 +24,7 @@ def product(admin):
 
 
 def list_numbers(client, **query):
-    return [document["number"] for document in client.list_items("/documents", **query)]
+    return list_values(client, "/documents", "number", **query)
 
 
 def test_documents_are_listed_newest_first(admin):
@@ -57,3 +59,11 @@ def test_cursor_continues_after_the_first_page(admin):
     cursor = admin.get("/documents", limit=2)["nextCursor"]
 
     assert list_numbers(admin, cursor=cursor) == ["OT-P-000001"]
+
+
+def test_limit_above_500_returns_422(admin):
+    assert get_error(admin.send("GET", "/documents", limit=501)) == (
+        422,
+        "validation_error",
+        "limit",
+    )

@@ -1,29 +1,20 @@
 import pytest
 
+from tests.support.books import get_account
 from tests.support.documents import get_post_error, get_save_error
 from tests.support.factories import (
     build_line,
     build_tender,
     create_customer,
     create_pos,
-    create_product,
     post_document,
+    post_payment,
     post_purchase,
     post_sale,
 )
 from tests.support.queries import get_contact_balance, get_pos_day
 
 CASH_TRANSFER = {"reason": "transfer", "direction": "out", "tenders": [build_tender("50.00")]}
-
-
-@pytest.fixture
-def service(admin):
-    return create_product(admin, "Catering", kind="service")
-
-
-def post_payment(client, contact_id, direction, amount):
-    tenders = [build_tender(amount)]
-    post_document(client, "payment", contactId=contact_id, direction=direction, tenders=tenders)
 
 
 def test_cash_rises_by_the_amount_and_not_by_the_received_amount(admin, service):
@@ -118,3 +109,11 @@ def test_expense_without_an_account_is_refused(admin):
     error = get_post_error(admin, "cash_adjustment", **CASH_TRANSFER | {"reason": "expense"})
 
     assert error == (422, "field_required", "accountId")
+
+
+def test_expense_with_an_asset_account_is_refused(admin):
+    fields = {"reason": "expense", "accountId": get_account(admin, "1500")["id"]}
+
+    error = get_save_error(admin, "cash_adjustment", **fields)
+
+    assert error == (422, "expense_account_required", "accountId")

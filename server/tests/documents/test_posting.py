@@ -1,12 +1,14 @@
 import pytest
-from sqlalchemy import event
 
 from tests.support.client import get_error
+from tests.support.database import record_statements
 from tests.support.documents import get_post_error, send_post
 from tests.support.factories import (
+    allow_negative_stock,
     build_line,
     create_cash_sale_draft,
     create_customer,
+    create_pos,
     create_product,
     create_stocked_product,
     create_tax_rate,
@@ -17,7 +19,6 @@ from tests.support.factories import (
     register_business,
 )
 from tests.support.queries import get_stock
-from tillstead.core.database import get_engine
 
 
 @pytest.fixture
@@ -48,7 +49,7 @@ def test_stock_check_sums_the_lines_of_one_product(admin, product):
 
 
 def test_pos_with_allow_negative_stock_can_oversell(admin, product):
-    admin.patch(f"/pos/{admin.pos_id}", allowNegativeStock=True)
+    allow_negative_stock(admin)
 
     post_sale(admin, product, "3")
 
@@ -59,6 +60,14 @@ def test_number_holds_the_pos_code_and_the_type_code(admin):
     admin.patch(f"/pos/{admin.pos_id}", code="OT")
 
     assert post_sale(admin, create_stocked_product(admin))["number"] == "OT-S-000001"
+
+
+def test_each_pos_has_its_own_number_sequence(admin, service):
+    post_sale(admin, service)
+
+    sale = post_sale(admin, service, posId=create_pos(admin, code="RS")["id"])
+
+    assert sale["number"] == "RS-S-000001"
 
 
 def test_repeated_post_returns_the_same_document(admin, product):
@@ -129,16 +138,10 @@ def test_incomplete_draft_is_refused_on_post(admin, document_type, expected_fiel
 
 
 def count_sale_statements(admin, products):
-    statements = []
     lines = [build_line(product) for product in products]
     contact_id = create_customer(admin)["id"]
-
-    def record_statement(_connection, _cursor, statement, *_):
-        statements.append(statement)
-
-    event.listen(get_engine(), "before_cursor_execute", record_statement)
-    post_document(admin, "sale", lines=lines, contactId=contact_id)
-    event.remove(get_engine(), "before_cursor_execute", record_statement)
+    with record_statements() as statements:
+        post_document(admin, "sale", lines=lines, contactId=contact_id)
     return len(statements)
 
 

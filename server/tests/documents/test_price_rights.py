@@ -9,20 +9,12 @@ from tests.support.factories import (
     create_product,
     create_tax_rate,
 )
+from tests.support.prices import create_override
 
 
 @pytest.fixture
 def product(admin):
     return create_product(admin, taxRateId=create_tax_rate(admin, "20")["id"])
-
-
-@pytest.fixture
-def agent(admin):
-    return create_member(admin, "agent")
-
-
-def create_override(admin, product, **fields):
-    admin.post("/price-overrides", productId=product["id"], validFrom="2027-01-01", **fields)
 
 
 def get_line_price(document):
@@ -32,8 +24,8 @@ def get_line_price(document):
 
 def test_agent_price_wins_over_the_customer_price(admin, agent, product):
     customer = create_customer(agent)
-    create_override(admin, product, scope="customer", scopeId=customer["id"], price="9.00")
-    create_override(admin, product, scope="agent", scopeId=agent.member_id, price="8.00")
+    create_override(admin, product, "customer", customer["id"], price="9.00")
+    create_override(admin, product, "agent", agent.member_id, price="8.00")
 
     draft = create_draft(agent, "sale", contactId=customer["id"], lines=[build_line(product)])
 

@@ -1,20 +1,18 @@
 """Runs the cases that the app runs in src/utils/pricing.test.js, so that both give one result."""
 
-import json
 from datetime import date
 from decimal import Decimal
-from pathlib import Path
 
 import pytest
 
+from tests.support.repository import read_repository_json
 from tillstead.catalog.models import PriceOverride, PriceScope
 from tillstead.catalog.pricing import find_applicable_override
 from tillstead.core.money import format_money, sum_amounts
 from tillstead.documents.models import DocumentLine
 from tillstead.documents.totals import calculate_line_totals
 
-CASES_PATH = Path(__file__).parents[3] / "dev/testing/pricingCases.json"
-CASES = json.loads(CASES_PATH.read_text(encoding="utf-8"))
+CASES = read_repository_json("dev/testing/pricingCases.json")
 
 
 def parametrize_cases(group):
@@ -40,7 +38,7 @@ def build_line(fields):
 
 
 @parametrize_cases("prices")
-def test_price_resolution(case):
+def test_resolved_price_matches_the_shared_case(case):
     overrides = [build_override(fields) for fields in case["overrides"]]
     sale_date = date.fromisoformat(case["date"])
 
@@ -53,7 +51,7 @@ def test_price_resolution(case):
 
 
 @parametrize_cases("totals")
-def test_line_totals(case):
+def test_line_totals_match_the_shared_case(case):
     line_totals = calculate_line_totals(
         [build_line(fields) for fields in case["lines"]],
         fixed_discount=Decimal(case.get("fixedDiscount", 0)),

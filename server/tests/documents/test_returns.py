@@ -1,5 +1,6 @@
 from tests.support.documents import get_save_error
 from tests.support.factories import (
+    build_return_fields,
     cancel_document,
     create_customer,
     create_member,
@@ -16,9 +17,7 @@ from tests.support.queries import get_contact_balance
 
 
 def get_return_error(client, sale, quantity="1", **fields):
-    lines = [{"originalLineId": sale["lines"][0]["id"], "quantity": quantity}]
-    body = {"originalDocumentId": sale["id"], "lines": lines, **fields}
-    return get_save_error(client, "sale_return", **body)
+    return get_save_error(client, "sale_return", **build_return_fields(sale, quantity) | fields)
 
 
 def test_partial_returns_sum_to_the_discounted_total(admin):

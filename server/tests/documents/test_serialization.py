@@ -1,26 +1,18 @@
 from tests.support.factories import (
-    build_line,
-    build_tender,
     cancel_document,
-    create_draft,
+    create_cash_sale_draft,
     create_member,
     create_stocked_product,
+    post_draft,
     post_return,
     post_sale,
 )
 
 
-def create_named_manager(admin, display_name):
-    manager = create_member(admin, "manager")
-    admin.patch(f"/members/{manager.login['member']['id']}", displayName=display_name)
-    return manager
-
-
 def test_posted_document_names_the_member_who_posted_it(admin):
-    lines = [build_line(create_stocked_product(admin))]
-    draft = create_draft(admin, "sale", lines=lines, tenders=[build_tender("10.00")])
+    draft = create_cash_sale_draft(admin, create_stocked_product(admin))
 
-    sale = create_named_manager(admin, "Jonas Berg").post(f"/documents/{draft['id']}/post")
+    sale = post_draft(create_member(admin, "manager", displayName="Jonas Berg"), draft)
 
     assert sale["postedByName"] == "Jonas Berg"
 
@@ -28,7 +20,9 @@ def test_posted_document_names_the_member_who_posted_it(admin):
 def test_cancelled_document_names_the_member_who_cancelled_it(admin):
     sale = post_sale(admin, create_stocked_product(admin))
 
-    cancelled_sale = cancel_document(create_named_manager(admin, "Jonas Berg"), sale)
+    cancelled_sale = cancel_document(
+        create_member(admin, "manager", displayName="Jonas Berg"), sale
+    )
 
     assert cancelled_sale["cancelledByName"] == "Jonas Berg"
 

@@ -93,3 +93,12 @@ def test_manufacturing_without_an_output_is_refused(admin):
     error = get_post_error(admin, "manufacturing", lines=lines)
 
     assert error == (422, "input_and_output_required", "lines")
+
+
+def test_manufacturing_into_another_pos_is_refused(admin):
+    product, warehouse_id = create_stocked_product(admin), create_pos(admin)["warehouseIds"][0]
+    lines = [build_line(product, direction=direction) for direction in ("out", "in")]
+
+    error = get_post_error(admin, "manufacturing", lines=lines, destinationWarehouseId=warehouse_id)
+
+    assert error == (422, "pos_mismatch", "destinationWarehouseId")

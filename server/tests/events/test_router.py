@@ -11,6 +11,7 @@ from tests.support.factories import (
     create_pos,
     create_product,
     post_document,
+    update_member,
 )
 from tillstead.core.database import begin_transaction
 
@@ -103,7 +104,7 @@ def test_manager_receives_a_cash_transfer_to_own_pos(admin):
 def test_scope_change_applies_to_an_open_connection(admin):
     manager, other_pos = create_member(admin, "manager"), create_pos(admin)
     with connect_socket(manager) as socket:
-        admin.patch(f"/members/{manager.member_id}", posIds=[other_pos["id"]])
+        update_member(admin, manager, posIds=[other_pos["id"]])
         create_draft(admin, "sale")
 
         assert [event["entity"] for event in receive_pending_events(admin, socket)] == ["member"]

@@ -1,15 +1,13 @@
-import json
-from pathlib import Path
-
+from tests.support.repository import REPOSITORY_DIRECTORY, read_repository_json
 from tillstead.exports.schemas import ExportEntity
 
-LOCALE_DIRECTORY = Path(__file__).parents[3] / "src/locales/en"
+LOCALE_DIRECTORY = REPOSITORY_DIRECTORY / "src/locales/en"
 
 
 def load_heading_keys():
     keys = set()
     for path in LOCALE_DIRECTORY.glob("*.json"):
-        entries = json.loads(path.read_text(encoding="utf-8"))
+        entries = read_repository_json(path)
         keys.update(entries if path.stem == "columns" else entries.get("columns", {}))
     return keys
 

@@ -1,7 +1,6 @@
 import pytest
 
 from tests.support.client import get_error
-from tests.support.exports import list_export_cells
 from tests.support.factories import (
     create_customer,
     create_member,
@@ -14,6 +13,8 @@ from tests.support.factories import (
     post_sale,
     register_business,
 )
+from tests.support.lists import list_export_cells
+from tests.support.prices import create_override
 from tests.support.staff import record_compensation, record_shift
 from tillstead.exports.schemas import ExportEntity
 
@@ -29,8 +30,7 @@ def riverside(admin):
         employee = create_member(admin, "employee", [pos_id])
         record_shift(employee, "2027-03-15T08:00:00Z", "2027-03-15T10:00:00Z")
         record_compensation(admin, employee, "earned", "30.00")
-        override = {"productId": product["id"], "price": "9.00", "validFrom": "2027-04-01"}
-        admin.post("/price-overrides", scope="pos", scopeId=pos_id, **override)
+        create_override(admin, product, "pos", pos_id, validFrom="2027-04-01")
     return pos
 
 

@@ -32,11 +32,16 @@ def list_profiles(admin):
     return [(item["name"], item["phone"], item["email"]) for item in admin.list_items("/contacts")]
 
 
-def test_preview_lists_the_error_row_first(admin, workbook):
+def test_preview_counts_the_valid_and_the_error_rows(admin, workbook):
     result = preview_import(admin, "customers", workbook)
 
     assert (result["createCount"], result["errorCount"]) == (9, 1)
-    assert (result["rows"][0]["rowNumber"], result["rows"][0]["action"]) == (7, "error")
+
+
+def test_preview_lists_the_error_row_first(admin, workbook):
+    first_row = preview_import(admin, "customers", workbook)["rows"][0]
+
+    assert (first_row["rowNumber"], first_row["action"]) == (7, "error")
 
 
 def test_error_names_its_column_value_and_cause(admin):

@@ -11,6 +11,7 @@ from tests.support.factories import (
     post_document,
 )
 from tests.support.invariants import list_failed_checks
+from tests.support.lists import list_cells, list_values
 from tests.support.queries import get_ledger_balances
 from tests.support.workbooks import (
     build_workbook,
@@ -31,7 +32,7 @@ def preview_customers(admin, *rows):
 
 
 def list_balances(admin):
-    return [contact["balance"] for contact in admin.list_items("/contacts")]
+    return list_values(admin, "/contacts", "balance")
 
 
 def test_customer_is_created_with_every_column(admin):
@@ -102,8 +103,13 @@ def test_customer_does_not_match_a_supplier(admin):
 def test_opening_balance_is_posted_on_its_date_or_today(admin):
     commit_import(admin, "customers", build_workbook(*BALANCES))
 
-    documents = [(item["date"], item["total"]) for item in admin.list_items("/documents")]
+    documents = list_cells(admin.list_items("/documents"), "date", "total")
     assert documents == [("2027-03-15", "-20.00"), ("2027-01-31", "120.50")]
+
+
+def test_opening_balance_becomes_the_contact_balance(admin):
+    commit_import(admin, "customers", build_workbook(*BALANCES))
+
     assert list_balances(admin) == ["120.50", "-20.00", "0.00"]
 
 
@@ -167,7 +173,7 @@ def test_opening_balances_are_posted_in_the_given_pos(admin):
 
     commit_import(admin, "customers", build_workbook(*BALANCES), posId=pos["id"])
 
-    numbers = [document["number"] for document in admin.list_items("/documents")]
+    numbers = list_values(admin, "/documents", "number")
     assert numbers == ["RS-BA-000002", "RS-BA-000001"]
 
 

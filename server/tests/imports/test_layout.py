@@ -180,3 +180,10 @@ def test_1904_date_system_gives_the_same_day(admin):
     (values,) = list_created_values(preview_import(admin, "customers", workbook))
 
     assert values["openingBalanceDate"] == "2027-01-31"
+
+
+def test_hyperlink_gives_its_text(admin):
+    workbook = build_workbook(HEADER, TEA, HONEY)
+    workbook.active["A3"].hyperlink = "https://example.com/honey"
+
+    assert list_created_values(preview_products(admin, workbook)) == EXPECTED_VALUES

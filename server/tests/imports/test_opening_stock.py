@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.client import get_error
 from tests.support.factories import (
+    allow_negative_stock,
     build_line,
     cancel_document,
     create_product,
@@ -11,6 +12,7 @@ from tests.support.factories import (
     post_sale,
 )
 from tests.support.invariants import list_failed_checks
+from tests.support.lists import list_values
 from tests.support.queries import get_ledger_balances, get_stock
 from tests.support.workbooks import (
     build_workbook,
@@ -70,7 +72,7 @@ def test_imported_stock_equals_the_adjustment_that_the_form_posts_next(admin, fl
 
 def test_stock_imported_after_overselling_reconciles(admin, flour):
     enable_financial_mode(admin)
-    admin.patch(f"/pos/{admin.pos_id}", allowNegativeStock=True)
+    allow_negative_stock(admin)
     post_sale(admin, flour, "4")
 
     import_stock(admin, ["Flour", 10, 3])
@@ -142,5 +144,5 @@ def test_501_rows_are_posted_as_two_adjustments(admin):
 
     import_stock(admin, *rows)
 
-    assert [document["total"] for document in admin.list_items("/documents")] == ["2.00", "1000.00"]
+    assert list_values(admin, "/documents", "total") == ["2.00", "1000.00"]
     assert list_failed_checks(admin) == []

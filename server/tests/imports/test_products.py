@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.factories import create_product, create_stocked_product, create_tax_rate
+from tests.support.lists import list_values
 from tests.support.workbooks import (
     FormattedValue,
     build_workbook,
@@ -23,7 +24,7 @@ def import_column(admin, heading, *values):
 
 
 def list_stored(admin, key):
-    return [product[key] for product in admin.list_items("/products")]
+    return list_values(admin, "/products", key)
 
 
 def test_product_is_created_with_every_column(admin):

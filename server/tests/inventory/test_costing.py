@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.factories import (
+    allow_negative_stock,
     build_line,
     cancel_document,
     create_draft,
@@ -10,13 +11,14 @@ from tests.support.factories import (
     post_return,
     post_sale,
 )
+from tests.support.lists import list_values
 from tests.support.queries import get_ledger_balances, get_stock
 
 
 @pytest.fixture
 def product(admin):
     enable_financial_mode(admin)
-    admin.patch(f"/pos/{admin.pos_id}", allowNegativeStock=True)
+    allow_negative_stock(admin)
     return create_product(admin)
 
 
@@ -34,7 +36,7 @@ def test_selling_every_unit_leaves_no_value(admin, product):
     assert (get_stock(admin, product), get_cogs(admin)) == (("0.000", "0.00"), "3.01")
 
 
-def test_sale_return_comes_back_at_its_original_cost(admin, product):
+def test_sale_return_is_valued_at_its_original_cost(admin, product):
     post_purchase(admin, product, "1", "100.00")
     sale = post_sale(admin, product)
     post_purchase(admin, product, "1", "200.00")
@@ -44,7 +46,7 @@ def test_sale_return_comes_back_at_its_original_cost(admin, product):
     assert get_stock(admin, product) == ("2.000", "300.00")
 
 
-def test_units_beyond_the_stock_go_at_the_latest_receipt_cost(admin, product):
+def test_units_beyond_the_stock_are_valued_at_the_latest_receipt_cost(admin, product):
     post_purchase(admin, product, "1", "2.00")
     post_purchase(admin, product, "1", "10.00")
 
@@ -95,3 +97,11 @@ def test_purchase_price_defaults_to_the_latest_uncancelled_receipt(admin, produc
     draft = create_draft(admin, "purchase", lines=[build_line(product)])
 
     assert draft["lines"][0]["unitPrice"] == "4.00"
+
+
+def test_cancellation_does_not_reverse_a_revaluation(admin, product):
+    post_sale(admin, product, "10")
+
+    cancel_document(admin, post_purchase(admin, product, "5", "10.00"))
+
+    assert set(list_values(admin, "/journals", "reversedEntryId", source="revaluation")) == {None}

@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.client import get_error, run_concurrently
 from tests.support.factories import (
+    allow_negative_stock,
     build_line,
     cancel_document,
     create_member,
@@ -166,7 +167,7 @@ def test_count_below_the_later_sales_returns_409_and_leaves_no_draft(admin, prod
 
 
 def test_difference_above_the_quantity_limit_returns_422(admin, product):
-    admin.patch(f"/pos/{admin.pos_id}", allowNegativeStock=True)
+    allow_negative_stock(admin)
     post_sale(admin, product, "11")
 
     response = send_count(admin, build_line(product, "999999999.999"))
@@ -193,10 +194,3 @@ def test_warehouse_outside_the_scope_returns_404(admin, product, path):
     response = send_count(manager, build_line(product), path=path, warehouseId=admin.warehouse_id)
 
     assert get_error(response) == (404, "not_found", "warehouseId")
-
-
-@pytest.mark.parametrize("path", ["/stock-counts", "/stock-counts/preview"])
-def test_agent_gets_403(admin, product, path):
-    agent = create_member(admin, "agent")
-
-    assert send_count(agent, build_line(product), path=path).status_code == 403

@@ -1,6 +1,5 @@
 import pytest
 
-from tests.support.catalog import list_page_values, list_values
 from tests.support.client import get_error
 from tests.support.factories import (
     build_line,
@@ -14,6 +13,7 @@ from tests.support.factories import (
     post_purchase,
     post_sale,
 )
+from tests.support.lists import list_page_values, list_values
 
 QUANTITIES_PATH = "/stock-levels/quantities"
 
@@ -38,17 +38,16 @@ def test_agent_reads_quantities_without_cost(admin, product):
     assert (level["quantity"], level["value"], level["receiptUnitCost"]) == ("10.000", None, None)
 
 
-@pytest.mark.parametrize("path", ["/stock-levels/summary", "/stock-movements"])
-def test_agent_gets_403_for_stock_values(admin, path):
-    assert create_member(admin, "agent").send("GET", path).status_code == 403
+@pytest.mark.parametrize("path", ["/stock-levels", "/stock-movements"])
+def test_manager_lists_only_the_stock_in_scope(manager, other_pos, path):
+    assert list_values(manager, path, "quantity") == ["10.000"]
 
 
-def test_manager_reads_only_the_stock_in_scope(admin, product, other_pos):
-    manager = create_member(admin, "manager")
-
-    assert list_values(manager, "/stock-levels", "quantity") == ["10.000"]
-    assert list_values(manager, "/stock-movements", "quantity") == ["10.000"]
+def test_manager_summary_covers_only_the_scope(manager, other_pos):
     assert manager.get("/stock-levels/summary")["value"] == "40.00"
+
+
+def test_manager_quantities_cover_only_the_scope(manager, product, other_pos):
     assert manager.get(QUANTITIES_PATH)["quantities"] == {product["id"]: "10.000"}
 
 

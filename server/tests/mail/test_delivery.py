@@ -22,7 +22,7 @@ def count_queued_mail(invite):
         return session.scalar(select(func.count()).where(QueuedMail.source_id == invite["id"]))
 
 
-def test_invite_mail_brings_the_code_to_the_invited_address(invite, smtp_server):
+def test_invite_mail_delivers_the_code_to_the_invited_address(invite, smtp_server):
     send_queued_mail()
 
     (message,) = smtp_server.messages

@@ -3,19 +3,17 @@ from functools import partial
 import pytest
 from sqlalchemy import select
 
-from tests.support.accounts import get_email
+from tests.support.accounts import NEW_BUSINESS, get_email
 from tests.support.client import get_error, run_concurrently
 from tests.support.factories import PASSWORD, generate_email, register_business
 from tillstead.business.models import Business
 from tillstead.core.database import begin_transaction
 from tillstead.members.models import Member
 
-BUSINESS = {"name": "Quay Stores", "currency": "USD", "timeZone": "UTC"}
-
 
 def send_registration(client, **fields):
     account = {"email": generate_email(), "password": PASSWORD, "displayName": "Ada Admin"}
-    return client.send("POST", "/auth/register", **{**account, "business": BUSINESS, **fields})
+    return client.send("POST", "/auth/register", **{**account, "business": NEW_BUSINESS, **fields})
 
 
 def test_registration_stores_the_business_settings(http):
@@ -53,7 +51,7 @@ def test_password_is_stored_as_a_bcrypt_hash(admin):
 
 @pytest.mark.parametrize("time_zone", ["Asia/Calcutta", "Europe/Kiev", "US/Pacific", "GMT"])
 def test_registration_accepts_the_legacy_zone_names_that_phones_report(anonymous, time_zone):
-    response = send_registration(anonymous, business=BUSINESS | {"timeZone": time_zone})
+    response = send_registration(anonymous, business=NEW_BUSINESS | {"timeZone": time_zone})
 
     assert response.status_code == 201
 
@@ -65,7 +63,9 @@ def test_duplicate_email_is_refused_in_any_case(admin, anonymous):
 
 
 def test_refused_registration_leaves_no_business(admin, anonymous):
-    send_registration(anonymous, email=get_email(admin), business=BUSINESS | {"name": "Refused"})
+    send_registration(
+        anonymous, email=get_email(admin), business=NEW_BUSINESS | {"name": "Refused"}
+    )
 
     with begin_transaction() as session:
         assert session.scalar(select(Business).filter_by(name="Refused")) is None
@@ -94,6 +94,6 @@ def test_invalid_account_field_is_refused(anonymous, field, value):
     [("name", "a\0b"), ("currency", "US"), ("fiscalStartMonth", 0), ("timeZone", "Mars/Gale")],
 )
 def test_invalid_business_field_is_refused(anonymous, field, value):
-    response = send_registration(anonymous, business=BUSINESS | {field: value})
+    response = send_registration(anonymous, business=NEW_BUSINESS | {field: value})
 
     assert get_error(response) == (422, "validation_error", f"business.{field}")

@@ -23,7 +23,7 @@ from tillstead.pos.units import generate_pos_code
         ("本店", set(), "ST"),
     ],
 )
-def test_generate_pos_code_uses_free_initials(name, existing_codes, expected_code):
+def test_generate_pos_code_uses_unused_initials(name, existing_codes, expected_code):
     assert generate_pos_code(name, existing_codes) == expected_code
 
 
@@ -75,7 +75,7 @@ def test_last_active_warehouse_cannot_be_deactivated(admin):
     assert get_error(response) == (409, "last_active_warehouse", "active")
 
 
-def test_inactive_pos_takes_no_document(admin):
+def test_document_in_an_inactive_pos_is_refused(admin):
     pos = create_pos(admin)
     admin.delete(f"/pos/{pos['id']}")
 

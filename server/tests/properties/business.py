@@ -5,6 +5,7 @@ from decimal import Decimal
 
 from tests.properties.strategies import Records
 from tests.support import factories
+from tests.support.lists import list_values
 
 LINE_SIGNS = {"purchase": 1, "sale_return": 1, "in": 1}
 
@@ -15,7 +16,7 @@ def create_records(admin):
     factories.create_pos(admin, "Riverside", allowNegativeStock=True)
     factories.create_pos(admin, "Market Hall")
     pay_terms = {"payType": "hourly", "payRate": "12.35", "commissionPercent": "3.5"}
-    pos_ids = [pos["id"] for pos in admin.list_items("/pos")]
+    pos_ids = list_values(admin, "/pos", "id")
     agent = factories.create_member(admin, "agent", pos_ids, **pay_terms)
     goods = [
         factories.create_product(admin, cost="2.50", taxRateId=tax_rate["id"])

@@ -1,5 +1,3 @@
-import pytest
-
 from tests.support.factories import (
     build_tender,
     cancel_document,
@@ -16,11 +14,6 @@ from tests.support.factories import (
     register_business,
 )
 from tests.support.queries import get_pos_day
-
-
-@pytest.fixture
-def service(admin):
-    return create_product(admin, "Gift wrapping", kind="service")
 
 
 def list_amounts(rows, key):

@@ -5,7 +5,10 @@ import time_machine
 from sqlalchemy import func, select, text
 
 from tests.support import factories
+from tests.support.accounts import create_invite, get_email
+from tests.support.books import post_entry
 from tests.support.client import ApiClient
+from tests.support.prices import create_override
 from tests.support.staff import build_ping, record_compensation
 from tillstead.audit.models import AuditEvent
 from tillstead.core.database import begin_transaction, open_request_session
@@ -30,10 +33,7 @@ def callers(http):
 def create_records(admin, agent):
     factories.enable_financial_mode(admin)
     product, contact = factories.create_stocked_product(admin), factories.create_customer(agent)
-    cash, bank, *_, expense_account = admin.list_items("/accounts")
-    lines = [{"accountId": cash["id"], "debit": "5"}, {"accountId": bank["id"], "credit": "5"}]
-    entry = {"date": "2027-03-15", "memo": "Float", "posId": admin.pos_id, "lines": lines}
-    price = {"scope": "pos", "scopeId": admin.pos_id, "price": "10", "validFrom": "2027-01-01"}
+    cash, *_, expense_account = admin.list_items("/accounts")
     attendance = agent.post("/attendance/clock-in", occurredAt="2027-03-15T09:00:00Z")
     agent.post("/locations", pings=[build_ping("2027-03-15T10:00:00Z")])
     return {
@@ -45,11 +45,11 @@ def create_records(admin, agent):
         "emptyPos": factories.create_pos(admin, "Market Hall"),
         "emptyWarehouse": factories.create_warehouse(admin),
         "taxRate": factories.create_tax_rate(admin, "20"),
-        "invite": admin.post("/invites", role="agent", posIds=[admin.pos_id]),
-        "priceOverride": admin.post("/price-overrides", productId=product["id"], **price),
+        "invite": create_invite(admin, "agent"),
+        "priceOverride": create_override(admin, product, "pos", admin.pos_id, price="10"),
         "draft": factories.create_cash_sale_draft(agent, product),
         "sale": factories.post_sale(agent, product, contactId=contact["id"]),
-        "journalEntry": admin.post("/journals", **entry),
+        "journalEntry": post_entry(admin, {"1000": "5", "1010": "-5"}),
         "auditEvent": admin.list_items("/audit-events")[0],
         "compensation": record_compensation(admin, agent, "advance", "20.00"),
     }
@@ -68,7 +68,7 @@ def records(callers, record_ids):
     with time_machine.travel(SETUP_TIME):
         invite = callers["admin"].post("/invites", role="admin")
     return record_ids | {
-        "email": callers["admin"].login["member"]["email"],
+        "email": get_email(callers["admin"]),
         "password": factories.PASSWORD,
         "newEmail": factories.generate_email(),
         "inviteCode": invite["code"],

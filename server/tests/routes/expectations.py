@@ -6,6 +6,9 @@
 from dataclasses import dataclass, field
 from enum import Enum, auto
 
+from tests.support.accounts import NEW_BUSINESS
+from tests.support.books import CURRENT_MONTH, TODAY
+
 ADMINS = ("admin",)
 MANAGERS = (*ADMINS, "manager")
 SELLERS = (*MANAGERS, "agent")
@@ -33,11 +36,8 @@ class Expectation:
 
 
 NONE, BUSINESS, POS = Owner
-TODAY = "2027-03-15"
-PERIOD = {"from": "2027-03-01", "to": TODAY}
 NEW_NAME = {"name": "Renamed"}
 NEW_ACCOUNT = {"email": "$newEmail", "password": "$password", "displayName": "Sam Lee"}
-NEW_BUSINESS = {"name": "Corner Shop", "currency": "EUR", "timeZone": "UTC"}
 LINES = [{"productId": "$product", "quantity": "1"}]
 SALE = {"type": "sale", "posId": "$pos", "lines": LINES}
 COUNT = {"warehouseId": "$warehouse", "lines": LINES}
@@ -144,7 +144,7 @@ REPORT_ROUTES = {
         *("/accounts", "$expenseAccount", BUSINESS, MANAGERS, ADMINS),
         create={**NEW_NAME, "code": "7000", "accountClass": "expense"},
     ),
-    "GET /accounts/{id}/ledger": Expectation(MANAGERS, BUSINESS, "$account", PERIOD),
+    "GET /accounts/{id}/ledger": Expectation(MANAGERS, BUSINESS, "$account", CURRENT_MONTH),
     "GET /journals": Expectation(MANAGERS),
     "POST /journals": Expectation(
         ADMINS, BUSINESS, fields={"date": TODAY, "memo": "Refund", "lines": JOURNAL_LINES}
@@ -153,18 +153,18 @@ REPORT_ROUTES = {
     "POST /journals/{id}/reverse": Expectation(ADMINS, POS, "$journalEntry"),
     "GET /audit-events": Expectation(ADMINS),
     "GET /audit-events/{id}": Expectation(ADMINS, BUSINESS, "$auditEvent"),
-    "GET /reports/trial-balance": Expectation(MANAGERS, fields=PERIOD),
-    "GET /reports/balance-sheet": Expectation(MANAGERS, fields=PERIOD),
-    "GET /reports/income-statement": Expectation(MANAGERS, fields=PERIOD),
-    "GET /reports/cash-flow": Expectation(MANAGERS, fields=PERIOD),
-    "GET /reports/tax-summary": Expectation(MANAGERS, fields=PERIOD),
-    "GET /reports/reconciliation": Expectation(MANAGERS, fields=PERIOD),
-    "GET /reports/{name}": Expectation(MANAGERS, NONE, "agent-performance", PERIOD),
-    "GET /dashboards/{name}": Expectation(MANAGERS, NONE, "inventory-value", PERIOD),
+    "GET /reports/trial-balance": Expectation(MANAGERS, fields=CURRENT_MONTH),
+    "GET /reports/balance-sheet": Expectation(MANAGERS, fields=CURRENT_MONTH),
+    "GET /reports/income-statement": Expectation(MANAGERS, fields=CURRENT_MONTH),
+    "GET /reports/cash-flow": Expectation(MANAGERS, fields=CURRENT_MONTH),
+    "GET /reports/tax-summary": Expectation(MANAGERS, fields=CURRENT_MONTH),
+    "GET /reports/reconciliation": Expectation(MANAGERS, fields=CURRENT_MONTH),
+    "GET /reports/{name}": Expectation(MANAGERS, NONE, "agent-performance", CURRENT_MONTH),
+    "GET /dashboards/{name}": Expectation(MANAGERS, NONE, "inventory-value", CURRENT_MONTH),
     "GET /pos/tender-totals": Expectation(MANAGERS),
     "GET /pos/{id}/day": Expectation(MANAGERS, POS, "$pos"),
     "GET /pos/{id}/warehouses": Expectation(MANAGERS, POS, "$pos"),
-    "GET /export/{entity}": Expectation(MANAGERS, NONE, "sales", PERIOD),
+    "GET /export/{entity}": Expectation(MANAGERS, NONE, "sales", CURRENT_MONTH),
     # Without a file, an allowed request fails validation.
     "POST /import/{entity}": Expectation(
         ADMINS, NONE, "customers", statuses={"admin": 422, "other_admin": 422}

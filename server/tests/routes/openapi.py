@@ -1,9 +1,8 @@
 """Reads the routes and their field schemas from the OpenAPI file."""
 
-import json
-from pathlib import Path
+from tests.support.repository import read_repository_json
 
-OPENAPI = json.loads((Path(__file__).parents[2] / "openapi.json").read_text(encoding="utf-8"))
+OPENAPI = read_repository_json("server/openapi.json")
 OPERATIONS = {
     f"{method.upper()} {path}": operation
     for path, operations in OPENAPI["paths"].items()

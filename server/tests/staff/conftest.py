@@ -1,6 +1,7 @@
 import pytest
 
-from tests.support.factories import create_member, create_pos
+from tests.support.factories import create_member
+from tests.support.staff import record_shift
 
 
 @pytest.fixture
@@ -10,16 +11,6 @@ def employee(admin):
 
 
 @pytest.fixture
-def agent(admin):
-    return create_member(admin, "agent")
-
-
-@pytest.fixture
-def manager(admin):
-    return create_member(admin, "manager")
-
-
-@pytest.fixture
-def other_manager(admin):
-    """The manager of a second POS."""
-    return create_member(admin, "manager", [create_pos(admin)["id"]])
+def record(employee):
+    """A record from 08:00 to 10:00, flagged `synced_late`."""
+    return record_shift(employee, "2027-03-15T08:00:00Z", "2027-03-15T10:00:00Z")

@@ -1,18 +1,6 @@
-import pytest
-
 from tests.support.client import get_error
-from tests.support.factories import create_member, register_business
-from tests.support.staff import record_compensation, record_shift
-
-
-@pytest.fixture
-def record(employee):
-    """A record from 08:00 to 10:00, flagged `synced_late`."""
-    return record_shift(employee, "2027-03-15T08:00:00Z", "2027-03-15T10:00:00Z")
-
-
-def send_correction(client, record, **fields):
-    return client.send("PATCH", f"/attendance/{record['id']}", **{"reason": "Forgot", **fields})
+from tests.support.factories import create_member, update_member
+from tests.support.staff import record_shift
 
 
 def test_employee_lists_only_own_records(employee, agent, record):
@@ -38,7 +26,7 @@ def test_manager_lists_no_shift_that_a_shared_member_works_elsewhere(admin, mana
 def test_member_keeps_own_history_after_moving_to_another_pos(
     admin, employee, other_manager, record
 ):
-    admin.patch(f"/members/{employee.member_id}", posIds=[other_manager.pos_id])
+    update_member(admin, employee, posIds=[other_manager.pos_id])
 
     assert employee.list_items("/attendance") == [record]
 
@@ -47,10 +35,6 @@ def test_member_filter_outside_the_scope_returns_404(employee, other_manager):
     response = other_manager.send("GET", "/attendance", memberId=employee.member_id)
 
     assert get_error(response) == (404, "not_found", "memberId")
-
-
-def test_record_of_another_business_returns_404(http, record):
-    assert register_business(http).send("GET", f"/attendance/{record['id']}").status_code == 404
 
 
 def test_list_filters_by_date_range(employee):
@@ -69,98 +53,11 @@ def test_second_page_continues_with_older_records(employee, record):
     assert employee.list_items("/attendance", cursor=cursor) == [record]
 
 
-def test_correction_recalculates_the_date_and_hours(manager, record):
-    corrected = send_correction(manager, record, clockIn="2027-03-14T23:30:00Z").json()
-
-    assert (corrected["date"], corrected["hours"]) == ("2027-03-14", "10.50")
-
-
-def test_correction_closes_an_open_record(employee, manager):
-    record = employee.post("/attendance/clock-in", occurredAt="2027-03-15T08:00:00Z")
-
-    corrected = send_correction(manager, record, clockOut="2027-03-15T11:00:00Z").json()
-
-    assert corrected["hours"] == "3.00"
-
-
-@pytest.mark.parametrize(
-    ("fields", "expected_code", "expected_field"),
-    [
-        ({"reason": " "}, "validation_error", "reason"),
-        ({"clockOut": None}, "validation_error", "clockOut"),
-        ({"clockOut": "2027-03-15T07:00:00Z"}, "clock_out_before_clock_in", "clockOut"),
-        ({"clockOut": "2027-03-15T13:00:00Z"}, "future_time", "clockOut"),
-        ({"clockIn": "2027-03-14T09:00:00Z"}, "shift_too_long", "clockOut"),
-    ],
-)
-def test_invalid_correction_returns_422(manager, record, fields, expected_code, expected_field):
-    response = send_correction(manager, record, **fields)
-
-    assert get_error(response) == (422, expected_code, expected_field)
-
-
-def test_correction_into_another_record_returns_409(employee, manager, record):
-    employee.post("/attendance/clock-in", occurredAt="2027-03-15T11:00:00Z")
-
-    response = send_correction(manager, record, clockOut="2027-03-15T11:30:00Z")
-
-    assert get_error(response) == (409, "attendance_overlap", None)
-
-
-def test_manager_cannot_correct_own_record(manager):
-    own_record = manager.post("/attendance/clock-in")
-
-    assert send_correction(manager, own_record).status_code == 403
-
-
-def test_employee_cannot_correct_own_record(employee, record):
-    assert send_correction(employee, record).status_code == 403
-
-
-def test_correction_by_a_manager_of_another_pos_returns_404(other_manager, record):
-    assert send_correction(other_manager, record).status_code == 404
-
-
-def test_review_list_holds_only_flagged_records(employee, manager, record):
-    employee.post("/attendance/clock-in")
-
-    assert manager.list_items("/attendance", needsReview=True) == [record]
-
-
-def test_corrected_record_leaves_the_review_list(manager, record):
-    send_correction(manager, record)
-
-    assert manager.list_items("/attendance", needsReview=True) == []
-
-
-def test_paid_record_leaves_the_review_list(employee, manager, record):
-    record_compensation(manager, employee, "paid", "30.00")
-
-    assert manager.list_items("/attendance", needsReview=True) == []
-
-
 def test_deactivation_closes_the_open_record(admin, employee, clock):
     record_id = employee.post("/attendance/clock-in", occurredAt="2027-03-15T12:00:00Z")["id"]
     clock.move_to("2027-03-15T15:00:00+00:00")
 
-    admin.patch(f"/members/{employee.member_id}", active=False)
+    update_member(admin, employee, active=False)
 
     record = admin.get(f"/attendance/{record_id}")
     assert (record["hours"], record["flags"]) == ("3.00", ["auto_closed"])
-
-
-def test_review_list_omits_the_managers_own_records(manager):
-    manager.post("/attendance/clock-in", occurredAt="2027-03-15T08:00:00Z")
-
-    assert manager.list_items("/attendance", needsReview=True) == []
-
-
-def test_late_clock_out_returns_an_approved_record_to_the_review_list(agent, manager, clock):
-    record = agent.post("/attendance/clock-in")
-    manager.patch(f"/attendance/{record['id']}", reason="Approved as recorded")
-    clock.move_to("2027-03-15T15:00:00+00:00")
-
-    agent.post("/attendance/clock-out", occurredAt="2027-03-15T14:00:00Z")
-
-    review_records = manager.list_items("/attendance", needsReview=True)
-    assert [record["flags"] for record in review_records] == [["no_location", "synced_late"]]

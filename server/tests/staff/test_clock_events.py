@@ -7,7 +7,7 @@ from sqlalchemy.exc import IntegrityError
 
 from tests.support.client import get_error, run_concurrently
 from tests.support.factories import create_member, create_pos, register_business
-from tests.support.staff import POSITION, get_balance, record_shift
+from tests.support.staff import POSITION, get_compensation_balance, record_shift
 from tillstead.core.database import begin_transaction
 from tillstead.staff.jobs import close_overdue_attendance
 
@@ -221,7 +221,7 @@ def test_late_clock_out_replaces_the_auto_close(employee, auto_closed_record):
 def test_late_clock_out_corrects_the_auto_closed_wages(employee, auto_closed_record):
     employee.post("/attendance/clock-out", occurredAt="2027-03-15T20:00:00Z")
 
-    assert get_balance(employee, employee) == "120.00"
+    assert get_compensation_balance(employee, employee) == "120.00"
 
 
 def test_late_clock_out_finds_its_record_during_the_next_shift(employee, auto_closed_record):

@@ -8,9 +8,10 @@ from tests.support.factories import (
     enable_financial_mode,
     post_return,
     post_sale,
+    update_member,
 )
 from tests.support.queries import get_ledger_balances
-from tests.support.staff import get_balance, list_dated_amounts
+from tests.support.staff import get_compensation_balance, list_dated_amounts
 
 
 @pytest.fixture
@@ -37,18 +38,18 @@ def test_commission_reaches_the_ledger(admin, sale):
 
 
 def test_return_takes_back_commission_at_the_original_rate(admin, agent, sale):
-    admin.patch(f"/members/{agent.member_id}", commissionPercent="50")
+    update_member(admin, agent, commissionPercent="50")
 
     post_return(admin, sale)
 
-    assert get_balance(agent, agent) == "0.67"
+    assert get_compensation_balance(agent, agent) == "0.67"
 
 
 def test_returning_each_unit_separately_takes_back_the_whole_commission(admin, agent, sale):
     for _ in range(3):
         post_return(admin, sale)
 
-    assert get_balance(agent, agent) == "0.00"
+    assert get_compensation_balance(agent, agent) == "0.00"
 
 
 def test_cancellation_adds_a_negative_entry(admin, agent, sale):

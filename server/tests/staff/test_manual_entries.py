@@ -5,8 +5,14 @@ from sqlalchemy import select
 
 from tests.support.client import get_error, run_concurrently
 from tests.support.factories import create_member, enable_financial_mode
+from tests.support.lists import list_values
 from tests.support.queries import get_ledger_balances
-from tests.support.staff import build_compensation, get_balance, record_compensation, record_shift
+from tests.support.staff import (
+    build_compensation,
+    get_compensation_balance,
+    record_compensation,
+    record_shift,
+)
 from tillstead.balances.models import CashMovement
 from tillstead.core.database import begin_transaction
 
@@ -38,7 +44,7 @@ def test_balance_is_earnings_and_commission_less_payments_and_advances(manager, 
     for entry_type, amount in amounts_by_type.items():
         record_compensation(manager, employee, entry_type, amount)
 
-    assert get_balance(employee, employee) == "65.00"
+    assert get_compensation_balance(employee, employee) == "65.00"
 
 
 def test_payout_moves_cash_by_default_in_operational_mode(manager, employee):
@@ -117,7 +123,7 @@ def test_payment_from_a_pos_outside_the_scope_returns_404(manager, other_manager
 
 
 def test_manager_lists_only_the_entries_in_scope(manager, shared_member):
-    assert [entry["amount"] for entry in manager.list_items("/compensation")] == ["100.00"]
+    assert list_values(manager, "/compensation", "amount") == ["100.00"]
 
 
 def test_manager_sees_only_the_balance_in_scope(manager, shared_member):

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.client import run_concurrently
-from tests.support.factories import create_member, enable_financial_mode
+from tests.support.factories import create_member, enable_financial_mode, update_member
 from tests.support.queries import get_ledger_balances
 from tests.support.staff import list_dated_amounts, record_shift
 from tillstead.staff.jobs import accrue_salaries
@@ -14,10 +14,6 @@ def member(admin):
     """Earns 100.00 for each day of March."""
     terms = {"payType": "monthly", "payRate": "3100.00", "payStartDate": "2027-03-01"}
     return create_member(admin, "employee", **terms)
-
-
-def update_member(admin, member, **fields):
-    admin.patch(f"/members/{member.member_id}", **fields)
 
 
 def accrue_march(clock):

@@ -1,6 +1,6 @@
-from tests.support.factories import create_member, enable_financial_mode
+from tests.support.factories import create_member, enable_financial_mode, update_member
 from tests.support.queries import get_ledger_balances
-from tests.support.staff import get_balance, list_dated_amounts, record_shift
+from tests.support.staff import get_compensation_balance, list_dated_amounts, record_shift
 
 
 def record_two_hours(client, date="2027-03-15", **clock_in_fields):
@@ -13,7 +13,7 @@ def shorten_to_one_hour(client, record):
 
 
 def test_closing_a_record_earns_the_rounded_hours_times_the_rate(admin, employee):
-    admin.patch(f"/members/{employee.member_id}", payRate="14.50")
+    update_member(admin, employee, payRate="14.50")
 
     record_shift(employee, "2027-03-15T08:00:00Z", "2027-03-15T09:20:00Z")
 
@@ -38,16 +38,16 @@ def test_salaried_member_earns_nothing_by_the_hour(admin):
 
 
 def test_wages_belong_to_the_pos_of_the_shift(admin, employee, other_manager):
-    admin.patch(f"/members/{employee.member_id}", posIds=[admin.pos_id, other_manager.pos_id])
+    update_member(admin, employee, posIds=[admin.pos_id, other_manager.pos_id])
 
     record_two_hours(employee, posId=other_manager.pos_id)
 
-    assert get_balance(other_manager, employee) == "30.00"
+    assert get_compensation_balance(other_manager, employee) == "30.00"
 
 
 def test_correction_adds_an_entry_at_the_original_rate(admin, employee):
     record = record_two_hours(employee)
-    admin.patch(f"/members/{employee.member_id}", payRate="99.00")
+    update_member(admin, employee, payRate="99.00")
 
     shorten_to_one_hour(admin, record)
 
@@ -61,7 +61,7 @@ def test_repeated_correction_changes_the_balance_once(admin, employee):
 
     shorten_to_one_hour(admin, record)
 
-    assert get_balance(admin, employee) == "15.00"
+    assert get_compensation_balance(admin, employee) == "15.00"
 
 
 def test_wages_in_a_locked_period_are_dated_the_first_open_day(admin, employee):

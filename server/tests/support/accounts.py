@@ -3,6 +3,9 @@
 from tests.support.client import ApiClient
 from tests.support.factories import PASSWORD, generate_email
 
+NEW_PASSWORD = "correct horse"
+NEW_BUSINESS = {"name": "Quay Stores", "currency": "USD", "timeZone": "UTC"}
+
 
 def get_email(client):
     return client.login["member"]["email"]

@@ -2,8 +2,6 @@
 
 from decimal import Decimal
 
-from tests.support.factories import build_tender, post_document
-
 TODAY = "2027-03-15"
 CURRENT_MONTH = {"from": "2027-03-01", "to": TODAY}
 
@@ -28,11 +26,6 @@ def post_entry(admin, amounts_by_code, **fields):
 
 def send_entry(admin, amounts_by_code, **fields):
     return admin.send("POST", "/journals", **build_entry_body(admin, amounts_by_code, **fields))
-
-
-def post_cash_adjustment(client, reason, direction, amount, **fields):
-    fields |= {"reason": reason, "direction": direction, "tenders": [build_tender(amount)]}
-    return post_document(client, "cash_adjustment", **fields)
 
 
 def get_line_amounts(entry):

@@ -3,7 +3,7 @@
 from decimal import Decimal
 
 DEFAULT_RANGE = {"from": "2027-03-01", "to": "2027-03-14"}
-TODAY = {"from": "2027-03-15", "to": "2027-03-15"}
+TODAY_RANGE = {"from": "2027-03-15", "to": "2027-03-15"}
 
 
 def get_dashboard(client, name, date_range=DEFAULT_RANGE, **query):
@@ -17,10 +17,6 @@ def get_report(client, name, date_range=DEFAULT_RANGE, **query):
 def get_kpis(client, name, date_range=DEFAULT_RANGE, **query):
     kpis = get_dashboard(client, name, date_range, **query)["kpis"]
     return {kpi["key"]: kpi["value"] for kpi in kpis}
-
-
-def list_cells(rows, *keys):
-    return [tuple(row[key] for key in keys) for row in rows]
 
 
 def sum_column(rows, key):

@@ -6,7 +6,7 @@ from pathlib import Path
 import psycopg
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import make_url
+from sqlalchemy import Engine, event, make_url
 
 ALEMBIC_CONFIG = Config(Path(__file__).parents[2] / "alembic.ini")
 
@@ -56,3 +56,18 @@ def disconnect_test_database():
             yield
         finally:
             server.execute(f"ALTER DATABASE {name} ALLOW_CONNECTIONS true")
+
+
+@contextmanager
+def record_statements():
+    """Yield a list of the SQL statements that run within the block."""
+    statements = []
+
+    def append_statement(_connection, _cursor, statement, *_):
+        statements.append(statement)
+
+    event.listen(Engine, "before_cursor_execute", append_statement)
+    try:
+        yield statements
+    finally:
+        event.remove(Engine, "before_cursor_execute", append_statement)

@@ -46,8 +46,16 @@ def create_member(admin, role, pos_ids=None, **fields):
     return ApiClient(admin.http, login)
 
 
+def update_member(admin, member, **fields):
+    return admin.patch(f"/members/{member.member_id}", **fields)
+
+
 def create_pos(admin, name="Riverside", **fields):
     return admin.post("/pos", name=name, **fields)
+
+
+def allow_negative_stock(admin):
+    admin.patch(f"/pos/{admin.pos_id}", allowNegativeStock=True)
 
 
 def create_warehouse(admin, name="Back room", **fields):
@@ -117,16 +125,29 @@ def post_sale(client, product, quantity="1", **fields):
     return post_document(client, "sale", lines=[build_line(product, quantity)], **fields)
 
 
+def build_return_fields(original, quantity="1"):
+    """Describe a return of `quantity` of the first line of a posted sale or purchase."""
+    lines = [{"originalLineId": original["lines"][0]["id"], "quantity": quantity}]
+    return {"posId": original["posId"], "originalDocumentId": original["id"], "lines": lines}
+
+
+def create_return_draft(client, original, quantity="1", **fields):
+    fields |= build_return_fields(original, quantity)
+    return create_draft(client, f"{original['type']}_return", **fields)
+
+
 def post_return(client, original, quantity="1", **fields):
-    """Return `quantity` of the first line of a posted sale or purchase."""
-    return post_document(
-        client,
-        f"{original['type']}_return",
-        posId=original["posId"],
-        originalDocumentId=original["id"],
-        lines=[{"originalLineId": original["lines"][0]["id"], "quantity": quantity}],
-        **fields,
-    )
+    return post_draft(client, create_return_draft(client, original, quantity, **fields))
+
+
+def post_payment(client, contact_id, direction, amount, method="cash", **fields):
+    fields |= {"contactId": contact_id, "direction": direction}
+    return post_document(client, "payment", tenders=[build_tender(amount, method)], **fields)
+
+
+def post_cash_adjustment(client, reason, direction, amount, **fields):
+    fields |= {"reason": reason, "direction": direction, "tenders": [build_tender(amount)]}
+    return post_document(client, "cash_adjustment", **fields)
 
 
 def create_stocked_product(admin, quantity="100", unit_cost="4.00", **fields):

@@ -27,5 +27,5 @@ def list_dated_amounts(client, member):
     return [(entry["date"], entry["amount"]) for entry in reversed(entries)]
 
 
-def get_balance(client, member):
+def get_compensation_balance(client, member):
     return client.get(f"/members/{member.member_id}")["balance"]
