@@ -3,7 +3,7 @@
 //   node dev/fake-api/recordFixtures.mjs                  every fixture again
 //   node dev/fake-api/recordFixtures.mjs NAME 'REQUEST'   one new fixture
 //
-// A request may hold the placeholders of demoApi.mjs, such as {from}, {to} and {posId}.
+// A request may hold the placeholders of demoApi.js, such as {from}, {to} and {posId}.
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { format, resolveConfig } from 'prettier'

@@ -3,8 +3,9 @@ import { useApi } from '@/src/context/AuthContext'
 import { useOutbox, useOutboxItems } from '@/src/context/OutboxContext'
 import { useServices } from '@/src/context/ServicesContext'
 import { useSession } from '@/src/context/SessionContext'
+import { useMemberStorage } from '@/src/hooks/useMemberStorage'
 import { useNow } from '@/src/hooks/useNow'
-import { useMemberStorage, useStoredState } from '@/src/hooks/useStoredState'
+import { useStoredState } from '@/src/hooks/useStoredState'
 import {
   isShiftRunning,
   listPendingClockEvents,

@@ -1,7 +1,7 @@
 import createClient from 'openapi-fetch'
 import { ApiError } from './ApiError'
 
-export const REQUEST_TIMEOUT_MS = 15_000
+const REQUEST_TIMEOUT_MS = 15_000
 
 /**
  * Returns `{ get, post, put, patch, delete }`. Each takes a route of the OpenAPI file and

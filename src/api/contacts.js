@@ -1,4 +1,4 @@
-import { useApiList, useApiMutation, useApiQuery } from './queries'
+import { MAX_PAGE_SIZE, useApiList, useApiMutation, useApiQuery } from './queries'
 
 // A contact's balance changes with each document that is posted or cancelled.
 const entities = ['contact', 'document']
@@ -8,9 +8,14 @@ export function useContacts(filters, options) {
   return useApiList('/contacts', { query: filters, entities, ...options })
 }
 
-/** @returns {import('./types').ApiQuery<'ContactResponse'>} */
+/**
+ * Disabled without an `id`. It has no data offline, or if the member may not read the contact.
+ *
+ * @returns {import('./types').ApiQuery<'ContactResponse'>}
+ */
 export function useContact(id, options) {
-  return useApiQuery('/contacts/{id}', { path: { id }, entities, ...options })
+  const enabled = Boolean(id)
+  return useApiQuery('/contacts/{id}', { path: { id }, entities, enabled, ...options })
 }
 
 export function useUpdateContact(id) {
@@ -34,6 +39,9 @@ export function useBalanceSummary(type) {
 
 /** Resolves to the largest page that the server sends, newest line first. */
 export async function fetchLatestStatementLines(api, id) {
-  const page = await api.get('/contacts/{id}/statement', { path: { id }, query: { limit: 500 } })
+  const page = await api.get('/contacts/{id}/statement', {
+    path: { id },
+    query: { limit: MAX_PAGE_SIZE },
+  })
   return page.items
 }

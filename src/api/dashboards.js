@@ -3,8 +3,17 @@ import { useIsOnline } from '@/src/hooks/useIsOnline'
 import { useApiQuery, useApiTable } from './queries'
 
 const entities = [
-  ...['document', 'stock', 'journal', 'account', 'attendance', 'compensation'],
-  ...['business', 'pos', 'product', 'contact', 'member'],
+  'document',
+  'stock',
+  'journal',
+  'account',
+  'attendance',
+  'compensation',
+  'business',
+  'pos',
+  'product',
+  'contact',
+  'member',
 ]
 
 /**

@@ -1,7 +1,7 @@
 import { useQueries } from '@tanstack/react-query'
 import { useApi } from '@/src/context/AuthContext'
 import { useSession } from '@/src/context/SessionContext'
-import { useApiList, useApiMutation, useApiQuery } from './queries'
+import { MAX_PAGE_SIZE, useApiList, useApiMutation, useApiQuery } from './queries'
 
 const entities = ['document', 'contact']
 
@@ -38,7 +38,7 @@ export function useCancelDocument(id) {
  */
 export function usePosDestinations() {
   return useApiList('/pos/destinations', {
-    query: { limit: 500 },
+    query: { limit: MAX_PAGE_SIZE },
     entities: ['pos'],
     isPersisted: true,
     enabled: useSession().can('manage'),

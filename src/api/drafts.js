@@ -6,8 +6,8 @@
 import { onlineManager, useQueryClient } from '@tanstack/react-query'
 import { useOutbox, useOutboxItems } from '@/src/context/OutboxContext'
 import { useServices } from '@/src/context/ServicesContext'
-import { useMemberStorage } from '@/src/hooks/useStoredState'
-import { enqueueDraft, postDraft, saveBeforePosting } from '@/src/offline/draftPosting'
+import { useMemberStorage } from '@/src/hooks/useMemberStorage'
+import { enqueueDraft, postDraft } from '@/src/offline/draftPosting'
 import { useApiMutation } from './queries'
 
 /** Resolves to `{ isSynced }`, which is false while the draft waits in the outbox. */
@@ -39,29 +39,16 @@ export function useQueueDraft() {
   }
 }
 
-function useCreatePostingContext() {
-  const outbox = useOutbox()
-  const storage = useMemberStorage()
-  const { generateId } = useServices()
-  return (api) => ({ api, storage, outbox, generateId, isOnline: onlineManager.isOnline() })
-}
-
-/**
- * Saves a draft that is about to be posted, and resolves to it with the server's amounts. It
- * rejects like `usePostDraft`.
- */
-export function usePriceDraft() {
-  const createContext = useCreatePostingContext()
-  return useApiMutation((api, draft) => saveBeforePosting(createContext(api), draft), ['document'])
-}
-
 /** Takes `{ draft, expectedTotal }`. See `postDraft` for its results. */
 export function usePostDraft() {
   const queryClient = useQueryClient()
-  const createContext = useCreatePostingContext()
+  const outbox = useOutbox()
+  const storage = useMemberStorage()
+  const { generateId } = useServices()
 
   async function postAndCacheDraft(api, request) {
-    const document = await postDraft(createContext(api), request)
+    const context = { api, storage, outbox, generateId, isOnline: onlineManager.isOnline() }
+    const document = await postDraft(context, request)
     // The receipt then opens at once, also if the connection drops now.
     queryClient.setQueryData(['/documents/{id}', { path: { id: document.id } }], document)
     return document

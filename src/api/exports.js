@@ -7,7 +7,7 @@ import { ApiError } from './ApiError'
  *
  * @returns {Promise<import('./types').Schemas['Table']>}
  */
-export async function fetchWholeTable(api, { route, path, query }, options) {
+export async function fetchCompleteTable(api, { route, path, query }, options) {
   const { maxRowCount, onProgress, signal } = options
   const fetchPage = (cursor) => api.get(route, { path, query: { ...query, cursor } })
   const firstPage = await fetchPage()

@@ -1,5 +1,11 @@
 import { useSession } from '@/src/context/SessionContext'
-import { useApiList, useApiMutation, useApiQuery, useCompleteApiList } from './queries'
+import {
+  MAX_PAGE_SIZE,
+  useApiList,
+  useApiMutation,
+  useApiQuery,
+  useCompleteApiList,
+} from './queries'
 
 // A member's balance changes with compensation, and with the commission on documents.
 const entities = ['member', 'compensation', 'document']
@@ -11,7 +17,7 @@ export function useMembers(filters, options) {
 
 /** @returns {import('./types').ApiList<'MemberResponse'>} */
 export function useAgents(options) {
-  const query = { role: 'agent', active: true, limit: 500 }
+  const query = { role: 'agent', active: true, limit: MAX_PAGE_SIZE }
   return useApiList('/members', { query, entities: ['member'], isPersisted: true, ...options })
 }
 

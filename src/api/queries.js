@@ -15,7 +15,7 @@ export function invalidateEntities(queryClient, entities) {
   })
 }
 
-function describeQuery(entities, isPersisted) {
+function buildCacheOptions(entities, isPersisted) {
   // Garbage collection would also remove a persisted query from the phone.
   return { meta: { entities, isPersisted }, ...(isPersisted && { gcTime: Infinity }) }
 }
@@ -26,7 +26,7 @@ export function useApiQuery(route, { path, query, entities, isPersisted, ...opti
   return useQuery({
     queryKey: [route, { path, query }],
     queryFn: () => api.get(route, { path, query }),
-    ...describeQuery(entities, isPersisted),
+    ...buildCacheOptions(entities, isPersisted),
     ...options,
   })
 }
@@ -38,7 +38,7 @@ function useApiPages(route, { path, query, entities, isPersisted, ...options }) 
     queryFn: ({ pageParam }) => api.get(route, { path, query: { ...query, cursor: pageParam } }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-    ...describeQuery(entities, isPersisted),
+    ...buildCacheOptions(entities, isPersisted),
     ...options,
   })
 }
@@ -61,7 +61,7 @@ export function useCompleteApiList(route, { query, entities }) {
   return useQuery({
     queryKey: [route, { query }, 'complete'],
     queryFn: () => fetchItems(),
-    ...describeQuery(entities),
+    ...buildCacheOptions(entities),
   })
 }
 

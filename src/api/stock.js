@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query'
 import { Big } from 'big.js'
 import { useApi } from '@/src/context/AuthContext'
 import { sumDecimals } from '@/src/utils/money'
-import { useApiList, useApiQuery } from './queries'
+import { MAX_PAGE_SIZE, useApiList, useApiQuery } from './queries'
 
 const entities = ['stock', 'product']
 const buildQuantitiesKey = (warehouseId) => ['/stock-levels/quantities', { warehouseId }]
@@ -25,10 +25,10 @@ export function useStockMovements(filters) {
 
 function summarizeLevels({ items: levels }) {
   const sumField = (records, field) => sumDecimals(records.map((record) => record[field]))
-  const heldLevels = levels.filter((level) => Big(level.quantity).gt(0))
+  const positiveLevels = levels.filter((level) => Big(level.quantity).gt(0))
   const averageCost =
-    heldLevels.length > 0
-      ? sumField(heldLevels, 'value').div(sumField(heldLevels, 'quantity')).toFixed(2)
+    positiveLevels.length > 0
+      ? sumField(positiveLevels, 'value').div(sumField(positiveLevels, 'quantity')).toFixed(2)
       : null
   return {
     levels,
@@ -40,7 +40,7 @@ function summarizeLevels({ items: levels }) {
 
 /** `data` is one product's `{ levels, quantity, value, averageCost }`. */
 export function useProductStock({ productId, warehouseId }) {
-  const query = { productId, warehouseId, limit: 500 }
+  const query = { productId, warehouseId, limit: MAX_PAGE_SIZE }
   return useApiQuery('/stock-levels', { query, entities, select: summarizeLevels })
 }
 

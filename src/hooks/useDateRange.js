@@ -1,5 +1,5 @@
-import { useFormat, useSession } from '@/src/context/SessionContext'
 import { resolveDateRange } from '@/src/utils/dateRange'
+import { useCalendar } from './useCalendar'
 import { useStoredState } from './useStoredState'
 
 /**
@@ -7,10 +7,9 @@ import { useStoredState } from './useStoredState'
  * `selectRange` takes `{ preset }`, or `{ preset: 'custom', from, to }`.
  */
 export function useDateRange(storageKey, defaultPreset) {
-  const { fiscalStartMonth } = useSession().business
-  const today = useFormat().getToday()
+  const calendar = useCalendar()
   const [storedSelection, selectRange] = useStoredState(storageKey)
   const selection = storedSelection ?? { preset: defaultPreset }
-  const range = resolveDateRange(selection, { today, fiscalStartMonth })
+  const range = resolveDateRange(selection, calendar)
   return { preset: selection.preset, ...range, selectRange }
 }

@@ -1,10 +1,12 @@
 import { useEffect, useState } from 'react'
 
-export function useDebouncedValue(value, delayMs = 250) {
+const DELAY_MS = 250
+
+export function useDebouncedValue(value) {
   const [debouncedValue, setDebouncedValue] = useState(value)
   useEffect(() => {
-    const timeoutId = setTimeout(() => setDebouncedValue(value), delayMs)
+    const timeoutId = setTimeout(() => setDebouncedValue(value), DELAY_MS)
     return () => clearTimeout(timeoutId)
-  }, [delayMs, value])
+  }, [value])
   return debouncedValue
 }

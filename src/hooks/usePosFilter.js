@@ -1,24 +1,18 @@
 import { useSession } from '@/src/context/SessionContext'
+import { findById } from '@/src/utils/records'
 import { useStoredState } from './useStoredState'
+import { useWorkingPos } from './useWorkingPos'
 
 /** The remembered POS filter of lists and reports. `posId` is undefined for "All stores". */
 export function usePosFilter() {
   const { posUnits } = useSession()
   const [storedPosId, setPosId] = useStoredState('posFilter')
-  const [, setWorkingPosId] = useStoredState('workingPos')
-  const pos = posUnits.find(({ id }) => id === storedPosId)
+  const workingPos = useWorkingPos()
+  const pos = findById(posUnits, storedPosId)
 
   function selectPos(posId) {
     setPosId(posId ?? null)
-    if (posId) setWorkingPosId(posId)
+    if (posId) workingPos.selectPos(posId)
   }
-  return { pos, posId: pos?.id, selectPos }
-}
-
-/** The remembered POS of new documents. `pos` is undefined if the member has no active POS. */
-export function useWorkingPos() {
-  const { activePosUnits } = useSession()
-  const [storedPosId, selectPos] = useStoredState('workingPos')
-  const pos = activePosUnits.find(({ id }) => id === storedPosId) ?? activePosUnits[0]
-  return { pos, posId: pos?.id, selectPos }
+  return { posId: pos?.id, selectPos }
 }

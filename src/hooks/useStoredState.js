@@ -1,11 +1,5 @@
 import { useCallback, useSyncExternalStore } from 'react'
-import { useServices } from '@/src/context/ServicesContext'
-import { useSession } from '@/src/context/SessionContext'
-import { getMemberStorage } from '@/src/offline/memberStorage'
-
-export function useMemberStorage() {
-  return getMemberStorage(useServices().keyValueStore, useSession().member.id)
-}
+import { useMemberStorage } from './useMemberStorage'
 
 /**
  * Like `useState`, but the value belongs to the member, survives a restart, and is shared by every

@@ -22,7 +22,7 @@ function mergeRecords(records, changedRecords, removedIds) {
 }
 
 /** @param {import('@/src/api/types').Schemas['CatalogChanges']} changes */
-export function applyCatalogChanges(catalog, changes) {
+function applyCatalogChanges(catalog, changes) {
   if (changes.revision === catalog.revision) return catalog
   const { removedIds } = changes
   return {

@@ -22,15 +22,13 @@ async function flushPrerequisites(outbox, { id, content }) {
   if (isPrerequisiteWaiting()) throw new ApiError({ code: 'network_error' })
 }
 
-/** Resolves to the saved document, and rejects like `postDraft`. */
-export async function saveBeforePosting(context, draft) {
+async function saveBeforePosting(context, draft) {
   const { outbox, storage, isOnline } = context
   try {
     if (!isOnline) throw new ApiError({ code: 'network_error' })
     await flushPrerequisites(outbox, draft)
-    const document = await sendDraft(context, draft)
+    await sendDraft(context, draft)
     outbox.discard(draft.id)
-    return document
   } catch (error) {
     if (!error.isTransient) throw error
     enqueueDraft(context, draft)
@@ -40,7 +38,7 @@ export async function saveBeforePosting(context, draft) {
 }
 
 // Posting is idempotent, so repeating the request reveals the outcome of a lost reply.
-async function postUntilAnswered(api, id, expectedTotal) {
+async function postWithRetry(api, id, expectedTotal) {
   for (let attempt = 0; attempt < POST_ATTEMPT_COUNT; attempt += 1) {
     try {
       return await api.post('/documents/{id}/post', { path: { id }, body: { expectedTotal } })
@@ -61,7 +59,7 @@ export async function postDraft(context, { draft, expectedTotal }) {
   await saveBeforePosting(context, draft)
   updateSyncState(storage, draft.id, { isPostUnconfirmed: true })
   try {
-    return await postUntilAnswered(api, draft.id, expectedTotal)
+    return await postWithRetry(api, draft.id, expectedTotal)
   } catch (error) {
     if (!error.isTransient) updateSyncState(storage, draft.id, { isPostUnconfirmed: false })
     throw error

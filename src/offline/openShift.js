@@ -31,7 +31,7 @@ export async function refreshOpenShift({ api, storage, memberId }) {
 
   const { items } = await api.get('/attendance', { query: { memberId, isOpen: true } })
   const [serverShift = null] = items.map(({ id, posId, clockIn }) => ({ id, posId, clockIn }))
-  const hasChangedMeanwhile = storage.read(OPEN_SHIFT_KEY)?.id !== storedShift?.id
-  if (!hasChangedMeanwhile) storage.write(OPEN_SHIFT_KEY, serverShift)
+  const hasChangedDuringRequest = storage.read(OPEN_SHIFT_KEY)?.id !== storedShift?.id
+  if (!hasChangedDuringRequest) storage.write(OPEN_SHIFT_KEY, serverShift)
   return storage.read(OPEN_SHIFT_KEY)
 }

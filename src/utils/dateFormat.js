@@ -53,3 +53,13 @@ export function createDateFormatters({ timeZone }) {
     formatDateTime,
   }
 }
+
+/** `month` is from 1 to 12. */
+export function formatMonthName(month) {
+  return format(new Date(2000, month - 1), 'MMMM')
+}
+
+/** February 2027 */
+export function formatMonthAndYear(date) {
+  return format(parseISO(date), 'MMMM yyyy')
+}

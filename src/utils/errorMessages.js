@@ -1,6 +1,6 @@
 import { i18n } from '@/src/locales/i18n'
 
-/** Words an `ApiError` for the user by its `code`. Its `details` fill the placeholders. */
+/** The localized message for the `code` of an `ApiError`. Its `details` fill the placeholders. */
 export function getErrorMessage({ code, details = {} }) {
   const options = { replace: details, count: details.count, context: details.field }
   return i18n.t([`errors:${code}`, 'errors:server_error'], options)

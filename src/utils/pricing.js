@@ -1,6 +1,7 @@
 // Repeats server/tillstead/catalog/pricing.py, so that the cart works offline.
 
-const SCOPES_BY_PRECEDENCE = ['agent', 'customer', 'pos']
+/** In order of precedence. */
+export const PRICE_SCOPES = ['agent', 'customer', 'pos']
 const indexesByOverrides = new WeakMap()
 
 function indexByProductId(priceOverrides) {
@@ -27,7 +28,7 @@ export function resolvePrice(product, { priceOverrides, scopeIds, date }) {
   const startedOverrides = listProductOverrides(priceOverrides, product.id)
     .filter(({ scope, scopeId, validFrom }) => scopeId === scopeIds[scope] && validFrom <= date)
     .sort((left, right) => right.validFrom.localeCompare(left.validFrom))
-  for (const scope of SCOPES_BY_PRECEDENCE) {
+  for (const scope of PRICE_SCOPES) {
     const override = startedOverrides.find((candidate) => candidate.scope === scope)
     if (override) return { unitPrice: override.price, priceSource: scope }
   }

@@ -28,8 +28,8 @@ function validatePasswordSize(password, helpers) {
   return byteCount > MAX_PASSWORD_BYTES ? helpers.error('password.max') : password
 }
 
-const money = { decimalCount: 2, max: '999999999999.99' }
-const quantity = { decimalCount: 3, max: '999999999.999' }
+const MONEY_LIMITS = { decimalCount: 2, max: '999999999999.99' }
+const QUANTITY_LIMITS = { decimalCount: 3, max: '999999999.999' }
 
 export const rules = {
   name: optionalString.max(200),
@@ -40,10 +40,10 @@ export const rules = {
   newPassword: Joi.string().empty('').min(8).custom(validatePasswordSize),
   /** An id, date or code that the user picks instead of typing. */
   selection: optionalString,
-  money: defineDecimalRule(money),
-  positiveMoney: defineDecimalRule({ ...money, allowsZero: false }),
-  signedMoney: defineDecimalRule({ ...money, allowsNegative: true }),
-  quantity: defineDecimalRule(quantity),
-  positiveQuantity: defineDecimalRule({ ...quantity, allowsZero: false }),
+  money: defineDecimalRule(MONEY_LIMITS),
+  positiveMoney: defineDecimalRule({ ...MONEY_LIMITS, allowsZero: false }),
+  signedMoney: defineDecimalRule({ ...MONEY_LIMITS, allowsNegative: true }),
+  quantity: defineDecimalRule(QUANTITY_LIMITS),
+  positiveQuantity: defineDecimalRule({ ...QUANTITY_LIMITS, allowsZero: false }),
   percent: defineDecimalRule({ decimalCount: 4, max: '100' }),
 }

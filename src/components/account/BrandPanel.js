@@ -3,7 +3,6 @@ import { BrandMark, Column, Text } from '@/src/components/common'
 import { spacing } from '@/src/config/theme'
 import { createStylesHook } from '@/src/hooks/useTheme'
 
-/** The mark, name and tagline on the header colour. */
 export function BrandPanel({ style }) {
   const { t } = useTranslation('auth')
   const styles = useStyles()

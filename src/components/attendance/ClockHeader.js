@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { Header, PosPill, toPosOption } from '@/src/components/common'
 import { useSession } from '@/src/context/SessionContext'
 import { useShift } from '@/src/context/ShiftContext'
-import { useWorkingPos } from '@/src/hooks/usePosFilter'
+import { useWorkingPos } from '@/src/hooks/useWorkingPos'
 import { findById } from '@/src/utils/records'
 
 /** Names the POS of the open shift. Between shifts, a member of several POS units picks one. */

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { Banner } from '@/src/components/common'
 
-/** Explains each flag of an attendance record. */
 export function FlagBanners({ flags }) {
   const { t } = useTranslation('attendance')
   return flags.map((flag) => (

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next'
 import { useAgentSales } from '@/src/api/compensation'
 import { useOwnMember } from '@/src/api/members'
 import { KpiCard } from '@/src/components/common'
-import { describeBalance } from '@/src/components/pay/payLabels'
+import { describePayBalance } from '@/src/components/pay/payLabels'
 import { useFormat, useSession } from '@/src/context/SessionContext'
 import { formatDuration } from '@/src/utils/durations'
 import { useMemberRecords } from './useMemberRecords'
@@ -43,7 +43,7 @@ export function BalanceKpi() {
     <KpiCard
       label={t('home.balance')}
       value={formatValue(balance, 'money')}
-      caption={balance && describeBalance(balance, { isOwn: true })}
+      caption={balance && describePayBalance(balance, { isOwn: true })}
     />
   )
 }

@@ -1,5 +1,4 @@
 import { useQueryClient } from '@tanstack/react-query'
-import { format, parseISO } from 'date-fns'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useCompensationEntries } from '@/src/api/compensation'
@@ -8,14 +7,13 @@ import { EmptyState, PagedList, SegmentedControl } from '@/src/components/common
 import { CompensationRow } from '@/src/components/pay/CompensationRow'
 import { CompensationSheet } from '@/src/components/pay/CompensationSheet'
 import { useSession } from '@/src/context/SessionContext'
+import { formatMonthAndYear } from '@/src/utils/dateFormat'
 import { findById } from '@/src/utils/records'
 import { AttendanceRow } from './AttendanceRow'
 import { AttendanceSheet } from './AttendanceSheet'
 import { useMemberRecords } from './useMemberRecords'
 
 const EMPTY_ICONS_BY_TAB = { shifts: 'time-outline', pay: 'wallet-outline' }
-
-const getMonthTitle = ({ date }) => format(parseISO(date), 'MMMM yyyy')
 
 /** A member's shifts or pay entries, in a list that scrolls together with `children` above it. */
 export function MemberHistory({ member, children }) {
@@ -58,7 +56,7 @@ export function MemberHistory({ member, children }) {
         items={items}
         header={header}
         emptyState={emptyState}
-        getSectionTitle={getMonthTitle}
+        getSectionTitle={(item) => formatMonthAndYear(item.date)}
         renderRow={renderRow}
         onRefresh={() => invalidateEntities(queryClient, ['attendance', 'compensation'])}
       />

@@ -1,13 +1,22 @@
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { CARD_PADDING, Column, IconCircle, Text, Touchable } from '@/src/components/common'
-import { fonts, spacing } from '@/src/config/theme'
+import { spacing } from '@/src/config/theme'
 import { useFormat } from '@/src/context/SessionContext'
 import { listChanges } from './auditChanges'
 import { getEventAppearance } from './auditEntities'
-import { describeAction, getActorName } from './auditSentences'
+import { AuditSentence } from './AuditSentence'
 
-const SUMMARY_KEYS = ['number', 'total', 'amount', 'price', 'basePrice', 'percent', 'role', 'entity']
+const SUMMARY_KEYS = [
+  'number',
+  'total',
+  'amount',
+  'price',
+  'basePrice',
+  'percent',
+  'role',
+  'entity',
+]
 
 export function AuditEventRow({ event, onPress }) {
   const { t } = useTranslation('audit')
@@ -28,17 +37,6 @@ export function AuditEventRow({ event, onPress }) {
         {formatters.formatTime(event.createdAt)}
       </Text>
     </Touchable>
-  )
-}
-
-export function AuditSentence({ event }) {
-  return (
-    <Text variant="detail">
-      <Text variant="detail" style={styles.actor}>
-        {getActorName(event)}
-      </Text>{' '}
-      {describeAction(event)}
-    </Text>
   )
 }
 
@@ -64,5 +62,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 11,
   },
-  actor: { fontFamily: fonts.semibold },
 })

@@ -19,7 +19,7 @@ import { useFormat } from '@/src/context/SessionContext'
 import { useColors } from '@/src/hooks/useTheme'
 import { listChanges } from './auditChanges'
 import { getEventAppearance, getRecordRoute } from './auditEntities'
-import { AuditSentence } from './AuditEventRow'
+import { AuditSentence } from './AuditSentence'
 
 export function AuditEventSheet({ event, onClose }) {
   const { t } = useTranslation('audit')

@@ -1,6 +1,6 @@
 import { Big } from 'big.js'
-import { format } from 'date-fns'
 import { i18n } from '@/src/locales/i18n'
+import { formatMonthName } from '@/src/utils/dateFormat'
 import TYPES_BY_FIELD from './auditFields.json'
 
 function formatLine(line, { formatMoney, formatQuantity }) {
@@ -23,7 +23,7 @@ function formatItem(value, type, names, formatters) {
     case 'reference':
       return names[value] ?? i18n.t('audit:deletedRecord')
     case 'month':
-      return format(new Date(2000, value - 1), 'MMMM')
+      return formatMonthName(value)
     case 'importEntity':
       return i18n.t(`audit:importEntities.${value}`)
     case 'line':

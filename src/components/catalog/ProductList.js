@@ -6,6 +6,7 @@ import { useTotalStockQuantities } from '@/src/api/stock'
 import {
   ChipBar,
   FloatingButton,
+  getInactiveBadge,
   ListRow,
   NoMatchesState,
   PagedList,
@@ -96,7 +97,7 @@ function ProductRow({ product, quantities }) {
       subtitle={[sku, category].filter(Boolean).join(' · ')}
       value={formatMoney(product.basePrice)}
       caption={describeStock()}
-      badge={product.active ? null : { label: t('common:inactive'), tone: 'neutral' }}
+      badge={getInactiveBadge(product)}
       onPress={() => router.push(`/catalog/products/${id}`)}
     />
   )

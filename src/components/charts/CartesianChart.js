@@ -24,7 +24,7 @@ const TOP_MARGIN = 8
 const RIGHT_MARGIN = 6
 const AXIS_GAP = 8
 // Label widths are estimates, so each label's box is wider than its estimate.
-const LABEL_SLACK = 16
+const LABEL_PADDING = 16
 
 /**
  * The axes, grid, touch handling and tooltip of a chart of `points`, each `{ label, title? }`.
@@ -130,7 +130,7 @@ export function CartesianChart({
               align="left"
               left={0}
               top={y - AXIS_LINE_HEIGHT / 2}
-              width={left + LABEL_SLACK}
+              width={left + LABEL_PADDING}
             >
               {text}
             </ChartLabel>
@@ -138,9 +138,9 @@ export function CartesianChart({
           {pointLabels.map((pointLabel) => (
             <ChartLabel
               key={pointLabel.index}
-              left={pointLabel.left - LABEL_SLACK / 2}
+              left={pointLabel.left - LABEL_PADDING / 2}
               top={bottom + AXIS_GAP}
-              width={pointLabel.width + LABEL_SLACK}
+              width={pointLabel.width + LABEL_PADDING}
             >
               {points[pointLabel.index].label}
             </ChartLabel>

@@ -5,7 +5,7 @@ import { createStylesHook } from '@/src/hooks/useTheme'
 
 const POINT_CLEARANCE = 10
 
-/** Sits at the top of the chart, clear of the finger, on the roomier side of `x`. */
+/** Positioned at the top of the chart, on the wider side of `x`, so a finger does not cover it. */
 export function ChartTooltip({ x, chartWidth, title, value, detail }) {
   const styles = useStyles()
   const position =

@@ -3,7 +3,7 @@ import { useColors } from '@/src/hooks/useTheme'
 import { CartesianChart } from './CartesianChart'
 import { Bar, getBarWidth } from './marks'
 
-/** The selected bar stands out, or else the highest. A negative bar has the danger colour. */
+/** Highlights the selected bar, or else the highest. A negative bar has the danger colour. */
 export function TimeBars({ values, plot: { getX, step, scales, selectedIndex } }) {
   const colors = useColors()
   const [getY] = scales

@@ -30,8 +30,8 @@ export function createValueScale(values, range, { includesZero = true, hasRoundE
   const scale = scaleLinear([min, max === min ? TICK_COUNT : max], range)
   if (hasRoundEnds) scale.nice(TICK_COUNT)
   const ticks = scale.ticks(TICK_COUNT)
-  const isCrowded = Math.abs(scale(ticks[1]) - scale(ticks[0])) < MIN_TICK_DISTANCE
-  return { scale, ticks: isCrowded ? [ticks[0], ticks.at(-1)] : ticks }
+  const areTicksTooClose = Math.abs(scale(ticks[1]) - scale(ticks[0])) < MIN_TICK_DISTANCE
+  return { scale, ticks: areTicksTooClose ? [ticks[0], ticks.at(-1)] : ticks }
 }
 
 /**
@@ -45,8 +45,8 @@ export function layOutAxisLabels(labels, { getX, step }, [minX, maxX]) {
   const stride = Math.ceil((width + MIN_LABEL_GAP + firstLabelShift) / step)
   const layouts = []
   for (let index = 0; index < labels.length; index += stride) {
-    const isClear = index === 0 || getLeft(index) >= layouts.at(-1).left + width
-    if (isClear) layouts.push({ index, left: getLeft(index), width })
+    const isOverlapping = index > 0 && getLeft(index) < layouts.at(-1).left + width
+    if (!isOverlapping) layouts.push({ index, left: getLeft(index), width })
   }
   return layouts
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { radius, spacing } from '@/src/config/theme'
 import { useColors } from '@/src/hooks/useTheme'
+import { i18n } from '@/src/locales/i18n'
 import { Icon } from './Icon'
 import { Text } from './Text'
 
@@ -14,6 +15,11 @@ export function Badge({ label, tone = 'primary', icon }) {
       </Text>
     </View>
   )
+}
+
+/** The `Badge` props for an inactive record, or null for an active one. */
+export function getInactiveBadge({ active }) {
+  return active ? null : { label: i18n.t('inactive'), tone: 'neutral' }
 }
 
 const styles = StyleSheet.create({

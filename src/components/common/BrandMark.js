@@ -2,10 +2,12 @@ import Svg, { Path, Rect } from 'react-native-svg'
 import { useColors } from '@/src/hooks/useTheme'
 import mark from '@/assets/mark.json'
 
-export function BrandMark({ size = 76 }) {
+const SIZE = 76
+
+export function BrandMark() {
   const colors = useColors()
   return (
-    <Svg width={size} height={size} viewBox="0 0 100 100" aria-hidden>
+    <Svg width={SIZE} height={SIZE} viewBox="0 0 100 100" aria-hidden>
       <Rect width={100} height={100} rx={24} fill={colors.brandTile} />
       {mark.strokes.map(({ path, color, width }) => (
         <Path

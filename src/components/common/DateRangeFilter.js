@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { useFormat, useSession } from '@/src/context/SessionContext'
+import { useFormat } from '@/src/context/SessionContext'
+import { useCalendar } from '@/src/hooks/useCalendar'
 import { useDisclosure } from '@/src/hooks/useDisclosure'
 import { DATE_RANGE_PRESETS, resolveDateRange } from '@/src/utils/dateRange'
 import { Button } from './Button'
@@ -30,8 +31,8 @@ export function DateRangeFilter({ range, label }) {
 
 export function DateRangeSheet({ range, onClose }) {
   const { t } = useTranslation()
-  const { formatDateRange, getToday } = useFormat()
-  const calendar = { today: getToday(), fiscalStartMonth: useSession().business.fiscalStartMonth }
+  const { formatDateRange } = useFormat()
+  const calendar = useCalendar()
   const [{ from, to }, setCustomRange] = useState(range)
 
   function selectRange(selection) {

@@ -5,15 +5,7 @@ import { Column } from './Layout'
 import { Text } from './Text'
 
 /** Place two or three in a `<Row align="stretch">`. `trailing` sits on the right. */
-export function KpiCard({
-  label,
-  value,
-  valueColor,
-  caption,
-  captionColor = 'textMuted',
-  trailing,
-  children,
-}) {
+export function KpiCard({ label, value, valueColor, caption, trailing, children }) {
   return (
     <Card gap="md" accessible style={styles.card}>
       <Column gap="xs" isFlexible>
@@ -22,7 +14,7 @@ export function KpiCard({
         </Text>
         <Figure color={valueColor}>{value}</Figure>
         {caption ? (
-          <Text variant="caption" color={captionColor}>
+          <Text variant="caption" color="textMuted">
             {caption}
           </Text>
         ) : null}

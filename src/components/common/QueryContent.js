@@ -3,7 +3,7 @@ import { Banner } from './Banner'
 import { EmptyState, ErrorState } from './EmptyState'
 import { ListSkeleton } from './Skeleton'
 
-/** What stands in for a query that has no data yet: its error, offline or loading state. */
+/** The error, offline or loading state of a `query` that has no data. */
 export function QueryFallback({ query, skeleton = <ListSkeleton /> }) {
   const { t } = useTranslation()
   if (query.isPaused) {
@@ -32,8 +32,9 @@ export function RefreshErrorBanner({ query }) {
 
 /** Renders `children(data)` once the query has data, which stays visible during a refresh. */
 export function QueryContent({ query, skeleton, children }) {
-  const isGone = query.error?.status === 404
-  if (query.data === undefined || isGone) return <QueryFallback query={query} skeleton={skeleton} />
+  const isNotFound = query.error?.status === 404
+  if (query.data === undefined || isNotFound)
+    return <QueryFallback query={query} skeleton={skeleton} />
   return (
     <>
       {query.isError && <RefreshErrorBanner query={query} />}

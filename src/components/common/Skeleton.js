@@ -17,13 +17,13 @@ export function Skeleton({ children }) {
   const { t } = useTranslation()
   const opacity = useSharedValue(1)
   useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity])
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }))
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }))
   return (
     <Animated.View
       accessible
       role="progressbar"
       aria-label={t('loading')}
-      style={[styles.group, pulse]}
+      style={[styles.group, animatedStyle]}
     >
       {children}
     </Animated.View>

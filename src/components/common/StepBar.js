@@ -3,7 +3,7 @@ import { radius } from '@/src/config/theme'
 import { createStylesHook } from '@/src/hooks/useTheme'
 import { Row } from './Layout'
 
-/** A `Header` child that fills `stepNumber` of `stepCount` segments. The subtitle words it. */
+/** A `Header` child that fills `stepNumber` of `stepCount` segments. */
 export function StepBar({ stepNumber, stepCount }) {
   const styles = useStyles()
   return (

@@ -1,7 +1,7 @@
 import { Big } from 'big.js'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { Avatar, ListRow } from '@/src/components/common'
+import { Avatar, getInactiveBadge, ListRow } from '@/src/components/common'
 import { useFormat } from '@/src/context/SessionContext'
 import { getBalanceStatus } from './balances'
 
@@ -19,7 +19,7 @@ export function ContactRow({ contact: { id, type, name, phone, email, active, ba
       leading={<Avatar name={name} />}
       title={name}
       subtitle={phone ?? email}
-      badge={active ? null : { label: t('common:inactive'), tone: 'neutral' }}
+      badge={getInactiveBadge({ active })}
       onPress={() => router.push(`/contacts/${id}`)}
       {...balanceProps}
     />

@@ -6,6 +6,7 @@ import { useContactStatement } from '@/src/api/contacts'
 import { EmptyState, ListRow, PagedList } from '@/src/components/common'
 import { APPEARANCE_BY_TYPE } from '@/src/components/documents/documentTypes'
 import { useFormat } from '@/src/context/SessionContext'
+import { formatMonthAndYear } from '@/src/utils/dateFormat'
 import { getStatementLineTitle } from './balances'
 import { ShareStatementButton } from './ShareStatementButton'
 
@@ -23,7 +24,7 @@ export function ContactStatement({ contact, header, onRefresh }) {
       }
       onRefresh={() => Promise.all([statement.refetch(), onRefresh()])}
       getKey={(line) => String(line.sequence)}
-      getSectionTitle={(line) => format(parseISO(line.date), 'MMMM yyyy')}
+      getSectionTitle={(line) => formatMonthAndYear(line.date)}
       renderRow={(line) => <StatementRow line={line} />}
       emptyState={
         <EmptyState

@@ -7,17 +7,11 @@ import { GroupedBars } from '@/src/components/charts/GroupedBars'
 import { RankedBars } from '@/src/components/charts/RankedBars'
 import { WaterfallChart } from '@/src/components/charts/WaterfallChart'
 import { Avatar, IconCircle, ProductAvatar, Touchable } from '@/src/components/common'
-import { useRowLabel } from '@/src/components/reports/useRowLabel'
 import { useFormat } from '@/src/context/SessionContext'
 import { findKpi } from './kpis'
+import { useChartItems } from './useChartItems'
 
 const DEBT_COLORS = { receivables: 'primary', payables: 'brandAccent' }
-
-/** Returns the rows as the `items` of a ranked or donut chart of `key`. */
-export function useChartItems(rows, key) {
-  const formatRowLabel = useRowLabel()
-  return rows.map((row) => ({ key: `${row.id}`, label: formatRowLabel(row), value: row[key], row }))
-}
 
 /** These charts are text already, so a screen reader gets that text, and `label` as a hint. */
 function PressableChart({ label, ...props }) {

@@ -30,7 +30,7 @@ export function KpiCardRow({ dashboard, posId }) {
   )
 }
 
-/** A KPI in a row of its own, beside its course over the period. */
+/** A KPI in a row of its own, beside a sparkline of the period. */
 export function TrendCard({ dashboard, kpiKey }) {
   const values = selectPoints(usePeriods(dashboard), kpiKey).map((point) => point.value)
   return (

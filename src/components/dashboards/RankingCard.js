@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next'
 import { RankedBars } from '@/src/components/charts/RankedBars'
 import { Card, Text } from '@/src/components/common'
 import { buildRowRoute, hasRowRoute } from '@/src/components/reports/reportRoutes'
-import { useChartItems } from './BreakdownCharts'
 import { DASHBOARDS } from './dashboardDefinitions'
 import { findKpi } from './kpis'
+import { useChartItems } from './useChartItems'
 
 /** The largest parts of the main figure. Each opens its store, product, contact or member. */
 export function RankingCard({ dashboard }) {

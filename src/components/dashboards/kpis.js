@@ -1,13 +1,24 @@
 import { Big } from 'big.js'
 
-const BETTER_WHEN_LOWER = [
-  ...['discounts', 'returns', 'cogs', 'cashOut'],
-  ...['receivables', 'payables', 'flaggedCount'],
+const LOWER_IS_BETTER_KPI_KEYS = [
+  'discounts',
+  'returns',
+  'cogs',
+  'cashOut',
+  'receivables',
+  'payables',
+  'flaggedCount',
 ]
 // More stock, purchases or hours can mean either growth or waste.
-const NEITHER_BETTER = [
-  ...['purchaseTotal', 'purchaseCount', 'supplierCount', 'inventoryValue', 'daysOfStock'],
-  ...['commission', 'hoursWorked', 'clockedInCount'],
+const NEUTRAL_KPI_KEYS = [
+  'purchaseTotal',
+  'purchaseCount',
+  'supplierCount',
+  'inventoryValue',
+  'daysOfStock',
+  'commission',
+  'hoursWorked',
+  'clockedInCount',
 ]
 
 export function findKpi(dashboard, key) {
@@ -16,12 +27,12 @@ export function findKpi(dashboard, key) {
 
 /** A negative figure is a loss or a shortfall, unless less of it is better. */
 export function getKpiColor({ key, value }) {
-  return Number(value) < 0 && !BETTER_WHEN_LOWER.includes(key) ? 'danger' : 'text'
+  return Number(value) < 0 && !LOWER_IS_BETTER_KPI_KEYS.includes(key) ? 'danger' : 'text'
 }
 
 function getChangeTone(key, isIncrease) {
-  if (NEITHER_BETTER.includes(key)) return 'neutral'
-  return isIncrease === BETTER_WHEN_LOWER.includes(key) ? 'danger' : 'success'
+  if (NEUTRAL_KPI_KEYS.includes(key)) return 'neutral'
+  return isIncrease === LOWER_IS_BETTER_KPI_KEYS.includes(key) ? 'danger' : 'success'
 }
 
 /**

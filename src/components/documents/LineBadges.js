@@ -8,7 +8,7 @@ const APPEARANCE_BY_DIRECTION = {
   out: { icon: 'arrow-down', tone: 'danger' },
 }
 
-/** What is particular about a saved or edited line of a document of `type`. */
+/** Badges for the direction, price source, discount and returned quantity of `line`. */
 export function LineBadges({ type, line }) {
   const { t } = useTranslation('documents')
   const { formatPercent, formatQuantity } = useFormat()

@@ -1,13 +1,7 @@
 import { Big } from 'big.js'
-import { useContact } from '@/src/api/contacts'
 import { i18n } from '@/src/locales/i18n'
 
 const t = i18n.getFixedT(null, 'documents', 'balance')
-
-/** The contact with its balances. It has no data offline, or if the member may not read it. */
-export function useDocumentContact(contactId) {
-  return useContact(contactId, { enabled: Boolean(contactId) })
-}
 
 export function getPosBalance(contact, posId) {
   return Big(contact?.posBalances.find((entry) => entry.posId === posId)?.balance ?? 0)

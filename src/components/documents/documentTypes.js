@@ -12,12 +12,6 @@ export const APPEARANCE_BY_TYPE = {
   balance_adjustment: { icon: 'calculator-outline', tone: 'neutral' },
 }
 
-export const APPEARANCE_BY_METHOD = {
-  cash: { icon: 'cash-outline', tone: 'success' },
-  card: { icon: 'card-outline', tone: 'info' },
-  bank_transfer: { icon: 'business-outline', tone: 'accent' },
-}
-
 export const DOCUMENT_TYPES = Object.keys(APPEARANCE_BY_TYPE)
 export const RETURN_TYPES_BY_ORIGINAL = { sale: 'sale_return', purchase: 'purchase_return' }
 export const TONES_BY_STATUS = { draft: 'warning', posted: 'success', cancelled: 'danger' }

@@ -20,7 +20,7 @@ import { ExportProgress } from './ExportProgress'
 import { useTableExport } from './useTableExport'
 
 const MAX_CSV_ROW_COUNT = FILE_FORMATS.csv.maxRowCount
-const FORMAT_ICONS = {
+const APPEARANCE_BY_FORMAT = {
   xlsx: { icon: 'grid-outline', tone: 'success' },
   csv: { icon: 'code-slash-outline', tone: 'info' },
 }
@@ -52,8 +52,9 @@ export function ExportSheet({ route, path, query = {}, title, onClose }) {
     tableExport.mutate({ fileName, format }, { onSuccess: confirmExport })
   }
 
-  const mayFitCsv = format !== 'csv' && tableExport.error?.details?.maxRowCount < MAX_CSV_ROW_COUNT
-  const errorAction = mayFitCsv && { label: t('useCsv'), onPress: () => selectFormat('csv') }
+  const canRetryAsCsv =
+    format !== 'csv' && tableExport.error?.details?.maxRowCount < MAX_CSV_ROW_COUNT
+  const errorAction = canRetryAsCsv && { label: t('useCsv'), onPress: () => selectFormat('csv') }
   const footer = (
     <>
       {!isOnline && <Banner tone="warning" icon="cloud-offline" message={t('offline')} />}
@@ -83,7 +84,7 @@ export function ExportSheet({ route, path, query = {}, title, onClose }) {
               option={{
                 label: t(`formats.${value}.title`),
                 subtitle: t(`formats.${value}.subtitle`, { maxRowCount }),
-                ...FORMAT_ICONS[value],
+                ...APPEARANCE_BY_FORMAT[value],
               }}
               isSelected={value === format}
               onPress={() => selectFormat(value)}

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query'
 import { useEffect, useRef, useState } from 'react'
-import { fetchWholeTable } from '@/src/api/exports'
+import { fetchCompleteTable } from '@/src/api/exports'
 import { useApi } from '@/src/context/AuthContext'
 import { FILE_FORMATS } from '@/src/utils/spreadsheets/fileFormats'
 import { buildWorksheet } from '@/src/utils/spreadsheets/worksheet'
@@ -20,7 +20,7 @@ export function useTableExport({ title, ...request }) {
   async function exportTable(file) {
     controllerRef.current = new AbortController()
     setProgress({ loadedCount: 0 })
-    const table = await fetchWholeTable(api, request, {
+    const table = await fetchCompleteTable(api, request, {
       maxRowCount: FILE_FORMATS[file.format].maxRowCount,
       onProgress: setProgress,
       signal: controllerRef.current.signal,

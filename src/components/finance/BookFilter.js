@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next'
-import { DateRangeFilter, PosPill, toPosOption } from '@/src/components/common'
-import { useFormat, useSession } from '@/src/context/SessionContext'
+import { PosPill, toPosOption } from '@/src/components/common'
+import { useSession } from '@/src/context/SessionContext'
 import { i18n } from '@/src/locales/i18n'
-import { MIN_DATE } from './bookDates'
 import { ALL_BOOKS, BOOKS_BY_POS, HEAD_OFFICE_BOOK } from './useBookFilters'
 
 export function buildHeadOfficeOption(value) {
@@ -34,12 +33,4 @@ export function BookFilter({ selection: { book, selectBook }, canGroup }) {
     can('administer') && buildHeadOfficeOption(HEAD_OFFICE_BOOK),
   ]
   return <PosPill options={options.filter(Boolean)} value={book} onSelect={selectBook} />
-}
-
-/** The header pill of a `useAccountingPeriod` result. */
-export function PeriodFilter({ period }) {
-  const { t } = useTranslation('finance')
-  const { formatDate } = useFormat()
-  const label = period.from === MIN_DATE ? t('upTo', { day: formatDate(period.to) }) : undefined
-  return <DateRangeFilter range={period} label={label} />
 }

@@ -13,7 +13,7 @@ export function getRowName({ values }) {
   return values.name ?? values.product
 }
 
-/** Words an error as its row and cause, then its column, value and remedy. */
+/** Formats an error as its row and cause, then its column, value and remedy. */
 export function describeRowError({ rowNumber }, error, columns) {
   const { field, code, details } = error
   const options = { context: field, replace: { ...details, field: getFieldNoun(field) } }
@@ -33,7 +33,7 @@ function describeCell({ field, column: letter, value }, columns) {
   return t(value === null ? 'cell.empty' : 'cell.filled', { column, value })
 }
 
-/** Words why a valid row is skipped, what it changes, or else its main values. */
+/** Describes why a valid row is skipped, what it changes, or else its main values. */
 export function describeRow({ rowNumber, skipReason, changedFields, values }, entity, formatValue) {
   const { columns, summaryFields } = IMPORT_ENTITIES[entity]
   const fields = changedFields.map(getFieldNoun).join(', ')

@@ -2,7 +2,7 @@ import { useState } from 'react'
 import { useCommitImport, usePreviewImport } from '@/src/api/imports'
 import { useFeedback } from '@/src/context/FeedbackContext'
 import { useServices } from '@/src/context/ServicesContext'
-import { useWorkingPos } from '@/src/hooks/usePosFilter'
+import { useWorkingPos } from '@/src/hooks/useWorkingPos'
 
 /** The last of them leads to the step 'done'. */
 export const NUMBERED_STEPS = ['file', 'mapping', 'review']

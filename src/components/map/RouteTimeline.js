@@ -6,7 +6,7 @@ import { useFormat } from '@/src/context/SessionContext'
 import { createStylesHook } from '@/src/hooks/useTheme'
 import { formatDuration } from '@/src/utils/durations'
 
-const APPEARANCES_BY_KIND = {
+const APPEARANCE_BY_KIND = {
   move: { icon: 'navigate-outline', tone: 'primary' },
   stop: { icon: 'location-outline', tone: 'accent' },
   gap: { icon: 'cloud-offline-outline', tone: 'warning' },
@@ -27,7 +27,7 @@ export const RouteTimeline = memo(function RouteTimeline({ route, currentSegment
     const isCurrent = hasMap && segment === currentSegment
     return (
       <ListRow
-        {...APPEARANCES_BY_KIND[kind]}
+        {...APPEARANCE_BY_KIND[kind]}
         title={t(`route.${kind}`, { stopNumber })}
         subtitle={t('attendance:timeRange', times)}
         value={formatDuration(endTime - startTime)}

@@ -14,7 +14,7 @@ import {
 import { useServices } from '@/src/context/ServicesContext'
 import { useApiForm } from '@/src/hooks/useApiForm'
 import { useGeneratedId } from '@/src/hooks/useGeneratedId'
-import { useWorkingPos } from '@/src/hooks/usePosFilter'
+import { useWorkingPos } from '@/src/hooks/useWorkingPos'
 import { goBack } from '@/src/utils/navigation'
 import { rules } from '@/src/utils/validation'
 import { ACCESS_RULES, AccessFields } from './AccessFields'

@@ -3,7 +3,7 @@ import { useSession } from '@/src/context/SessionContext'
 
 const MAX_NAMED_POS_COUNT = 2
 
-/** Returns a function that words the POS units of a member or an invite. */
+/** Returns a function that formats the POS units of a member or an invite. */
 export function useScopeFormatter() {
   const { t } = useTranslation('members')
   const { posUnits } = useSession()

@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native'
 import { useOwnMember } from '@/src/api/members'
 import { CARD_PADDING, Column, LabeledFigure, ListCard, ListRow } from '@/src/components/common'
 import { useFormat, useSession } from '@/src/context/SessionContext'
-import { describeBalance, describePayTerms } from './payLabels'
+import { describePayBalance, describePayTerms } from './payLabels'
 
 /** A member's balance above their pay terms. `actions` are buttons under the balance. */
 export function BalanceCard({ member, actions, onEditTerms }) {
   const { t } = useTranslation('people')
-  const format = useFormat()
+  const formatters = useFormat()
   const isOwn = member.id === useSession().member.id
   const startDate = member.payType !== 'none' && member.payStartDate
 
@@ -17,17 +17,19 @@ export function BalanceCard({ member, actions, onEditTerms }) {
       <Column gap="md" style={styles.balance}>
         <LabeledFigure
           label={t('balance.label', { context: isOwn ? 'own' : undefined })}
-          value={format.formatValue(member.balance, 'money')}
-          caption={member.balance && describeBalance(member.balance, { isOwn })}
+          value={formatters.formatValue(member.balance, 'money')}
+          caption={member.balance && describePayBalance(member.balance, { isOwn })}
         />
         {actions}
       </Column>
       <ListRow
         icon="briefcase-outline"
         tone="accent"
-        title={describePayTerms(member, format)}
+        title={describePayTerms(member, formatters)}
         subtitle={
-          startDate ? t('terms.since', { date: format.formatDate(startDate) }) : t('terms.title')
+          startDate
+            ? t('terms.since', { date: formatters.formatDate(startDate) })
+            : t('terms.title')
         }
         onPress={onEditTerms}
       />

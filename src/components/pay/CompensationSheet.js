@@ -6,8 +6,7 @@ import { canSupervise } from '@/src/config/permissions'
 import { useFeedback } from '@/src/context/FeedbackContext'
 import { useFormat, useSession } from '@/src/context/SessionContext'
 import { findById } from '@/src/utils/records'
-import { getEntryTitle } from './CompensationRow'
-import { getDocumentNumber } from './payLabels'
+import { getCompensationTitle, getDocumentNumber } from './payLabels'
 
 export function CompensationSheet({ entry, member, onClose }) {
   const { t } = useTranslation('people')
@@ -28,7 +27,7 @@ export function CompensationSheet({ entry, member, onClose }) {
     <ReverseButton entry={entry} onReversed={onClose} />
   )
   return (
-    <Sheet title={getEntryTitle(entry)} footer={footer} onClose={onClose}>
+    <Sheet title={getCompensationTitle(entry)} footer={footer} onClose={onClose}>
       {entry.isReversed && <Banner tone="info" message={t('entry.reversedMessage')} />}
       <Card gap="sm">
         <DetailRow label={t('columns:date')} value={formatDay(entry.date)} />

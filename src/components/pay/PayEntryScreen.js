@@ -27,7 +27,12 @@ import { goBack } from '@/src/utils/navigation'
 import { findById } from '@/src/utils/records'
 import { rules } from '@/src/utils/validation'
 import { MethodField } from './MethodField'
-import { describeBalance, getBalanceChange, getEntryKind, PAYOUT_TYPES } from './payLabels'
+import {
+  describePayBalance,
+  getBalanceChange,
+  getCompensationKind,
+  PAYOUT_TYPES,
+} from './payLabels'
 
 const ENTRY_TYPES = [...PAYOUT_TYPES, 'earned']
 
@@ -76,7 +81,7 @@ function PayEntryForm({ member }) {
   const newBalance = getBalanceChange({ type, amount: parseDecimal(amount) }).plus(member.balance)
   const typeOptions = ENTRY_TYPES.map((value) => ({
     value,
-    label: t(`entryKinds.${getEntryKind({ type: value })}`),
+    label: t(`entryKinds.${getCompensationKind({ type: value })}`),
   }))
 
   return (
@@ -121,7 +126,7 @@ function BalancePreview({ label, balance }) {
       label={label}
       value={useFormat().formatMoney(balance)}
       valueColor={Number(balance) < 0 ? 'warning' : 'text'}
-      caption={describeBalance(balance, { isOwn: false })}
+      caption={describePayBalance(balance, { isOwn: false })}
     />
   )
 }

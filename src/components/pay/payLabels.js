@@ -5,7 +5,7 @@ export const PAYOUT_TYPES = ['paid', 'advance']
 
 const BALANCE_STATES_BY_SIGN = { 1: 'owed', 0: 'settled', '-1': 'advanced' }
 
-export function describeBalance(balance, { isOwn }) {
+export function describePayBalance(balance, { isOwn }) {
   const state = BALANCE_STATES_BY_SIGN[Big(balance).cmp(0)]
   return i18n.t(`people:balance.${state}`, { context: isOwn ? 'own' : undefined })
 }
@@ -22,7 +22,7 @@ export function describePayTerms(member, { formatMoney, formatPercent }) {
 }
 
 /** Tells the three sources of an `earned` entry apart. Any other entry's kind is its type. */
-export function getEntryKind({ type, attendanceRecordId, salaryEndDate }) {
+export function getCompensationKind({ type, attendanceRecordId, salaryEndDate }) {
   if (type !== 'earned') return type
   if (attendanceRecordId) return 'wages'
   return salaryEndDate ? 'salary' : 'bonus'
@@ -35,4 +35,9 @@ export function getBalanceChange({ type, amount }) {
 /** The note of a document's commission is that document's number. */
 export function getDocumentNumber({ sourceDocumentId, note }) {
   return sourceDocumentId && note
+}
+
+export function getCompensationTitle(entry) {
+  const context = Big(entry.amount).lt(0) ? 'negative' : undefined
+  return i18n.t(`people:entryKinds.${getCompensationKind(entry)}`, { context })
 }

@@ -20,8 +20,8 @@ import { PayTermsSheet } from '@/src/components/pay/PayTermsSheet'
 import { canSupervise } from '@/src/config/permissions'
 import { useFormat, useSession } from '@/src/context/SessionContext'
 import { useDisclosure } from '@/src/hooks/useDisclosure'
+import { PresenceAvatar } from './PresenceAvatar'
 import { ReviewSection } from './ReviewSection'
-import { PresenceAvatar } from './StaffRow'
 
 export function StaffDetailScreen() {
   const { t } = useTranslation('people')

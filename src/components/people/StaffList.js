@@ -27,26 +27,20 @@ function useStaffRows(posId) {
 }
 
 /** The members of one POS, or of all, grouped by who is clocked in. It scrolls by itself. */
-export function StaffList({ posId, search = '', header, emptyState = <NoStaffState /> }) {
+export function StaffList({ posId, search = '', emptyState = <NoStaffState /> }) {
   const { t } = useTranslation('people')
   const queryClient = useQueryClient()
   const viewerId = useSession().member.id
   const { query, rows } = useStaffRows(posId)
-  const hasColleagues = rows.some((row) => row.id !== viewerId)
-  const summary = hasColleagues && !search && <StaffSummary rows={rows} posId={posId} />
+  const hasOtherMembers = rows.some((row) => row.id !== viewerId)
+  const summary = hasOtherMembers && !search && <StaffSummary rows={rows} posId={posId} />
 
-  const fullHeader = (header || summary) && (
-    <>
-      {header}
-      {summary}
-    </>
-  )
   return (
     <PagedList
       query={query}
       items={filterBySearch(rows, search)}
-      header={fullHeader}
-      footer={rows.length > 0 && !hasColleagues && !search ? <NoStaffState /> : null}
+      header={summary}
+      footer={rows.length > 0 && !hasOtherMembers && !search ? <NoStaffState /> : null}
       emptyState={emptyState}
       getSectionTitle={(row) => t(`list.sections.${row.status}`)}
       renderRow={(row) => <StaffRow row={row} />}

@@ -1,21 +1,9 @@
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
-import { Avatar, ListRow } from '@/src/components/common'
-import { radius } from '@/src/config/theme'
+import { ListRow } from '@/src/components/common'
 import { useFormat, useSession } from '@/src/context/SessionContext'
-import { createStylesHook } from '@/src/hooks/useTheme'
 import { findById } from '@/src/utils/records'
-
-export function PresenceAvatar({ name, isClockedIn, size }) {
-  const styles = useStyles()
-  return (
-    <View>
-      <Avatar name={name} size={size} />
-      {isClockedIn && <View style={styles.dot} />}
-    </View>
-  )
-}
+import { PresenceAvatar } from './PresenceAvatar'
 
 /** `row` is a result of `buildStaffRows`. */
 export function StaffRow({ row }) {
@@ -40,17 +28,3 @@ export function StaffRow({ row }) {
     />
   )
 }
-
-const useStyles = createStylesHook((colors) => ({
-  dot: {
-    position: 'absolute',
-    right: -1,
-    bottom: -1,
-    width: 14,
-    height: 14,
-    borderRadius: radius.pill,
-    borderWidth: 2,
-    borderColor: colors.card,
-    backgroundColor: colors.success,
-  },
-}))

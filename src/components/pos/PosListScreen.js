@@ -2,17 +2,16 @@ import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { useTenderTotals } from '@/src/api/pos'
 import {
-  Card,
   DetailSkeleton,
-  Figure,
+  FigureCard,
   FloatingButton,
+  getInactiveBadge,
   Header,
   ListRow,
   PagedList,
   QueryFallback,
   Screen,
   ScreenContent,
-  Text,
 } from '@/src/components/common'
 import { useFormat, useSession } from '@/src/context/SessionContext'
 import { sumDecimals } from '@/src/utils/money'
@@ -52,24 +51,20 @@ function TodayCard({ totals }) {
   const { t } = useTranslation('pos')
   const { formatMoney } = useFormat()
   const sumField = (name) => sumDecimals(totals.map((total) => total[name]))
+  const caption = describeSalesCounts({
+    saleCount: sumField('saleCount').toNumber(),
+    returnCount: sumField('returnCount').toNumber(),
+  })
   return (
-    <Card gap="xs">
-      <Text variant="label" color="textMuted">
-        {t('list.takenInAll')}
-      </Text>
-      <Figure variant="hero">{formatMoney(sumField('amount'))}</Figure>
-      <Text variant="caption" color="textMuted">
-        {describeSalesCounts({
-          saleCount: sumField('saleCount').toNumber(),
-          returnCount: sumField('returnCount').toNumber(),
-        })}
-      </Text>
-    </Card>
+    <FigureCard
+      label={t('list.takenInAll')}
+      value={formatMoney(sumField('amount'))}
+      caption={caption}
+    />
   )
 }
 
 function PosRow({ pos, total }) {
-  const { t } = useTranslation()
   const { formatMoney } = useFormat()
   return (
     <ListRow
@@ -79,7 +74,7 @@ function PosRow({ pos, total }) {
       subtitle={pos.address}
       value={formatMoney(total.amount)}
       caption={describeSalesCounts(total)}
-      badge={pos.active ? null : { label: t('inactive'), tone: 'neutral' }}
+      badge={getInactiveBadge(pos)}
       onPress={() => router.push(`/pos/${pos.id}`)}
     />
   )

@@ -1,15 +1,13 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { Header, HeaderAction, MenuSheet, Screen, SegmentedControl } from '@/src/components/common'
+import { Header, HeaderAction, MenuSheet, Screen, SegmentBar } from '@/src/components/common'
 import { DocumentList } from '@/src/components/documents/DocumentList'
 import { StaffList } from '@/src/components/people/StaffList'
 import { StockLevelList } from '@/src/components/stock/StockLevelList'
-import { spacing } from '@/src/config/theme'
 import { useSession } from '@/src/context/SessionContext'
 import { useDisclosure } from '@/src/hooks/useDisclosure'
-import { useWorkingPos } from '@/src/hooks/usePosFilter'
+import { useWorkingPos } from '@/src/hooks/useWorkingPos'
 import { findById } from '@/src/utils/records'
 import { PosDay } from './day/PosDay'
 
@@ -26,13 +24,11 @@ export function PosScreen() {
     <Screen
       header={<Header title={pos.name} subtitle={subtitle} actions={<PosMenu pos={pos} />} />}
     >
-      <View style={styles.tabs}>
-        <SegmentedControl
-          options={TAB_NAMES.map((value) => ({ value, label: t(`tabs.${value}`) }))}
-          value={tab}
-          onChange={(value) => setView({ tab: value })}
-        />
-      </View>
+      <SegmentBar
+        options={TAB_NAMES.map((value) => ({ value, label: t(`tabs.${value}`) }))}
+        value={tab}
+        onChange={(value) => setView({ tab: value })}
+      />
       {tab === 'day' && (
         <PosDay
           posId={pos.id}
@@ -78,7 +74,3 @@ function PosMenu({ pos }) {
     </>
   )
 }
-
-const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
-})

@@ -5,7 +5,7 @@ import { fonts, MIN_TOUCH_SIZE, spacing } from '@/src/config/theme'
 import { createStylesHook } from '@/src/hooks/useTheme'
 import { CELL_PADDING, getNextSort, isNumericColumn } from './tableLayout'
 
-/** One cell per column. The first moves by `scrollX`, so it stays put over the others. */
+/** One cell per column. The first moves by `scrollX`, so it stays fixed over the others. */
 function Cells({ columns, scrollX, isTinted, renderCell }) {
   const styles = useStyles()
   return columns.map((column, index) => {

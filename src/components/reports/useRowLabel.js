@@ -1,6 +1,7 @@
-import { format, isFirstDayOfMonth, isLastDayOfMonth, parseISO } from 'date-fns'
+import { isFirstDayOfMonth, isLastDayOfMonth, parseISO } from 'date-fns'
 import { useTranslation } from 'react-i18next'
 import { useFormat } from '@/src/context/SessionContext'
+import { formatMonthAndYear } from '@/src/utils/dateFormat'
 
 /** Returns `formatRowLabel(row)`: the name of a report row's record, or else its period. */
 export function useRowLabel() {
@@ -13,7 +14,7 @@ export function useRowLabel() {
     if (hour) return hour.replace(/^0/, '')
     if (date === endDate) return formatDay(date)
     const isWholeMonth = isFirstDayOfMonth(parseISO(date)) && isLastDayOfMonth(parseISO(endDate))
-    if (isWholeMonth) return format(parseISO(date), 'MMMM yyyy')
+    if (isWholeMonth) return formatMonthAndYear(date)
     return formatDateRange({ from: date, to: endDate })
   }
 }

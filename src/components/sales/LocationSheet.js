@@ -1,19 +1,17 @@
 import { useTranslation } from 'react-i18next'
 import { PickerSheet } from '@/src/components/common'
 import { useActiveWarehouses } from '@/src/components/stock/useWarehouses'
-import { useSession } from '@/src/context/SessionContext'
 import { findById } from '@/src/utils/records'
 import { useSaleLocation } from './state/useSaleLocation'
 
 /** Picks the POS and the warehouse in one step. */
 export function LocationSheet({ onClose }) {
   const { t } = useTranslation('sales')
-  const { posUnits } = useSession()
   const { warehouse, selectWarehouse } = useSaleLocation()
   const warehouses = useActiveWarehouses()
-  const options = warehouses.map(({ id, name, posId }) => ({
+  const options = warehouses.map(({ id, name, posName }) => ({
     value: id,
-    label: findById(posUnits, posId).name,
+    label: posName,
     subtitle: name,
     icon: 'storefront-outline',
   }))

@@ -5,6 +5,7 @@ import { spacing } from '@/src/config/theme'
 import { useFeedback } from '@/src/context/FeedbackContext'
 import { useServices } from '@/src/context/ServicesContext'
 import { useFormat, useSession } from '@/src/context/SessionContext'
+import { findById } from '@/src/utils/records'
 import { buildReceiptHtml } from './receipt/receiptHtml'
 
 /** Shares or prints the receipt of a posted sale or return. */
@@ -12,11 +13,11 @@ export function ReceiptActions({ document }) {
   const { t } = useTranslation('sales')
   const { printing, sharing } = useServices()
   const { business, posUnits } = useSession()
-  const format = useFormat()
+  const formatters = useFormat()
 
   function buildHtml() {
-    const address = posUnits.find(({ id }) => id === document.posId)?.address
-    return buildReceiptHtml({ document, businessName: business.name, address }, format)
+    const address = findById(posUnits, document.posId)?.address
+    return buildReceiptHtml({ document, businessName: business.name, address }, formatters)
   }
 
   async function shareReceipt() {

@@ -1,8 +1,8 @@
 import Joi from 'joi'
 import { useTranslation } from 'react-i18next'
 import { SelectField, TextField } from '@/src/components/common'
+import { formatMonthName } from '@/src/utils/dateFormat'
 import { rules } from '@/src/utils/validation'
-import { formatMonthName } from './businessLabels'
 
 export const BUSINESS_RULES = { name: rules.name.required(), fiscalStartMonth: Joi.number() }
 

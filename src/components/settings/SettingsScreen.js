@@ -11,7 +11,7 @@ import {
   Section,
 } from '@/src/components/common'
 import { useSession } from '@/src/context/SessionContext'
-import { formatMonthName } from './businessLabels'
+import { formatMonthName } from '@/src/utils/dateFormat'
 
 const LINKS_BY_SECTION = {
   operations: [

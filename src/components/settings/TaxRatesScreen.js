@@ -4,6 +4,7 @@ import { useTaxRates } from '@/src/api/taxRates'
 import {
   EmptyState,
   FloatingButton,
+  getInactiveBadge,
   Header,
   ListRow,
   PagedList,
@@ -31,7 +32,7 @@ export function TaxRatesScreen() {
             tone={taxRate.active ? 'warning' : 'neutral'}
             title={taxRate.name}
             value={formatPercent(taxRate.percent)}
-            badge={taxRate.active ? null : { label: t('common:inactive'), tone: 'neutral' }}
+            badge={getInactiveBadge(taxRate)}
             onPress={() => setEditedTaxRate(taxRate)}
           />
         )}

@@ -1,10 +1,4 @@
-import { format } from 'date-fns'
 import { i18n } from '@/src/locales/i18n'
-
-/** `month` is from 1 to 12. */
-export function formatMonthName(month) {
-  return format(new Date(2000, month - 1), 'MMMM')
-}
 
 /** "America/Mexico_City" is "Mexico City". An "Etc/GMT+3" zone keeps its inverted sign in full. */
 export function formatTimeZone(timeZone) {

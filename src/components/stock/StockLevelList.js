@@ -24,7 +24,7 @@ import { useWarehouses } from './useWarehouses'
 import { WarehousePickerSheet } from './WarehousePicker'
 
 const NO_FILTERS = { search: '', warehouseId: undefined, isLow: false }
-const SHRINKING = { flexShrink: 1 }
+const SHRINK_STYLE = { flexShrink: 1 }
 
 const getLevelKey = (level) => `${level.warehouseId}:${level.productId}`
 
@@ -102,7 +102,7 @@ function StockFilters({ warehouses, filters: { search, warehouseId, isLow }, onC
             label={findById(warehouses, warehouseId)?.label ?? t('allWarehouses')}
             isSelected={Boolean(warehouseId)}
             onPress={picker.open}
-            style={SHRINKING}
+            style={SHRINK_STYLE}
           />
         )}
         <Chip

@@ -1,37 +1,22 @@
 import { useTranslation } from 'react-i18next'
-import { HeaderPill, PickerSheet } from '@/src/components/common'
-import { useDisclosure } from '@/src/hooks/useDisclosure'
+import { PickerPill, PickerSheet } from '@/src/components/common'
 import { toWarehouseOption } from './useWarehouses'
 
-/** `allowsAll` adds an option that selects undefined. */
-export function WarehousePickerSheet({ warehouses, allowsAll, ...sheetProps }) {
+/** With several warehouses, `allowsAll` adds an option that selects undefined. */
+function usePickerProps(warehouses, allowsAll) {
   const { t } = useTranslation('stock')
   const options = warehouses.map(toWarehouseOption)
-  if (allowsAll) options.unshift({ label: t('allWarehouses'), icon: 'business-outline' })
-  return <PickerSheet title={t('warehouse')} options={options} {...sheetProps} />
+  if (allowsAll && options.length > 1)
+    options.unshift({ label: t('allWarehouses'), icon: 'business-outline' })
+  return { title: t('warehouse'), options }
 }
 
-/** A header pill that picks one of `warehouses`. With one warehouse it only shows that. */
-export function WarehousePill({ warehouses, value, ...sheetProps }) {
-  const { t } = useTranslation('stock')
-  const picker = useDisclosure()
-  const hasChoice = warehouses.length > 1
-  const warehouse = hasChoice ? warehouses.find(({ id }) => id === value) : warehouses[0]
+export function WarehousePickerSheet({ warehouses, allowsAll, ...sheetProps }) {
+  return <PickerSheet {...usePickerProps(warehouses, allowsAll)} {...sheetProps} />
+}
+
+export function WarehousePill({ warehouses, allowsAll, ...pillProps }) {
   return (
-    <>
-      <HeaderPill
-        icon="cube-outline"
-        label={warehouse?.label ?? t('allWarehouses')}
-        onPress={hasChoice ? picker.open : undefined}
-      />
-      {picker.isOpen && (
-        <WarehousePickerSheet
-          warehouses={warehouses}
-          value={value}
-          onClose={picker.close}
-          {...sheetProps}
-        />
-      )}
-    </>
+    <PickerPill icon="cube-outline" {...usePickerProps(warehouses, allowsAll)} {...pillProps} />
   )
 }

@@ -20,6 +20,7 @@ import { toWarehouseOption, useActiveWarehouses } from '@/src/components/stock/u
 import { useFormat, useSession } from '@/src/context/SessionContext'
 import { useDisclosure } from '@/src/hooks/useDisclosure'
 import { listCategories } from '@/src/utils/categories'
+import { listTaxRateOptions } from '@/src/utils/taxRates'
 import { MarginBanner } from '../MarginBanner'
 import { PRODUCT_KINDS } from './productForm'
 import { SuggestionField } from './SuggestionField'
@@ -49,9 +50,7 @@ export function PriceFields() {
   const { pricesIncludeTax } = useSession().business
   const { taxRates } = useCatalog().data
   const [price, cost, taxRateId] = useWatch({ name: ['basePrice', 'cost', 'taxRateId'] })
-  const taxOptions = taxRates
-    .filter(({ id, active }) => active || id === taxRateId)
-    .map(({ id, name, percent }) => ({ value: id, label: `${name} · ${formatPercent(percent)}` }))
+  const taxOptions = listTaxRateOptions(taxRates, taxRateId, { formatPercent })
   const taxHintKey = pricesIncludeTax ? 'form.taxIncludedHint' : 'form.taxExcludedHint'
 
   return (

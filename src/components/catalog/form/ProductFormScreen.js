@@ -6,10 +6,15 @@ import { FormScreen, Header, PendingScreen } from '@/src/components/common'
 import { useFeedback } from '@/src/context/FeedbackContext'
 import { useApiForm } from '@/src/hooks/useApiForm'
 import { useGeneratedId } from '@/src/hooks/useGeneratedId'
-import { useWorkingPos } from '@/src/hooks/usePosFilter'
+import { useWorkingPos } from '@/src/hooks/useWorkingPos'
 import { goBack } from '@/src/utils/navigation'
 import { CodeFields, NameFields, PriceFields, StockFields } from './ProductFields'
-import { buildFormValues, buildRequestBody, findUsualTaxRateId, productSchema } from './productForm'
+import {
+  buildFormValues,
+  buildRequestBody,
+  findMostUsedTaxRateId,
+  productSchema,
+} from './productForm'
 
 const UNIQUE_FIELDS = { id: undefined, sku: null, barcode: null }
 
@@ -25,7 +30,7 @@ export function ProductFormScreen() {
   function getInitialProduct() {
     if (id) return product.data
     if (duplicateId) return { ...product.data, ...UNIQUE_FIELDS }
-    return { taxRateId: findUsualTaxRateId(catalog.data.products) }
+    return { taxRateId: findMostUsedTaxRateId(catalog.data.products) }
   }
 
   if (!query.data) return <PendingScreen title={title} navigation="close" query={query} />

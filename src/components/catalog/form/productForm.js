@@ -30,7 +30,7 @@ export const productSchema = Joi.object({
 })
 
 /** The tax rate of the most active products, which a new product most likely shares. */
-export function findUsualTaxRateId(products) {
+export function findMostUsedTaxRateId(products) {
   const counts = new Map()
   for (const { taxRateId } of products.filter((product) => product.active)) {
     counts.set(taxRateId, (counts.get(taxRateId) ?? 0) + 1)

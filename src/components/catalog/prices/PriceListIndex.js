@@ -13,9 +13,11 @@ import {
 import { useSession } from '@/src/context/SessionContext'
 import { useDisclosure } from '@/src/hooks/useDisclosure'
 import { addSearchText, EMPTY_CATALOG } from '@/src/offline/catalog'
+import { PRICE_SCOPES } from '@/src/utils/pricing'
 import { compareSearchText, filterBySearch } from '@/src/utils/search'
-import { buildPriceListRoute, PRICE_SCOPES, summarizePriceLists } from './priceLists'
-import { PriceOwnerAvatar, PriceOwnerSheet } from './PriceOwnerSheet'
+import { buildPriceListRoute, summarizePriceLists } from './priceLists'
+import { PriceOwnerAvatar } from './PriceOwnerAvatar'
+import { PriceOwnerSheet } from './PriceOwnerSheet'
 import { usePriceOwners } from './usePriceOwners'
 
 const openPriceList = (owner) => router.push(buildPriceListRoute(owner))

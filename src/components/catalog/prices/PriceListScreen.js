@@ -13,8 +13,8 @@ import {
   SearchField,
 } from '@/src/components/common'
 import { useFormat, useSession } from '@/src/context/SessionContext'
+import { PRICE_SCOPES } from '@/src/utils/pricing'
 import { filterBySearch } from '@/src/utils/search'
-import { PRICE_SCOPES } from './priceLists'
 import { PriceRow } from './PriceRow'
 import { PriceSheet } from './PriceSheet'
 import { usePriceOwners } from './usePriceOwners'

@@ -1,19 +1,9 @@
 import { useMemo, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import {
-  Avatar,
-  EmptyState,
-  IconCircle,
-  ListRow,
-  SearchSheet,
-  SegmentedControl,
-} from '@/src/components/common'
-import { PRICE_SCOPES } from './priceLists'
+import { EmptyState, ListRow, SearchSheet, SegmentedControl } from '@/src/components/common'
+import { PRICE_SCOPES } from '@/src/utils/pricing'
+import { PriceOwnerAvatar } from './PriceOwnerAvatar'
 import { usePriceOwners } from './usePriceOwners'
-
-export function PriceOwnerAvatar({ scope, name }) {
-  return scope === 'pos' ? <IconCircle icon="storefront-outline" /> : <Avatar name={name} />
-}
 
 /** Picks an agent, a customer or a POS, and calls `onSelect({ scope, scopeId })`. */
 export function PriceOwnerSheet({ onSelect, onClose }) {

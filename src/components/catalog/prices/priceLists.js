@@ -1,8 +1,5 @@
 /** A price list is the overrides of one owner: an agent, a customer or a POS. */
 
-/** In order of precedence. */
-export const PRICE_SCOPES = ['agent', 'customer', 'pos']
-
 export function buildPriceListRoute({ scope, scopeId }) {
   return { pathname: '/catalog/price-list', params: { scope, scopeId } }
 }

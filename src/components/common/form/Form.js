@@ -7,7 +7,7 @@ import { Screen, ScreenContent } from '../Screen'
 import { Sheet } from '../Sheet'
 
 /** A refusal that belongs to no field of the enclosing form. */
-export function FormError() {
+function FormError() {
   const message = useFormState().errors.root?.message
   return message ? <Banner message={message} /> : null
 }

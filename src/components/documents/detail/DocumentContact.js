@@ -1,9 +1,10 @@
 import { Big } from 'big.js'
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
+import { useContact } from '@/src/api/contacts'
 import { Avatar, ListCard, ListRow } from '@/src/components/common'
 import { useFormat } from '@/src/context/SessionContext'
-import { describeBalance, getPosBalance, useDocumentContact } from '../balances'
+import { describeBalance, getPosBalance } from '../balances'
 import { buildEditorRoute } from '../documentRoutes'
 
 const PAYABLE_TYPES = ['sale', 'purchase']
@@ -20,7 +21,7 @@ export function DocumentContact({ document }) {
   const { t } = useTranslation('documents')
   const formatters = useFormat()
   const { type, status, posId, contactId, contactName } = document
-  const contact = useDocumentContact(contactId).data
+  const contact = useContact(contactId).data
   const dueAmount = calculateDueAmount(document, contact)
   const payment = { type: 'payment', contactId, posId, amount: dueAmount.toFixed(2) }
   return (

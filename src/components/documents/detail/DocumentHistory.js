@@ -1,45 +1,6 @@
-import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { Card, DetailRow, ListCard, ListRow, Section, Text } from '@/src/components/common'
+import { Card, DetailRow, Section } from '@/src/components/common'
 import { useFormat } from '@/src/context/SessionContext'
-import { getSignedTotal } from '../documentLabels'
-import { APPEARANCE_BY_TYPE } from '../documentTypes'
-
-export function DocumentNote({ document: { note } }) {
-  const { t } = useTranslation('documents')
-  if (!note) return null
-  return (
-    <Section title={t('fields.note')}>
-      <Card>
-        <Text selectable>{note}</Text>
-      </Card>
-    </Section>
-  )
-}
-
-/** A return's original, or an original's returns. */
-export function RelatedDocuments({ document: { originalDocument, returns } }) {
-  const { t } = useTranslation('documents')
-  const { formatDay, formatMoney } = useFormat()
-  const references = originalDocument ? [originalDocument] : returns
-  if (references.length === 0) return null
-  return (
-    <Section title={t(originalDocument ? 'detail.original' : 'detail.returns')}>
-      <ListCard>
-        {references.map((reference) => (
-          <ListRow
-            key={reference.id}
-            {...APPEARANCE_BY_TYPE[reference.type]}
-            title={reference.number}
-            subtitle={formatDay(reference.date)}
-            value={formatMoney(getSignedTotal(reference))}
-            onPress={() => router.push(`/documents/${reference.id}`)}
-          />
-        ))}
-      </ListCard>
-    </Section>
-  )
-}
 
 export function DocumentHistory({ document }) {
   const { t } = useTranslation('documents', { keyPrefix: 'detail' })

@@ -13,13 +13,13 @@ import {
 import { MIN_TOUCH_SIZE } from '@/src/config/theme'
 import { useFormat } from '@/src/context/SessionContext'
 
-/** A line with a stepper. `problem` is `{ message, maxQuantity? }`, and `children` are badges. */
+/** A line with a stepper. `error` is `{ message, maxQuantity? }`, and `children` are badges. */
 export function EditableLine({
   name,
   amount,
   caption,
   quantity,
-  problem,
+  error,
   onChange,
   onEdit,
   children,
@@ -49,12 +49,12 @@ export function EditableLine({
           onEdit={onEdit}
         />
       </Row>
-      {problem && <LineProblem problem={problem} onChange={onChange} />}
+      {error && <LineError error={error} onChange={onChange} />}
     </Column>
   )
 }
 
-function LineProblem({ problem: { message, maxQuantity = Big(0) }, onChange }) {
+function LineError({ error: { message, maxQuantity = Big(0) }, onChange }) {
   const { t } = useTranslation('documents')
   const quantity = useFormat().formatQuantity(maxQuantity)
   return (

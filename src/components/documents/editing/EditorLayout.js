@@ -11,7 +11,7 @@ import {
   toPosOption,
 } from '@/src/components/common'
 import { useFormat, useSession } from '@/src/context/SessionContext'
-import { useWorkingPos } from '@/src/hooks/usePosFilter'
+import { useWorkingPos } from '@/src/hooks/useWorkingPos'
 import { goBack } from '@/src/utils/navigation'
 import { findById } from '@/src/utils/records'
 import { useDraftDeletion } from '../useDraftDeletion'

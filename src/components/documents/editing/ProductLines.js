@@ -34,7 +34,7 @@ export function ProductLines({
   const { formatMoney, formatQuantity } = useFormat()
   const { products } = useCatalog().data
   const quantities = useStockQuantities(warehouseId).data
-  const { lines, listError, getCurrentLines, changeLine, findProblem } = useLines(shortages)
+  const { lines, listError, getCurrentLines, changeLine, findLineError } = useLines(shortages)
   const [editedIndex, setEditedIndex] = useState(null)
   const isListed = (line) => !isFiltered || line.direction === direction
   const listedCount = lines.filter(isListed).length
@@ -70,7 +70,7 @@ export function ProductLines({
       quantity={line.quantity}
       direction={line.direction}
       discountPercent={line.discountPercent}
-      problem={findProblem(index)}
+      error={findLineError(index)}
       onChange={changeLine}
       onEdit={setEditedIndex}
     />

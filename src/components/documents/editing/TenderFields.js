@@ -1,41 +1,18 @@
-import { Big } from 'big.js'
-import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import {
-  Card,
   Chip,
   DecimalInput,
-  DetailRow,
   IconButton,
   Row,
-  Section,
   SegmentedControl,
   Text,
 } from '@/src/components/common'
 import { useFormat } from '@/src/context/SessionContext'
-import { APPEARANCE_BY_METHOD } from '../documentTypes'
-import { createTender, fillRemainder, sumTenders } from './tenders'
+import { TENDER_METHODS } from '@/src/utils/tenderMethods'
+import { createTender } from './tenders'
+import { useTenders } from './useTenders'
 
-const METHODS = Object.keys(APPEARANCE_BY_METHOD)
 const UNPAID = 'unpaid'
-
-/** With a `total`, the automatic tender shows what the others leave of it. */
-export function useTenders(total) {
-  const { field, fieldState } = useController({ name: 'tenders' })
-  const { value, onChange } = field
-  const { error } = fieldState
-  return {
-    tenders: total ? fillRemainder(value, total) : value,
-    setTenders: onChange,
-    changeTender: (index, changes) =>
-      onChange(
-        value.map((tender, other) => (other === index ? { ...tender, ...changes } : tender)),
-      ),
-    // An error of the whole list appears under its last amount.
-    getError: (index) =>
-      error?.[index]?.amount?.message ?? (index === value.length - 1 ? error?.message : undefined),
-  }
-}
 
 export function TenderAmountInput({ binding, index, ...props }) {
   const { currencySymbol, formatAmount } = useFormat()
@@ -57,11 +34,11 @@ export function TenderFields({ total, unpaidLabel }) {
   const binding = useTenders(total)
   const { tenders, setTenders, changeTender } = binding
   const isSplit = tenders.length > 1
-  const unusedMethods = METHODS.filter(
+  const unusedMethods = TENDER_METHODS.filter(
     (method) => !tenders.some((tender) => tender.method === method),
   )
   const getLabel = (method) => t(`editor.methods.${method}`)
-  const options = METHODS.map((method) => ({ value: method, label: getLabel(method) }))
+  const options = TENDER_METHODS.map((method) => ({ value: method, label: getLabel(method) }))
   if (unpaidLabel) options.push({ value: UNPAID, label: unpaidLabel })
 
   function selectMethod(method) {
@@ -122,26 +99,5 @@ export function TenderFields({ total, unpaidLabel }) {
         </Row>
       )}
     </>
-  )
-}
-
-/** How a purchase or a return is paid. What the tenders leave of `total` goes to the balance. */
-export function SettlementSection({ total, requiresFullPayment }) {
-  const { t } = useTranslation('documents', { keyPrefix: 'detail' })
-  const { formatMoney } = useFormat()
-  const [context, tenders] = useWatch({ name: ['type', 'tenders'] })
-  const unpaidAmount = Big(total).minus(sumTenders(fillRemainder(tenders, total)))
-  return (
-    <Section title={t('tenders', { context })}>
-      <Card gap="md">
-        <TenderFields
-          total={total}
-          unpaidLabel={!requiresFullPayment && t('unpaid', { context })}
-        />
-        {!requiresFullPayment && unpaidAmount.gt(0) && (
-          <DetailRow label={t('unpaidHint', { context })} value={formatMoney(unpaidAmount)} />
-        )}
-      </Card>
-    </Section>
   )
 }

@@ -4,7 +4,7 @@ import { useDocument } from '@/src/api/documents'
 import { useOutbox } from '@/src/context/OutboxContext'
 import { useSession } from '@/src/context/SessionContext'
 import { useGeneratedId } from '@/src/hooks/useGeneratedId'
-import { useWorkingPos } from '@/src/hooks/usePosFilter'
+import { useWorkingPos } from '@/src/hooks/useWorkingPos'
 import { findById } from '@/src/utils/records'
 import { buildDuplicateContent, buildNewContent, readDraftContent } from './draftContent'
 

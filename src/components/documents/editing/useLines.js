@@ -23,7 +23,7 @@ export function useLines(shortages, resolveLine = (line) => line) {
   )
 
   // The stock check sums a product's outbound lines.
-  function findStockProblem(line) {
+  function findStockError(line) {
     const shortage = findShortage(shortages, resolveLine(line))
     if (!shortage) return undefined
     const quantities = lines
@@ -36,9 +36,9 @@ export function useLines(shortages, resolveLine = (line) => line) {
   }
 
   /** Returns `{ message, maxQuantity? }` for a line that the server refused. */
-  function findProblem(index) {
+  function findLineError(index) {
     const [fieldError] = Object.values(fieldState.error?.[index] ?? {})
-    return fieldError ?? findStockProblem(lines[index])
+    return fieldError ?? findStockError(lines[index])
   }
 
   return {
@@ -46,6 +46,6 @@ export function useLines(shortages, resolveLine = (line) => line) {
     listError: fieldState.error?.message,
     getCurrentLines: () => getValues('lines'),
     changeLine,
-    findProblem,
+    findLineError,
   }
 }

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next'
+import { useContact } from '@/src/api/contacts'
 import { Card, MoneyField, SegmentedField } from '@/src/components/common'
 import { parseDecimal } from '@/src/utils/money'
-import { useDocumentContact } from '../balances'
-import { ContactField, PosBalances, ResultingBalance } from '../editing/ContactField'
+import { PosBalances, ResultingBalance } from '../editing/ContactBalances'
+import { ContactField } from '../editing/ContactField'
 import { EditorLayout } from '../editing/EditorLayout'
 import { HeaderFields, ReasonField } from '../editing/HeaderFields'
 import { changeFields, useDraftForm } from '../editing/useDraftForm'
@@ -22,7 +23,7 @@ export function BalanceAdjustmentEditor({ draft }) {
   const { t } = useTranslation('documents')
   const editor = useDraftForm(draft, FIELDS, getInitialValues(draft.content))
   const { form, values } = editor
-  const contact = useDocumentContact(values.contactId).data
+  const contact = useContact(values.contactId).data
   const total = parseDecimal(values.amount).times(values.sign).toFixed(2)
   const reasonOptions = Object.keys(SIGNS_BY_REASON).map((value) => ({
     value,

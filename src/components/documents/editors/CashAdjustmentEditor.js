@@ -10,13 +10,14 @@ import {
   SelectField,
   toPosOption,
 } from '@/src/components/common'
+import { APPEARANCE_BY_METHOD } from '@/src/utils/tenderMethods'
 import { getMoneyAccountName, isBetweenPosUnits } from '../documentLabels'
-import { APPEARANCE_BY_METHOD } from '../documentTypes'
 import { EditorLayout } from '../editing/EditorLayout'
 import { DirectionField, HeaderFields, ReasonField } from '../editing/HeaderFields'
-import { TenderAmountInput, TenderFields, useTenders } from '../editing/TenderFields'
+import { TenderAmountInput, TenderFields } from '../editing/TenderFields'
 import { buildTenderContents, createTender, sumTenders } from '../editing/tenders'
 import { changeFields, useDraftForm } from '../editing/useDraftForm'
+import { useTenders } from '../editing/useTenders'
 
 const FIELDS = ['reason', 'direction', 'accountId', 'destinationPosId', 'tenders']
 const DIRECTIONS_BY_REASON = { expense: 'out', transfer: 'out', owner: 'in', opening: 'in' }

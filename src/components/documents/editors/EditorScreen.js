@@ -1,6 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { EmptyState, Header, PendingScreen, Screen, ScreenContent } from '@/src/components/common'
+import { EmptyState, PendingScreen, StatusScreen } from '@/src/components/common'
 import { HomeRedirect } from '@/src/components/navigation/HomeRedirect'
 import { useSession } from '@/src/context/SessionContext'
 import { useInitialDraft } from '../editing/useInitialDraft'
@@ -30,15 +30,13 @@ export function EditorScreen() {
   const { t } = useTranslation('documents')
   if (useSession().activePosUnits.length > 0) return <DraftEditor />
   return (
-    <Screen header={<Header title={t('chooser.title')} navigation="close" />}>
-      <ScreenContent>
-        <EmptyState
-          icon="storefront-outline"
-          title={t('editor.noStoreTitle')}
-          message={t('editor.noStoreMessage')}
-        />
-      </ScreenContent>
-    </Screen>
+    <StatusScreen title={t('chooser.title')} navigation="close">
+      <EmptyState
+        icon="storefront-outline"
+        title={t('editor.noStoreTitle')}
+        message={t('editor.noStoreMessage')}
+      />
+    </StatusScreen>
   )
 }
 

@@ -1,11 +1,13 @@
 import { useCallback, useEffect, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStoredContacts } from '@/src/api/catalog'
+import { useContact } from '@/src/api/contacts'
 import { Card, Section } from '@/src/components/common'
 import { useSession } from '@/src/context/SessionContext'
 import { findById } from '@/src/utils/records'
-import { findDebtPosId, getPosBalance, useDocumentContact } from '../balances'
-import { ContactField, PosBalances, ResultingBalance } from '../editing/ContactField'
+import { findDebtPosId, getPosBalance } from '../balances'
+import { PosBalances, ResultingBalance } from '../editing/ContactBalances'
+import { ContactField } from '../editing/ContactField'
 import { EditorLayout } from '../editing/EditorLayout'
 import { DirectionField, HeaderFields } from '../editing/HeaderFields'
 import { TenderFields } from '../editing/TenderFields'
@@ -29,7 +31,7 @@ export function PaymentEditor({ draft }) {
     tenders: content.tenders.length > 0 ? content.tenders : [createTender()],
   })
   const { form, values } = editor
-  const contactQuery = useDocumentContact(values.contactId)
+  const contactQuery = useContact(values.contactId)
   const contact = contactQuery.data
   useDebtDefaults(editor, contactQuery)
   const total = sumTenders(values.tenders)

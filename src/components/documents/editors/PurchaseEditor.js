@@ -15,12 +15,13 @@ import { listTotalRows } from '@/src/components/sales/receipt/receiptRows'
 import { useFormat } from '@/src/context/SessionContext'
 import { parseDecimal, roundMoney } from '@/src/utils/money'
 import { findById } from '@/src/utils/records'
+import { listTaxRateOptions } from '@/src/utils/taxRates'
 import { calculateTotals } from '@/src/utils/totals'
 import { ContactField } from '../editing/ContactField'
 import { EditorLayout } from '../editing/EditorLayout'
 import { HeaderFields } from '../editing/HeaderFields'
 import { ProductLines } from '../editing/ProductLines'
-import { SettlementSection } from '../editing/TenderFields'
+import { SettlementSection } from '../editing/SettlementSection'
 import { buildTenderContents, fillRemainder, readSettlementTenders } from '../editing/tenders'
 import { useDraftForm } from '../editing/useDraftForm'
 
@@ -85,9 +86,7 @@ function PriceFields({ pricedLine }) {
   const { formatAmount, formatPercent } = useFormat()
   const { taxRates } = useCatalog().data
   const { value: taxRateId = pricedLine.taxRateId, onChange } = useFieldBinding('taxRateId')
-  const taxOptions = taxRates
-    .filter((rate) => rate.active)
-    .map(({ id, name, percent }) => ({ value: id, label: `${name} ${formatPercent(percent)}` }))
+  const taxOptions = listTaxRateOptions(taxRates, taxRateId, { formatPercent })
   return (
     <>
       <MoneyField

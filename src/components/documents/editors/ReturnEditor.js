@@ -1,15 +1,16 @@
 import { Big } from 'big.js'
 import { useTranslation } from 'react-i18next'
+import { useContact } from '@/src/api/contacts'
 import { useDocument } from '@/src/api/documents'
 import { Card, DetailRow, ListCard, ListRow, PendingScreen, Text } from '@/src/components/common'
 import { HomeRedirect } from '@/src/components/navigation/HomeRedirect'
 import { useFormat } from '@/src/context/SessionContext'
-import { describeBalance, useDocumentContact } from '../balances'
+import { describeBalance } from '../balances'
 import { getDocumentTitle } from '../documentLabels'
 import { APPEARANCE_BY_TYPE } from '../documentTypes'
 import { EditorLayout } from '../editing/EditorLayout'
 import { HeaderFields } from '../editing/HeaderFields'
-import { SettlementSection } from '../editing/TenderFields'
+import { SettlementSection } from '../editing/SettlementSection'
 import {
   buildTenderContents,
   createTender,
@@ -79,7 +80,7 @@ function ReturnForm({ draft, original }) {
 
 function OriginalCard({ original }) {
   const formatters = useFormat()
-  const contact = useDocumentContact(original.contactId).data
+  const contact = useContact(original.contactId).data
   return (
     <ListCard>
       <ListRow

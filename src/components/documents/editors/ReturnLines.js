@@ -16,7 +16,7 @@ export function ReturnLines({ editor, original }) {
     findById(original.lines, line.originalLineId),
   )
 
-  function returnEverything() {
+  function returnAllLines() {
     const lines = original.lines
       .filter((line) => getReturnableQuantity(line).gt(0))
       .map((line) => ({ originalLineId: line.id, quantity: getReturnableQuantity(line).toFixed() }))
@@ -33,7 +33,7 @@ export function ReturnLines({ editor, original }) {
           variant="link"
           icon="checkmark-done"
           label={t('returnAll')}
-          onPress={returnEverything}
+          onPress={returnAllLines}
         />
       </ListCard>
       <FieldError message={binding.listError} />
@@ -41,7 +41,7 @@ export function ReturnLines({ editor, original }) {
   )
 }
 
-function ReturnLine({ originalLine, binding: { lines, changeLine, findProblem } }) {
+function ReturnLine({ originalLine, binding: { lines, changeLine, findLineError } }) {
   const { t } = useTranslation('documents')
   const { formatMoney, formatQuantity } = useFormat()
   const sheet = useDisclosure()
@@ -52,8 +52,8 @@ function ReturnLine({ originalLine, binding: { lines, changeLine, findProblem } 
   const returnableQuantity = maxQuantity.toFixed()
   const setQuantity = (quantity) => changeLine(index, { originalLineId: id, quantity })
 
-  function findLineProblem() {
-    if (maxQuantity.gte(line.quantity)) return findProblem(index)
+  function findReturnError() {
+    if (maxQuantity.gte(line.quantity)) return findLineError(index)
     return { message: t('errors:return_quantity_exceeded', { returnableQuantity }), maxQuantity }
   }
 
@@ -69,7 +69,7 @@ function ReturnLine({ originalLine, binding: { lines, changeLine, findProblem } 
           amount: formatMoney(unitPrice),
         })}
         quantity={line?.quantity ?? '0'}
-        problem={line && findLineProblem()}
+        error={line && findReturnError()}
         onChange={(quantity) =>
           setQuantity(maxQuantity.lt(quantity) ? returnableQuantity : quantity)
         }

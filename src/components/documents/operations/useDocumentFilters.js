@@ -1,17 +1,18 @@
 import { useState } from 'react'
-import { useFormat, useSession } from '@/src/context/SessionContext'
+import { useCalendar } from '@/src/hooks/useCalendar'
 import { useDebouncedValue } from '@/src/hooks/useDebouncedValue'
 import { resolveDateRange } from '@/src/utils/dateRange'
 
 /** The search, status and period of a document list. `query` holds them as request parameters. */
 export function useDocumentFilters({ status: initialStatus, from, to } = {}) {
-  const today = useFormat().getToday()
-  const { fiscalStartMonth } = useSession().business
+  const calendar = useCalendar()
   const [search, setSearch] = useState('')
   const [status, setStatus] = useState(initialStatus)
-  const [period, setPeriod] = useState(from ? { preset: 'custom', from, to: to ?? today } : null)
+  const [period, setPeriod] = useState(
+    from ? { preset: 'custom', from, to: to ?? calendar.today } : null,
+  )
   const debouncedSearch = useDebouncedValue(search.trim())
-  const range = period && resolveDateRange(period, { today, fiscalStartMonth })
+  const range = period && resolveDateRange(period, calendar)
   const hasSelection = Boolean(status || period)
 
   function clearAll() {

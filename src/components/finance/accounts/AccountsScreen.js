@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { useAccounts } from '@/src/api/accounts'
 import {
   FloatingButton,
+  getInactiveBadge,
   Header,
   ListRow,
   NoMatchesState,
@@ -59,7 +60,6 @@ export function AccountsScreen() {
 }
 
 function AccountRow({ account }) {
-  const { t } = useTranslation()
   const { formatMoney } = useFormat()
   return (
     <ListRow
@@ -68,7 +68,7 @@ function AccountRow({ account }) {
       titleColor={account.active ? 'text' : 'textMuted'}
       value={formatMoney(account.balance)}
       valueColor={Big(account.balance).eq(0) ? 'textMuted' : 'text'}
-      badge={account.active ? null : { label: t('inactive'), tone: 'neutral' }}
+      badge={getInactiveBadge(account)}
       onPress={() => router.push(buildLedgerRoute(account.id))}
     />
   )

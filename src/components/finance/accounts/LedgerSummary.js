@@ -1,17 +1,16 @@
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { Banner, Column, DetailRow, Divider } from '@/src/components/common'
+import { Banner, Column, DetailRow, Divider, FigureCard } from '@/src/components/common'
 import { useFormat, useSession } from '@/src/context/SessionContext'
 import { shiftDate } from '@/src/utils/dates'
 import { getFiscalYearStart, MIN_DATE } from '../bookDates'
 import { buildStatementRoute } from '../bookRoutes'
-import { HeroCard } from '../HeroCard'
 
 export function LedgerSummary({ totals, period }) {
   const { t } = useTranslation('finance')
   const { formatDate, formatMoney } = useFormat()
   return (
-    <HeroCard
+    <FigureCard
       label={t('ledger.closing', { date: formatDate(period.to) })}
       value={formatMoney(totals.closing)}
     >
@@ -21,7 +20,7 @@ export function LedgerSummary({ totals, period }) {
         <DetailRow label={t('debits')} value={formatMoney(totals.debit)} />
         <DetailRow label={t('credits')} value={formatMoney(totals.credit)} />
       </Column>
-    </HeroCard>
+    </FigureCard>
   )
 }
 

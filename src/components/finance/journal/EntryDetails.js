@@ -5,6 +5,7 @@ import {
   Column,
   DetailRow,
   Divider,
+  FigureCard,
   ListCard,
   ListRow,
   Text,
@@ -12,9 +13,8 @@ import {
 import { useFormat } from '@/src/context/SessionContext'
 import { buildLedgerRoute } from '../bookRoutes'
 import { DebitCreditTable } from '../DebitCreditTable'
-import { HeroCard } from '../HeroCard'
 import { HEAD_OFFICE_BOOK } from '../useBookFilters'
-import { getEntryKind, getEntryTitle, ICONS_BY_SOURCE } from './entrySources'
+import { getEntryKind, getEntryTitle, APPEARANCE_BY_SOURCE } from './entrySources'
 
 export function EntryDetails({ entry }) {
   const { t } = useTranslation('finance')
@@ -28,7 +28,11 @@ export function EntryDetails({ entry }) {
   return (
     <>
       <EntryNotice entry={entry} />
-      <HeroCard label={getEntryKind(entry)} value={formatMoney(entry.total)} caption={t('entry.totalCaption')}>
+      <FigureCard
+        label={getEntryKind(entry)}
+        value={formatMoney(entry.total)}
+        caption={t('entry.totalCaption')}
+      >
         <Text variant="strong">{getEntryTitle(entry)}</Text>
         <Divider />
         <Column gap="xs">
@@ -40,11 +44,11 @@ export function EntryDetails({ entry }) {
           />
           <DetailRow label={t('entry.recordedAt')} value={formatDateTime(entry.createdAt)} />
         </Column>
-      </HeroCard>
+      </FigureCard>
       {entry.sourceDocumentId && (
         <ListCard>
           <ListRow
-            {...ICONS_BY_SOURCE[entry.source]}
+            {...APPEARANCE_BY_SOURCE[entry.source]}
             title={t('entry.openDocument')}
             subtitle={entry.memo}
             onPress={() => router.push(`/documents/${entry.sourceDocumentId}`)}

@@ -2,9 +2,9 @@ import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { ListRow } from '@/src/components/common'
 import { useFormat } from '@/src/context/SessionContext'
-import { getEntryTitle, ICONS_BY_SOURCE } from './entrySources'
+import { getEntryTitle, APPEARANCE_BY_SOURCE } from './entrySources'
 
-const REVERSAL_ICON = { icon: 'refresh-outline', tone: 'danger' }
+const REVERSAL_APPEARANCE = { icon: 'refresh-outline', tone: 'danger' }
 
 export function EntryRow({ entry, ...rowProps }) {
   const { t } = useTranslation('finance')
@@ -13,7 +13,7 @@ export function EntryRow({ entry, ...rowProps }) {
   const kind = t(isReversal ? 'entry.reversal' : `codes:${entry.source}`)
   return (
     <ListRow
-      {...(isReversal ? REVERSAL_ICON : ICONS_BY_SOURCE[entry.source])}
+      {...(isReversal ? REVERSAL_APPEARANCE : APPEARANCE_BY_SOURCE[entry.source])}
       title={getEntryTitle(entry)}
       subtitle={`${kind} · ${entry.posName ?? t('columns:headOffice')}`}
       value={formatMoney(entry.total)}

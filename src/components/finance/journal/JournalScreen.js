@@ -15,11 +15,12 @@ import {
 } from '@/src/components/common'
 import { useFormat, useSession } from '@/src/context/SessionContext'
 import { useDebouncedValue } from '@/src/hooks/useDebouncedValue'
-import { BookFilter, PeriodFilter } from '../BookFilter'
+import { BookFilter } from '../BookFilter'
 import { ModeOffBanner } from '../ModeOffBanner'
+import { PeriodFilter } from '../PeriodFilter'
 import { useAccountingPeriod, useBookSelection } from '../useBookFilters'
 import { EntryRow } from './EntryRow'
-import { ICONS_BY_SOURCE } from './entrySources'
+import { APPEARANCE_BY_SOURCE } from './entrySources'
 
 export function JournalScreen() {
   const { t } = useTranslation('finance')
@@ -37,7 +38,7 @@ export function JournalScreen() {
   const canPost = can('administer') && business.financialMode
   const addAction = { label: t('journal.add'), onPress: () => router.push('/books/edit/entry') }
   // The route's source comes first, so that its chip is visible without scrolling.
-  const sources = new Set([undefined, params.source, ...Object.keys(ICONS_BY_SOURCE)])
+  const sources = new Set([undefined, params.source, ...Object.keys(APPEARANCE_BY_SOURCE)])
   const sourceOptions = [...sources].map((value) => ({
     value,
     label: t(value ? `codes:${value}` : 'common:all'),

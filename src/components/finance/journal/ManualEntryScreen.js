@@ -5,13 +5,10 @@ import { useJournalEntry, usePostJournalEntry } from '@/src/api/journals'
 import {
   Card,
   DateField,
-  DetailSkeleton,
   FormScreen,
   Header,
-  QueryFallback,
+  PendingScreen,
   Row,
-  Screen,
-  ScreenContent,
   SelectField,
   TextField,
   toPosOption,
@@ -20,7 +17,7 @@ import { useFeedback } from '@/src/context/FeedbackContext'
 import { useFormat, useSession } from '@/src/context/SessionContext'
 import { useApiForm } from '@/src/hooks/useApiForm'
 import { useGeneratedId } from '@/src/hooks/useGeneratedId'
-import { useWorkingPos } from '@/src/hooks/usePosFilter'
+import { useWorkingPos } from '@/src/hooks/useWorkingPos'
 import { getFirstOpenDate } from '../bookDates'
 import { buildHeadOfficeOption } from '../BookFilter'
 import { EntryFooter } from './EntryFooter'
@@ -33,20 +30,12 @@ export function ManualEntryScreen() {
   const accounts = useAccounts({ active: true })
   const original = useJournalEntry(duplicateId, { enabled: Boolean(duplicateId) })
   const pendingQuery = [accounts, original].find((query) => query.isEnabled && !query.data)
-  const header = <Header title={t('journal.add')} navigation="close" />
-
-  if (!pendingQuery)
-    return <EntryForm header={header} accounts={accounts.data} original={original.data} />
-  return (
-    <Screen header={header}>
-      <ScreenContent>
-        <QueryFallback query={pendingQuery} skeleton={<DetailSkeleton />} />
-      </ScreenContent>
-    </Screen>
-  )
+  const title = t('journal.add')
+  if (pendingQuery) return <PendingScreen title={title} navigation="close" query={pendingQuery} />
+  return <EntryForm title={title} accounts={accounts.data} original={original.data} />
 }
 
-function EntryForm({ header, accounts, original }) {
+function EntryForm({ title, accounts, original }) {
   const { t } = useTranslation('finance')
   const { business, posUnits } = useSession()
   const { showSuccess } = useFeedback()
@@ -68,7 +57,11 @@ function EntryForm({ header, accounts, original }) {
   })
 
   return (
-    <FormScreen form={form} header={header} footer={<EntryFooter submit={submit} />}>
+    <FormScreen
+      form={form}
+      header={<Header title={title} navigation="close" />}
+      footer={<EntryFooter submit={submit} />}
+    >
       <Card gap="md">
         <TextField name="memo" label={t('columns:memo')} placeholder={t('form.memoPlaceholder')} />
         <Row align="flex-start">

@@ -2,7 +2,7 @@ import { APPEARANCE_BY_TYPE } from '@/src/components/documents/documentTypes'
 import { i18n } from '@/src/locales/i18n'
 
 /** The `ListRow` icon and tone of each source, in the order of the journal's filter. */
-export const ICONS_BY_SOURCE = {
+export const APPEARANCE_BY_SOURCE = {
   manual: { icon: 'create-outline', tone: 'accent' },
   sale: APPEARANCE_BY_TYPE.sale,
   purchase: APPEARANCE_BY_TYPE.purchase,

@@ -1,7 +1,8 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, DateInput, HeaderPill, ListCard, OptionRow, Sheet } from '@/src/components/common'
-import { useFormat, useSession } from '@/src/context/SessionContext'
+import { useFormat } from '@/src/context/SessionContext'
+import { useCalendar } from '@/src/hooks/useCalendar'
 import { useDisclosure } from '@/src/hooks/useDisclosure'
 import { resolveDateRange } from '@/src/utils/dateRange'
 
@@ -26,11 +27,11 @@ export function AsOfDateFilter({ date, onSelect }) {
 
 function AsOfDateSheet({ date, onSelect, onClose }) {
   const { t } = useTranslation('statements')
-  const { formatDate, getToday } = useFormat()
-  const { fiscalStartMonth } = useSession().business
+  const { formatDate } = useFormat()
+  const calendar = useCalendar()
   const [customDate, setCustomDate] = useState(date)
   const options = PRESETS.map((preset) => {
-    const { to } = resolveDateRange({ preset }, { today: getToday(), fiscalStartMonth })
+    const { to } = resolveDateRange({ preset }, calendar)
     return { value: to, label: t(`asOf.${preset}`), caption: formatDate(to) }
   })
   const selectedOption = options.find((option) => option.value === date)
@@ -55,7 +56,7 @@ function AsOfDateSheet({ date, onSelect, onClose }) {
       <DateInput
         label={t('asOf.custom')}
         value={customDate}
-        maximumDate={getToday()}
+        maximumDate={calendar.today}
         onChange={setCustomDate}
       />
       <Button label={t('common:apply')} onPress={() => selectDate(customDate)} />

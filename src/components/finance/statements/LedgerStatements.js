@@ -1,10 +1,9 @@
 import { Big } from 'big.js'
 import { useTranslation } from 'react-i18next'
-import { Banner } from '@/src/components/common'
+import { Banner, FigureCard } from '@/src/components/common'
 import { useFormat } from '@/src/context/SessionContext'
 import { sumDecimals } from '@/src/utils/money'
 import { DebitCreditTable } from '../DebitCreditTable'
-import { HeroCard } from '../HeroCard'
 import { ProfitCard } from './ProfitCard'
 import { getRowName, groupRowsByTotal } from './statementRows'
 import { StatementLine, StatementSection, StatementTotal } from './StatementSection'
@@ -45,7 +44,7 @@ export function CashFlow({ table: { rows, totals }, onRowPress }) {
   const change = Big(totals.closing).minus(totals.opening)
   return (
     <>
-      <HeroCard
+      <FigureCard
         label={t('cash.title')}
         value={formatMoney(totals.closing)}
         caption={t(`cash.${CASH_TRENDS_BY_SIGN[change.cmp(0)]}`, {

@@ -1,8 +1,7 @@
 import { Big } from 'big.js'
 import { useTranslation } from 'react-i18next'
-import { Column, DetailRow, ProgressBar } from '@/src/components/common'
+import { Column, DetailRow, FigureCard, ProgressBar } from '@/src/components/common'
 import { useFormat } from '@/src/context/SessionContext'
-import { HeroCard } from '../HeroCard'
 
 const BAR_COLORS = { income: 'primary', expenses: 'brandAccent' }
 
@@ -15,7 +14,7 @@ export function ProfitCard({ totals, period }) {
   const margin = Big(totals.income).gt(0) ? netProfit.times(100).div(totals.income) : null
   const maxAmount = Math.max(Number(totals.income), Number(totals.expenses))
   return (
-    <HeroCard
+    <FigureCard
       label={period ? `${title} · ${period}` : title}
       value={formatMoney(netProfit)}
       valueColor={netProfit.lt(0) ? 'danger' : 'text'}
@@ -27,6 +26,6 @@ export function ProfitCard({ totals, period }) {
           <ProgressBar fraction={maxAmount > 0 ? totals[key] / maxAmount : 0} color={color} />
         </Column>
       ))}
-    </HeroCard>
+    </FigureCard>
   )
 }

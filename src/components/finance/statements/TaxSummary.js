@@ -1,8 +1,7 @@
 import { Big } from 'big.js'
 import { useTranslation } from 'react-i18next'
-import { Text } from '@/src/components/common'
+import { FigureCard, Text } from '@/src/components/common'
 import { useFormat } from '@/src/context/SessionContext'
-import { HeroCard } from '../HeroCard'
 import { StatementLine, StatementSection, StatementTotal } from './StatementSection'
 
 const TAXABLE_KEYS_BY_TAX_KEY = { salesTax: 'taxableSales', purchaseTax: 'taxablePurchases' }
@@ -13,7 +12,7 @@ export function TaxSummary({ table: { rows, totals }, onRowPress }) {
   const netTax = Big(totals.netTax)
   return (
     <>
-      <HeroCard
+      <FigureCard
         label={t(netTax.lt(0) ? 'tax.toReclaim' : 'tax.toPay')}
         value={formatMoney(netTax.abs())}
         caption={t('tax.caption')}

@@ -10,13 +10,8 @@ import {
   Section,
 } from '@/src/components/common'
 import { useFormat } from '@/src/context/SessionContext'
+import { APPEARANCE_BY_METHOD, UNPAID_APPEARANCE } from '@/src/utils/tenderMethods'
 import { describeSalesCounts } from '../salesCounts'
-
-const METHOD_ICONS = {
-  cash: { icon: 'cash-outline', tone: 'success' },
-  card: { icon: 'card-outline', tone: 'info' },
-  bank_transfer: { icon: 'business-outline', tone: 'accent' },
-}
 
 const sortByAmount = (rows) => [...rows].sort((left, right) => Big(right.amount).cmp(left.amount))
 
@@ -36,13 +31,12 @@ export function MethodList({ methods, unpaid }) {
           key={method}
           title={t(`codes:${method}`)}
           salesAmount={salesAmount}
-          {...METHOD_ICONS[method]}
+          {...APPEARANCE_BY_METHOD[method]}
         />
       ))}
       {hasUnpaid && (
         <SalesAmountRow
-          icon="hourglass-outline"
-          tone="warning"
+          {...UNPAID_APPEARANCE}
           title={t('day.unpaid')}
           subtitle={t('day.notInTotal', { counts: describeSalesCounts(unpaid) })}
           salesAmount={unpaid}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
 import { TimeBarChart } from '@/src/components/charts/TimeBarChart'
-import { Card, Column, Figure, IconButton, Row, Text } from '@/src/components/common'
+import { Card, IconButton, LabeledFigure, Row } from '@/src/components/common'
 import { useFormat } from '@/src/context/SessionContext'
 import { describeSalesCounts } from '../salesCounts'
 import { buildHourPoints } from './hourPoints'
@@ -15,15 +15,12 @@ export function TenderCard({ posId, day: { date, tendered, hours } }) {
   return (
     <Card gap="sm">
       <Row align="flex-start">
-        <Column gap="xs" isFlexible>
-          <Text variant="label" color="textMuted">
-            {t('day.taken')}
-          </Text>
-          <Figure variant="hero">{formatMoney(tendered.amount)}</Figure>
-          <Text variant="caption" color="textMuted">
-            {describeSalesCounts(tendered)}
-          </Text>
-        </Column>
+        <LabeledFigure
+          label={t('day.taken')}
+          value={formatMoney(tendered.amount)}
+          caption={describeSalesCounts(tendered)}
+          isFlexible
+        />
         <IconButton
           icon="receipt-outline"
           color="primary"

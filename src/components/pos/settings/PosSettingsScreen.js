@@ -1,6 +1,14 @@
 import { router } from 'expo-router'
 import { useTranslation } from 'react-i18next'
-import { CardList, FloatingButton, Header, ListRow, Screen, Text } from '@/src/components/common'
+import {
+  CardList,
+  FloatingButton,
+  getInactiveBadge,
+  Header,
+  ListRow,
+  Screen,
+  Text,
+} from '@/src/components/common'
 import { useSession } from '@/src/context/SessionContext'
 
 const openForm = (params) => router.push({ pathname: '/settings/stores/edit', params })
@@ -22,9 +30,7 @@ export function PosSettingsScreen() {
             tone={pos.active ? 'primary' : 'neutral'}
             title={pos.name}
             subtitle={listWarehouseNames(pos).join(' · ')}
-            badge={
-              pos.active ? { label: pos.code } : { label: t('common:inactive'), tone: 'neutral' }
-            }
+            badge={getInactiveBadge(pos) ?? { label: pos.code }}
             onPress={() => openForm({ id: pos.id })}
           />
         )}

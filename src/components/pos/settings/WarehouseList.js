@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { useCreateWarehouse, useUpdateWarehouse } from '@/src/api/pos'
 import {
   FormSheet,
+  getInactiveBadge,
   ListCard,
   ListRow,
   Section,
@@ -30,7 +31,7 @@ export function WarehouseList({ pos }) {
             tone={warehouse.active ? 'info' : 'neutral'}
             title={warehouse.name}
             subtitle={warehouse.id === pos.warehouseIds[0] && t('warehouses.default')}
-            badge={warehouse.active ? null : { label: t('common:inactive'), tone: 'neutral' }}
+            badge={getInactiveBadge(warehouse)}
             onPress={() => setEditedWarehouse(warehouse)}
           />
         ))}

@@ -14,7 +14,7 @@ import { useReturnToSell } from '../useSaleNavigation'
 
 export function CartFooter({ sale, error }) {
   const { t } = useTranslation('sales')
-  const format = useFormat()
+  const formatters = useFormat()
   const { haptics } = useServices()
   const { clearCart } = useCartActions()
   const queueDraft = useQueueDraft()
@@ -31,7 +31,7 @@ export function CartFooter({ sale, error }) {
 
   return (
     <>
-      <ReceiptSection rows={listTotalRows(sale, format)} />
+      <ReceiptSection rows={listTotalRows(sale, formatters)} />
       {error && <FieldError message={getErrorMessage(error)} />}
       <Row gap="sm" align="stretch">
         <Button
@@ -42,7 +42,7 @@ export function CartFooter({ sale, error }) {
         />
         <Button
           isFlexible
-          label={t('cart.charge', { total: format.formatMoney(sale.total) })}
+          label={t('cart.charge', { total: formatters.formatMoney(sale.total) })}
           isDisabled={isDisabled}
           onPress={() => router.navigate('/sale/payment')}
         />

@@ -11,7 +11,7 @@ import { FieldRow } from './FieldRow'
 
 function useCustomerSubtitle(customer) {
   const { t } = useTranslation('sales')
-  const format = useFormat()
+  const formatters = useFormat()
   const { can, member } = useSession()
   const isUnsynced = useOutboxItems().some((item) => item.id === customer?.id)
   // An agent may read the balance of their own customers only.
@@ -20,7 +20,7 @@ function useCustomerSubtitle(customer) {
 
   if (!customer) return t('customer.choose')
   if (isUnsynced) return t('customer.unsynced')
-  return contact ? describeBalance(contact, format) : customer.phone
+  return contact ? describeBalance(contact, formatters) : customer.phone
 }
 
 export function CustomerCard({ error }) {

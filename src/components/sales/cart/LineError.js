@@ -13,7 +13,7 @@ import { addQuantity } from '../state/cart'
 import { useCartActions } from '../state/useCart'
 import { useSaleLocation } from '../state/useSaleLocation'
 
-/** What is wrong with a line, and the action that corrects it. */
+/** The `error` of a line, and the action that corrects it. */
 export function LineError({ line, error }) {
   const { t } = useTranslation('sales')
   const { changeLine } = useCartActions()

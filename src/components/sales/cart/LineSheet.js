@@ -12,6 +12,7 @@ import {
 } from '@/src/components/common'
 import { useFormat, useSession } from '@/src/context/SessionContext'
 import { useApiForm } from '@/src/hooks/useApiForm'
+import { listTaxRateOptions } from '@/src/utils/taxRates'
 import { rules } from '@/src/utils/validation'
 import { priceCart } from '../state/cartPricing'
 import { useCartActions } from '../state/useCart'
@@ -98,9 +99,7 @@ function PriceFields({ line: { listPrice, taxRateId }, taxRates }) {
   const { t } = useTranslation('sales')
   const { formatAmount, formatMoney, formatPercent } = useFormat()
   const sourceName = t(`priceSources.${listPrice.priceSource}`)
-  const taxOptions = taxRates
-    .filter(({ id, active }) => active || id === taxRateId)
-    .map(({ id, name, percent }) => ({ value: id, label: `${name} · ${formatPercent(percent)}` }))
+  const taxOptions = listTaxRateOptions(taxRates, taxRateId, { formatPercent })
   return (
     <>
       <Row align="flex-start">

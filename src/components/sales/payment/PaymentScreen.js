@@ -1,11 +1,20 @@
 import { useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet } from 'react-native'
-import { Banner, Column, Figure, Header, HeaderAction, Screen, Text } from '@/src/components/common'
+import {
+  Banner,
+  Column,
+  Figure,
+  Header,
+  HeaderAction,
+  Screen,
+  StatusScreen,
+  Text,
+} from '@/src/components/common'
 import { spacing } from '@/src/config/theme'
 import { useFormat } from '@/src/context/SessionContext'
 import { EmptyCartState } from '../cart/EmptyCartState'
-import { SaleGuard, StatusScreen } from '../SaleGuard'
+import { SaleGuard } from '../SaleGuard'
 import { useLineErrors, useSale, useSaleCustomer } from '../state/useSale'
 import { createPayment, restorePayment, settlePayment } from './payment'
 import { PaymentFooter } from './PaymentFooter'

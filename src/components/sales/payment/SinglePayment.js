@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next'
 import { EmptyState, SegmentedControl } from '@/src/components/common'
-import { APPEARANCE_BY_METHOD } from '@/src/components/documents/documentTypes'
+import { APPEARANCE_BY_METHOD, TENDER_METHODS, UNPAID_APPEARANCE } from '@/src/utils/tenderMethods'
 import { CustomerCard } from '../cart/CustomerCard'
 import { CashPayment } from './CashPayment'
-import { createPayment, PAY_LATER, TENDER_METHODS } from './payment'
-
-const PAY_LATER_APPEARANCE = { icon: 'hourglass-outline', tone: 'warning' }
+import { createPayment, PAY_LATER } from './payment'
 
 /** The whole amount by one method. */
 export function SinglePayment(props) {
@@ -29,7 +27,7 @@ export function SinglePayment(props) {
         <CashPayment {...props} />
       ) : (
         <EmptyState
-          {...(APPEARANCE_BY_METHOD[method] ?? PAY_LATER_APPEARANCE)}
+          {...(APPEARANCE_BY_METHOD[method] ?? UNPAID_APPEARANCE)}
           title={t(`payment.instructions.${instruction}.title`)}
           message={t(`payment.instructions.${instruction}.message`)}
         />

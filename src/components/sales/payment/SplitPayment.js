@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next'
 import { IconCircle, ListCard, ListRow } from '@/src/components/common'
-import { APPEARANCE_BY_METHOD } from '@/src/components/documents/documentTypes'
 import { useFormat } from '@/src/context/SessionContext'
 import { createStylesHook } from '@/src/hooks/useTheme'
 import { parseDecimal } from '@/src/utils/money'
+import { APPEARANCE_BY_METHOD, TENDER_METHODS } from '@/src/utils/tenderMethods'
 import { Keypad } from './Keypad'
-import { applyKey, selectSplitMethod, TENDER_METHODS } from './payment'
+import { applyKey, selectSplitMethod } from './payment'
 import { describeRemainder } from './remainder'
 
 /** An amount for each method. The keypad types into the selected one. */

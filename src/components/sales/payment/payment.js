@@ -4,8 +4,8 @@
  */
 import { Big } from 'big.js'
 import { parseDecimal, sumDecimals } from '@/src/utils/money'
+import { TENDER_METHODS } from '@/src/utils/tenderMethods'
 
-export const TENDER_METHODS = ['cash', 'card', 'bank_transfer']
 export const PAY_LATER = 'later'
 export const BACKSPACE_KEY = 'backspace'
 

@@ -1,4 +1,4 @@
-/** What a settlement leaves over: `{ labelKey, amount, color }`. */
+/** The change, unpaid or excess amount of a settlement: `{ labelKey, amount, color }`. */
 export function describeRemainder({ change, unpaid }, hasCustomer) {
   if (unpaid.lt(0)) return { labelKey: 'payment.excess', amount: unpaid.abs(), color: 'danger' }
   if (unpaid.gt(0)) {

@@ -15,12 +15,15 @@ export function ReceiptSection({ rows, labelColor }) {
 }
 
 export function ReceiptCard({ document }) {
-  const format = useFormat()
+  const formatters = useFormat()
   const { borderStrong } = useColors()
-  const summaryRows = [...listTotalRows(document, format), ...listPaymentRows(document, format)]
+  const summaryRows = [
+    ...listTotalRows(document, formatters),
+    ...listPaymentRows(document, formatters),
+  ]
   return (
     <Card gap="sm">
-      <ReceiptSection rows={listLineRows(document, format)} labelColor="text" />
+      <ReceiptSection rows={listLineRows(document, formatters)} labelColor="text" />
       {/* iOS draws a dashed border only when all four sides have one. */}
       <Svg width="100%" height={2} aria-hidden>
         <Line x1="0" y1="1" x2="100%" y2="1" stroke={borderStrong} strokeDasharray="3 3" />

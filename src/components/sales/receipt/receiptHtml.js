@@ -40,7 +40,7 @@ function listHeaderRows(document, { formatTime, toLocalTime }) {
 }
 
 /** A printable page for a posted sale or return. Every value in it is escaped. */
-export function buildReceiptHtml({ document, businessName, address }, format) {
+export function buildReceiptHtml({ document, businessName, address }, formatters) {
   const title = `${i18n.t(`codes:${document.type}`)} ${document.number}`
   const body = [
     renderText('h1', businessName),
@@ -49,11 +49,11 @@ export function buildReceiptHtml({ document, businessName, address }, format) {
     renderSection([
       renderText('h2', title),
       renderText('h2', document.status === 'cancelled' ? i18n.t('codes:cancelled') : null),
-      ...listHeaderRows(document, format).map(renderRow),
+      ...listHeaderRows(document, formatters).map(renderRow),
     ]),
-    renderSection(listLineRows(document, format).map(renderRow)),
-    renderSection(listTotalRows(document, format).map(renderRow)),
-    renderSection(listPaymentRows(document, format).map(renderRow)),
+    renderSection(listLineRows(document, formatters).map(renderRow)),
+    renderSection(listTotalRows(document, formatters).map(renderRow)),
+    renderSection(listPaymentRows(document, formatters).map(renderRow)),
     renderSection([renderText('p', document.note), renderText('p', t('thanks'))]),
   ]
   return renderPage({ title, styles: STYLES, elements: body })

@@ -35,13 +35,13 @@ function listTaxRows({ lines, pricesIncludeTax }, { formatMoney, formatPercent }
 }
 
 /** The subtotal is always the sum of the line rows, so it includes tax when the prices do. */
-export function listTotalRows(sale, format) {
-  const { formatMoney } = format
+export function listTotalRows(sale, formatters) {
+  const { formatMoney } = formatters
   const subtotal = sumDecimals(sale.lines.map(calculateGrossAmount))
   const discount = sale.pricesIncludeTax ? subtotal.minus(sale.total) : Big(sale.discount)
   const leadingRows = [{ label: t('subtotal'), value: formatMoney(subtotal) }]
   if (discount.gt(0)) leadingRows.push({ label: t('discount'), value: formatMoney(discount.neg()) })
-  const taxRows = listTaxRows(sale, format)
+  const taxRows = listTaxRows(sale, formatters)
   const totalRow = { label: i18n.t('total'), value: formatMoney(sale.total), isTotal: true }
   return sale.pricesIncludeTax
     ? [...leadingRows, totalRow, ...taxRows]

@@ -3,9 +3,9 @@ import { useDocument } from '@/src/api/documents'
 import { Banner } from '@/src/components/common'
 import { useFormat } from '@/src/context/SessionContext'
 import { openReceipt } from '../useSaleNavigation'
-import { useDraftSales } from './DraftsButton'
+import { useDraftSales } from './useDraftSales'
 
-/** What became of the previous sale. A toast would cover the Sell tab's footer. */
+/** The outcome of the previous sale. A toast would cover the Sell tab's footer. */
 export function ConfirmationBar({ id, posId }) {
   const { t } = useTranslation('sales')
   const { formatMoney } = useFormat()

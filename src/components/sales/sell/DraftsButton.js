@@ -10,14 +10,10 @@ import {
   Row,
   Sheet,
 } from '@/src/components/common'
-import { useDocumentSummaries } from '@/src/components/documents/useDocumentSummaries'
 import { useDraftDeletion } from '@/src/components/documents/useDraftDeletion'
 import { useFormat } from '@/src/context/SessionContext'
 import { useDisclosure } from '@/src/hooks/useDisclosure'
-
-export function useDraftSales(posId) {
-  return useDocumentSummaries({ type: 'sale', status: 'draft', posId }, { isPersisted: true })
-}
+import { useDraftSales } from './useDraftSales'
 
 /** Counts the draft sales of a POS, and opens their list. */
 export function DraftsButton({ posId }) {

@@ -7,7 +7,7 @@ import { Button, QueryFallback } from '@/src/components/common'
 import { useFeedback } from '@/src/context/FeedbackContext'
 import { useOutbox } from '@/src/context/OutboxContext'
 import { useServices } from '@/src/context/ServicesContext'
-import { useMemberStorage } from '@/src/hooks/useStoredState'
+import { useMemberStorage } from '@/src/hooks/useMemberStorage'
 import { readSyncState } from '@/src/offline/draftSync'
 import { EMPTY_CART } from '../state/cart'
 import {

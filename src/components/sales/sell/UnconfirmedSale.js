@@ -12,7 +12,7 @@ import { useCompleteSale } from '../useSaleNavigation'
 const POLL_INTERVAL_MS = 5000
 
 /**
- * Stands in for the products after a post that got no reply, until the server says whether it was
+ * Replaces the product grid after a post that got no reply, until the server says whether it was
  * applied. Meanwhile the cart cannot be edited, because it may already be a posted sale.
  */
 export function UnconfirmedSale() {
@@ -22,7 +22,7 @@ export function UnconfirmedSale() {
   const completeSale = useCompleteSale()
   const queueDraft = useQueueDraft()
   const query = useDocument(cart.id, { staleTime: 0, refetchInterval: POLL_INTERVAL_MS })
-  const isAnswered = query.isFetchedAfterMount && (query.isSuccess || query.error?.status === 404)
+  const hasResponse = query.isFetchedAfterMount && (query.isSuccess || query.error?.status === 404)
 
   const applyOutcome = useEffectEvent(() => {
     if (query.data?.postedAt) {
@@ -36,8 +36,8 @@ export function UnconfirmedSale() {
     }
   })
   useEffect(() => {
-    if (isAnswered) applyOutcome()
-  }, [isAnswered])
+    if (hasResponse) applyOutcome()
+  }, [hasResponse])
 
   // Saving a posted sale's own content changes nothing. An unposted one becomes a draft.
   function startNewSale() {

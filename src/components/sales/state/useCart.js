@@ -1,7 +1,7 @@
 import { useMemo, useSyncExternalStore } from 'react'
 import { useServices } from '@/src/context/ServicesContext'
-import { useWorkingPos } from '@/src/hooks/usePosFilter'
-import { useMemberStorage } from '@/src/hooks/useStoredState'
+import { useMemberStorage } from '@/src/hooks/useMemberStorage'
+import { useWorkingPos } from '@/src/hooks/useWorkingPos'
 import { EMPTY_CART, isCartBlank, upsertLine } from './cart'
 
 const CART_KEY = 'cart'

@@ -1,7 +1,7 @@
 import { useActiveWarehouses } from '@/src/components/stock/useWarehouses'
 import { useSession } from '@/src/context/SessionContext'
-import { useWorkingPos } from '@/src/hooks/usePosFilter'
 import { useStoredState } from '@/src/hooks/useStoredState'
+import { useWorkingPos } from '@/src/hooks/useWorkingPos'
 import { findById } from '@/src/utils/records'
 import { useCartActions, useCartValue } from './useCart'
 

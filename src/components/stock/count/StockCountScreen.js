@@ -14,8 +14,8 @@ import {
   ProgressBar,
   Row,
   Screen,
-  ScreenContent,
   SearchField,
+  StatusScreen,
 } from '@/src/components/common'
 import { NoProductsState } from '@/src/components/catalog/NoProductsState'
 import { useFeedback } from '@/src/context/FeedbackContext'
@@ -33,15 +33,13 @@ export function StockCountScreen() {
   const selection = useCountedWarehouse(useLocalSearchParams())
   if (selection.warehouseId) return <WarehouseCount {...selection} />
   return (
-    <Screen header={<Header title={t('count.title')} />}>
-      <ScreenContent>
-        <EmptyState
-          icon="cube-outline"
-          title={t('count.noWarehouseTitle')}
-          message={t('count.noWarehouseMessage')}
-        />
-      </ScreenContent>
-    </Screen>
+    <StatusScreen title={t('count.title')}>
+      <EmptyState
+        icon="cube-outline"
+        title={t('count.noWarehouseTitle')}
+        message={t('count.noWarehouseMessage')}
+      />
+    </StatusScreen>
   )
 }
 

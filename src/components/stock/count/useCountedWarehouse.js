@@ -1,6 +1,6 @@
 import { useState } from 'react'
-import { useWorkingPos } from '@/src/hooks/usePosFilter'
-import { useMemberStorage } from '@/src/hooks/useStoredState'
+import { useMemberStorage } from '@/src/hooks/useMemberStorage'
+import { useWorkingPos } from '@/src/hooks/useWorkingPos'
 import { useActiveWarehouses } from '../useWarehouses'
 import { hasUnfinishedCount } from './useStockCount'
 

@@ -1,7 +1,8 @@
-import { Card, LabeledFigure } from '@/src/components/common'
+import { Card } from './Card'
+import { LabeledFigure } from './Figure'
 
 /** A card with a `LabeledFigure` above its `children`. */
-export function HeroCard({ children, ...figureProps }) {
+export function FigureCard({ children, ...figureProps }) {
   return (
     <Card gap="md">
       <LabeledFigure {...figureProps} />
