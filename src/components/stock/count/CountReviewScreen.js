@@ -37,7 +37,7 @@ export function CountReviewScreen() {
   const [progress, setProgress] = useState(0)
   const posting = usePostStockCount(setProgress)
   const preview = useStockCountPreview({ warehouseId, entries }, { isPaused: posting.isPending })
-  const review = buildCountReview(preview.data ?? [], count.entriesByProductId)
+  const review = buildCountReview(preview.data ?? [], entries)
   const [editedLine, setEditedLine] = useState(null)
   const hasLines = review.lines.length > 0
 

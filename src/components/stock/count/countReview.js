@@ -10,9 +10,11 @@ function getSection({ isOpening, difference }) {
 
 /**
  * Orders the server's comparison lines by `section`. A line `needsCost` if it is opening stock and
- * neither the catalog nor the user has given its unit cost.
+ * neither the catalog nor the user has given its unit cost. `comparisons` may be stale, so those
+ * without one of `entries` are omitted.
  */
-export function buildCountReview(comparisons, entriesByProductId) {
+export function buildCountReview(comparisons, entries) {
+const entriesByProductId = Object.fromEntries(entries.map((entry) => [entry.productId, entry]))
   const lines = comparisons
     .filter(({ productId }) => productId in entriesByProductId)
     .map((line) => {
