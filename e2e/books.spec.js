@@ -1,13 +1,17 @@
-import { readFileSync } from 'node:fs'
-import { createStockedProduct, postCashSale, postDocument } from './support/api'
+import {
+  createStockedProduct,
+  createSupplier,
+  enableFinancialMode,
+  postCashSale,
+  postDocument,
+} from './support/api'
+import { captureSharedFile } from './support/files'
 import { expect, test } from './support/fixtures'
-
-const enableFinancialMode = (admin) => admin.put('/business/financial-mode', { enabled: true })
 
 /** Opens with stock of 400, buys 40 more on credit, and sells one unit costing 4 for 10 in cash. */
 async function postTrade(admin) {
   const product = await createStockedProduct(admin)
-  const supplier = await admin.post('/contacts', { type: 'supplier', name: 'Highland Roasters' })
+  const supplier = await createSupplier(admin)
   const lines = [{ productId: product.id, quantity: '10' }]
   await postDocument(admin, { type: 'purchase', contactId: supplier.id, lines })
   return postCashSale(admin, product)
@@ -65,9 +69,14 @@ test('rejects an unbalanced entry and keeps its amounts', async ({ app, admin })
   await expect(app.getField('Difference: $50.00')).toBeVisible()
 })
 
-test('posts a manual entry and reverses it', async ({ app, admin }) => {
+test('posts a manual entry', async ({ app, admin }) => {
   await submitLoanEntry(app, admin, { credit: '500' })
+
   await expect(app.getButton('Bank, Debit 500.00')).toBeVisible()
+})
+
+test('reverses a manual entry', async ({ app, admin }) => {
+  await submitLoanEntry(app, admin, { credit: '500' })
 
   await app.pressButton('Reverse')
   await app.pressButton('Reverse entry')
@@ -105,12 +114,9 @@ test('shares a statement with the names of its totals', async ({ page, app, admi
   await app.pressButton('Share')
   await page.getByRole('button', { name: /^CSV/ }).click()
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    app.pressButton('Share CSV file'),
-  ])
+  const { content } = await captureSharedFile(page, app.getButton('Share CSV file'))
 
-  expect(readFileSync(await download.path(), 'utf8')).toContain('Total assets,446.00')
+  expect(content.toString()).toContain('Total assets,446.00')
 })
 
 test('shows a price change in the audit log', async ({ app, admin }) => {

@@ -1,4 +1,4 @@
-import { createStockedProduct } from './support/api'
+import { createCustomer, createStockedProduct } from './support/api'
 import { expect, test } from './support/fixtures'
 
 test('a new product gets its opening stock in the same form', async ({ admin, app }) => {
@@ -30,7 +30,7 @@ test('deleting a product that has documents deactivates it', async ({ admin, app
 
 test('a new customer price list sets the price of a sale', async ({ admin, app }) => {
   const product = await createStockedProduct(admin)
-  const customer = await admin.post('/contacts', { type: 'customer', name: 'Café Lumen' })
+  const customer = await createCustomer(admin)
   await app.openAs(admin, '/catalog')
 
   await app.pressTab('Price lists')

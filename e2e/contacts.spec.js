@@ -1,4 +1,4 @@
-import { createMember, createStockedProduct, postDocument } from './support/api'
+import { createCustomer, createMember, createStockedProduct, postDocument } from './support/api'
 import { expect, test } from './support/fixtures'
 
 test('a customer that an agent adds becomes theirs', async ({ admin, app }) => {
@@ -17,7 +17,7 @@ test('a customer that an agent adds becomes theirs', async ({ admin, app }) => {
 
 test('a recorded payment lowers the running balance of the statement', async ({ admin, app }) => {
   const product = await createStockedProduct(admin)
-  const customer = await admin.post('/contacts', { type: 'customer', name: 'Café Lumen' })
+  const customer = await createCustomer(admin)
   const lines = [{ productId: product.id, quantity: '10' }]
   await postDocument(admin, { type: 'sale', contactId: customer.id, lines })
   await app.openAs(admin, '/contacts')

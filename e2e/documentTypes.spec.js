@@ -1,10 +1,19 @@
-import { createMember, createStockedProduct, postCashSale, postDocument } from './support/api'
-import { addLine, getBalance, getStock, postDraft, startOperation } from './support/editor'
+import {
+  createCustomer,
+  createMember,
+  createStockedProduct,
+  createSupplier,
+  getBalance,
+  getStock,
+  postCashSale,
+  postDocument,
+} from './support/api'
+import { addLine, postDraft, startOperation } from './support/editor'
 import { expect, test } from './support/fixtures'
 
 /** Returns a customer who owes 50.00. */
 async function createDebtor(admin, { posId = admin.posId, agentId } = {}) {
-  const customer = await admin.post('/contacts', { type: 'customer', name: 'Café Lumen', agentId })
+  const customer = await createCustomer(admin, { agentId })
   const opening = { type: 'balance_adjustment', reason: 'opening', amount: '50.00' }
   await postDocument(admin, { ...opening, posId, contactId: customer.id })
   return customer
@@ -45,7 +54,7 @@ test('a sale return refunds its share of a discounted sale', async ({ admin, app
 
 test('a purchase return reduces the debt to the supplier', async ({ admin, app }) => {
   const product = await admin.post('/products', { name: 'Green tea', basePrice: '7.00' })
-  const supplier = await admin.post('/contacts', { type: 'supplier', name: 'Terra Imports' })
+  const supplier = await createSupplier(admin)
   const lines = [{ productId: product.id, quantity: '10', unitPrice: '3.00' }]
   const purchase = await postDocument(admin, { type: 'purchase', contactId: supplier.id, lines })
   await app.openAs(admin, `/documents/${purchase.id}`)

@@ -1,7 +1,7 @@
 import { API_URL } from './support/addresses'
-import { createMember, createStockedProduct } from './support/api'
+import { createMember, createStockedProduct, listSales } from './support/api'
 import { expect, test } from './support/fixtures'
-import { addProduct, listSales, openCart, postForCash } from './support/sales'
+import { addProduct, openCart, postForCash } from './support/sales'
 
 /** Disconnects the app from the API. Its bundle still loads, as it does on a phone. */
 async function setIsOnline(page, isOnline) {

@@ -1,10 +1,18 @@
-import { createMember, createStockedProduct, postCashSale, postDocument } from './support/api'
-import { getStock, postDraft, startOperation } from './support/editor'
+import {
+  createMember,
+  createStockedProduct,
+  createSupplier,
+  enableFinancialMode,
+  getStock,
+  postCashSale,
+  postDocument,
+} from './support/api'
+import { postDraft, startOperation } from './support/editor'
 import { expect, test } from './support/fixtures'
 
 test('Acceptance 6: Cancelling a document', async ({ admin, app }) => {
   const product = await createStockedProduct(admin, { quantity: '10' })
-  await admin.put('/business/financial-mode', { enabled: true })
+  await enableFinancialMode(admin)
   const sale = await postCashSale(admin, product)
   await app.openAs(admin, '/operations')
   await app.pressButton(new RegExp(sale.number))
@@ -54,7 +62,7 @@ test('an agent sees their own sale without its cost', async ({ admin, app, page 
 
 test('Duplicate repeats a purchase in two taps', async ({ admin, app }) => {
   const product = await admin.post('/products', { name: 'Green tea', basePrice: '7.00' })
-  const supplier = await admin.post('/contacts', { type: 'supplier', name: 'Terra Imports' })
+  const supplier = await createSupplier(admin)
   const lines = [{ productId: product.id, quantity: '12', unitPrice: '3.00' }]
   const purchase = await postDocument(admin, { type: 'purchase', contactId: supplier.id, lines })
   await app.openAs(admin, `/documents/${purchase.id}`)

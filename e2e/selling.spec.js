@@ -1,8 +1,12 @@
-import { createMember, createStockedProduct } from './support/api'
+import {
+  createCustomer,
+  createMember,
+  createStockedProduct,
+  enableFinancialMode,
+  listSales,
+} from './support/api'
 import { expect, test } from './support/fixtures'
-import { addProduct, chooseCustomer, listSales, openCart, postForCash } from './support/sales'
-
-const createCustomer = (admin) => admin.post('/contacts', { type: 'customer', name: 'Café Lumen' })
+import { addProduct, chooseCustomer, openCart, postForCash } from './support/sales'
 
 test('Acceptance 2: Agent pricing', async ({ app, admin }) => {
   const product = await createStockedProduct(admin, { basePrice: '10.00' })
@@ -36,7 +40,7 @@ test('Acceptance 3: Stock guard', async ({ page, app, admin }) => {
 })
 
 test('Acceptance 4: Auto-posting', async ({ page, app, admin }) => {
-  await admin.put('/business/financial-mode', { enabled: true })
+  await enableFinancialMode(admin)
   const { id: taxRateId } = await admin.post('/tax-rates', { name: 'Standard', percent: '20' })
   await createStockedProduct(admin, { basePrice: '100.00', cost: '40.00', taxRateId })
   await app.openAs(admin, '/sale')

@@ -1,5 +1,10 @@
 import { readRows, writeWorkbook } from '../dev/testing/workbooks'
-import { createStockedProduct, postCashSale } from './support/api'
+import {
+  createCustomer,
+  createStockedProduct,
+  enableFinancialMode,
+  postCashSale,
+} from './support/api'
 import { captureSharedFile, chooseFile } from './support/files'
 import { expect, test } from './support/fixtures'
 
@@ -35,7 +40,7 @@ test('Acceptance 9: Import errors', async ({ page, app, admin }) => {
 
 test('Acceptance 10: Export', async ({ page, app, admin }) => {
   const product = await createStockedProduct(admin)
-  const customer = await admin.post('/contacts', { type: 'customer', name: '=SUM(A1)' })
+  const customer = await createCustomer(admin, { name: '=SUM(A1)' })
   const sales = []
   while (sales.length < 5)
     sales.push(await postCashSale(admin, product, { contactId: customer.id }))
@@ -50,7 +55,7 @@ test('Acceptance 10: Export', async ({ page, app, admin }) => {
 })
 
 test('exports a statement with its total rows', async ({ page, app, admin }) => {
-  await admin.put('/business/financial-mode', { enabled: true })
+  await enableFinancialMode(admin)
   await postCashSale(admin, await createStockedProduct(admin))
   await app.openAs(admin, '/export')
   await app.pressTab('Reports')

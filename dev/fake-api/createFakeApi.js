@@ -48,10 +48,14 @@ export function createFakeApi({ onExchange } = {}) {
     }
   }
 
+  const listRequests = (route) => requests.filter((request) => request.route === route)
+
   return {
     fetch,
     state,
-    listRequests: (route) => requests.filter((request) => request.route === route),
+    listRequests,
+    listBodies: (route) => listRequests(route).map((request) => request.body),
+    getLastRequest: (route) => listRequests(route).at(-1),
     setHandler(route, handler) {
       handlers[route] = handler
     },

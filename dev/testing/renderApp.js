@@ -62,3 +62,28 @@ export async function typeText(label, text) {
   fireEvent.changeText((await screen.findAllByLabelText(label)).at(-1), text)
   await advanceTime(300)
 }
+
+/** Ends the app and starts it again on the same phone storage, with a new fake API. */
+export function restartApp({ services, unmount }, url, options) {
+  unmount()
+  return renderApp(url, { keyValueStore: services.keyValueStore, ...options })
+}
+
+export const getButton = (name) => screen.getByRole('button', { name })
+
+export async function setIsOnline(services, isOnline) {
+  act(() => services.connectivity.setIsOnline(isOnline))
+  await advanceTime(50)
+}
+
+export async function setSwitch(label, value) {
+  fireEvent(screen.getByLabelText(label), 'valueChange', value)
+  await advanceTime(50)
+}
+
+/** Types `text` and presses the keyboard's return key. */
+export async function submitText(label, text) {
+  await typeText(label, text)
+  fireEvent(screen.getByLabelText(label), 'submitEditing')
+  await advanceTime(50)
+}

@@ -1,13 +1,9 @@
 /** Steps that the screen tests of selling and syncing share. */
-import { act, screen } from '@testing-library/react-native'
 import { advanceTime, pressButton, renderApp, typeText } from './renderApp'
 
 export const SEARCH_LABEL = 'Name, SKU or barcode'
 
-export const getButton = (name) => screen.getByRole('button', { name })
-export const findNamed = (records, name) => records.find((record) => record.name === name)
-export const listCreatedDocuments = (api) =>
-  api.listRequests('POST /documents').map((request) => request.body)
+export const listCreatedDocuments = (api) => api.listBodies('POST /documents')
 
 export async function addProduct(name) {
   await typeText(SEARCH_LABEL, name)
@@ -31,15 +27,4 @@ export async function postCashSale() {
   await pressButton(/^Charge/)
   await pressButton('Post sale')
   await advanceTime(50)
-}
-
-export async function setIsOnline(services, isOnline) {
-  act(() => services.connectivity.setIsOnline(isOnline))
-  await advanceTime(50)
-}
-
-/** Ends the app and starts it again on the same phone storage, with a new fake API. */
-export function restartApp({ services, unmount }, url, options) {
-  unmount()
-  return renderApp(url, { keyValueStore: services.keyValueStore, ...options })
 }

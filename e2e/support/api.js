@@ -46,6 +46,18 @@ export async function createMember(
   return createAccount('/auth/invite/accept', { code, displayName })
 }
 
+export function enableFinancialMode(admin) {
+  return admin.put('/business/financial-mode', { enabled: true })
+}
+
+export function createCustomer(admin, fields) {
+  return admin.post('/contacts', { type: 'customer', name: 'Café Lumen', ...fields })
+}
+
+export function createSupplier(admin) {
+  return admin.post('/contacts', { type: 'supplier', name: 'Terra Imports' })
+}
+
 export async function postDocument(client, content) {
   const draft = await client.post('/documents', { posId: client.posId, ...content })
   return client.post(`/documents/${draft.id}/post`)
@@ -72,4 +84,17 @@ export function postCashSale(client, product, content) {
   const lines = [{ productId: product.id, quantity: '1' }]
   const tenders = [{ method: 'cash', amount: product.basePrice }]
   return postDocument(client, { type: 'sale', lines, tenders, ...content })
+}
+
+export async function getStock(client, product, warehouseId = client.warehouseId) {
+  const { items } = await client.get('/stock-levels', { productId: product.id, warehouseId })
+  return { quantity: items[0].quantity, value: items[0].value }
+}
+
+export async function getBalance(client, contact) {
+  return (await client.get(`/contacts/${contact.id}`)).balance
+}
+
+export async function listSales(client) {
+  return (await client.get('/documents', { type: 'sale' })).items
 }

@@ -20,12 +20,3 @@ export async function postDraft(app, buttonLabel = 'Post') {
   await app.pressButton(buttonLabel)
   await expect(app.getText('Posted')).toBeVisible()
 }
-
-export async function getStock(client, product, warehouseId = client.warehouseId) {
-  const { items } = await client.get('/stock-levels', { productId: product.id, warehouseId })
-  return { quantity: items[0].quantity, value: items[0].value }
-}
-
-export async function getBalance(client, contact) {
-  return (await client.get(`/contacts/${contact.id}`)).balance
-}

@@ -13,7 +13,3 @@ export async function postForCash(app) {
   await app.pressButton(/^Charge/)
   await app.pressButton('Post sale')
 }
-
-export async function listSales(client) {
-  return (await client.get('/documents', { type: 'sale' })).items
-}

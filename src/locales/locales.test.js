@@ -34,7 +34,7 @@ test('has each key that the source names', () => {
   expect(missingKeys).toEqual([])
 })
 
-test('words each error code that the server raises', () => {
+test('has a message for each error code that the server raises', () => {
   const codes = readSources('server/tillstead', /\.py$/).flatMap((source) =>
     findAll(source, /(?:Conflict|InvalidRequest|Unauthorized)Error\(\s*"(\w+)"/g),
   )

@@ -72,7 +72,7 @@ test('retry sends a refused item and its dependent', async () => {
   expect(listQueuedIds()).toEqual([])
 })
 
-test('moves past an item that gets 500 three times', async () => {
+test('skips an item that gets 500 three times', async () => {
   const { outbox, post, listQueuedIds } = arrangeOutbox()
   post.mockImplementation(async (_, { body }) => {
     if (body === 'first') throw new ApiError({ status: 500, code: 'server_error' })

@@ -98,7 +98,7 @@ describe('without a connection', () => {
 
     await emitFixAt('2027-03-15T12:10:00Z')
 
-    expect(api.listRequests('POST /locations').at(-1).body.pings).toHaveLength(3)
+    expect(api.getLastRequest('POST /locations').body.pings).toHaveLength(3)
     expect(listStoredBatchSizes()).toEqual([])
   })
 })

@@ -34,3 +34,13 @@ test('a custom selection keeps its dates', () => {
 
   expect(resolveDateRange({ preset: 'custom', ...range }, CALENDAR)).toEqual(range)
 })
+
+test.each([
+  ['thisQuarter', { from: '2027-02-01', to: '2027-03-31' }],
+  ['lastQuarter', { from: '2026-11-01', to: '2027-01-31' }],
+  ['lastFiscalYear', { from: '2025-05-01', to: '2026-04-30' }],
+])('%s follows a fiscal year that starts in May', (preset, expectedRange) => {
+  const calendar = { today: '2027-03-31', fiscalStartMonth: 5 }
+
+  expect(resolveDateRange({ preset }, calendar)).toEqual(expectedRange)
+})

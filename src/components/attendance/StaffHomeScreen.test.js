@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 import { AppState } from 'react-native'
 import { addAttendanceRecord, addCompensationEntry } from '@/dev/fake-api/routes/staff'
-import { advanceTime, pressButton, renderApp } from '@/dev/testing/renderApp'
+import { advanceTime, pressButton, renderApp, setIsOnline } from '@/dev/testing/renderApp'
 
 const SHARING_NOTICE = 'Your location is being shared'
 const OPEN_RECORD = { clockIn: '2027-03-15T09:24:00Z' }
@@ -17,11 +17,6 @@ function renderHome(role, { records = [], locationState, arrange } = {}) {
       arrange?.({ api, services, member })
     },
   })
-}
-
-async function setIsOnline(services, isOnline) {
-  act(() => services.connectivity.setIsOnline(isOnline))
-  await advanceTime(100)
 }
 
 /** The jump in time makes the cached queries stale, so that they refetch. */

@@ -35,7 +35,7 @@ test('requests the events of the chosen member, entity and dates', async () => {
   await pressButton('14 Feb – 15 Mar')
   await pressButton(/Last month/)
 
-  expect(api.listRequests('GET /audit-events').at(-1).query).toEqual({
+  expect(api.getLastRequest('GET /audit-events').query).toEqual({
     entity: 'product',
     memberId: api.state.member.id,
     from: '2027-02-01',

@@ -17,13 +17,13 @@ test.each([
   expect(createValueScale(values, PLOT_RANGE).ticks).toEqual(expectedTicks)
 })
 
-test('the value axis of a balance may leave out zero', () => {
+test('the value axis of a balance may exclude zero', () => {
   const { ticks } = createValueScale(['63500', '79200'], PLOT_RANGE, { includesZero: false })
 
   expect(ticks).toEqual([60000, 65000, 70000, 75000, 80000])
 })
 
-test('a low pane keeps only its first and last tick', () => {
+test('a short pane keeps only its first and last tick', () => {
   expect(createValueScale(['42', '48'], [40, 0], { includesZero: false }).ticks).toEqual([42, 48])
 })
 
@@ -47,8 +47,12 @@ test('a position outside the plot selects the nearest end', () => {
   expect([-40, 52, 900].map(getIndex)).toEqual([0, 5, 9])
 })
 
-test('bar lengths are fractions of the largest size, and a tiny amount stays visible', () => {
-  const values = ['100.00', '-200.00', '0.01', '0.00']
+test('bar lengths are fractions of the largest absolute value', () => {
+  const values = ['100.00', '-200.00', '0.00']
 
-  expect(values.map(createLengthScale(values))).toEqual([0.5, 1, 0.015, 0])
+  expect(values.map(createLengthScale(values))).toEqual([0.5, 1, 0])
+})
+
+test('the bar of a nonzero value has a minimum length', () => {
+  expect(createLengthScale(['200.00', '0.01'])('0.01')).toBe(0.015)
 })

@@ -1,7 +1,7 @@
-import { act, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 import { findByName, getContactId } from '@/dev/testing/catalogRecords'
-import { pressButton, renderApp, typeText } from '@/dev/testing/renderApp'
+import { pressButton, renderApp, setIsOnline, typeText } from '@/dev/testing/renderApp'
 
 const LUMEN_ID = getContactId('Café Lumen')
 const LUMEN_URL = `/contacts/${LUMEN_ID}`
@@ -37,7 +37,7 @@ describe('contact list', () => {
     ['customer', 'Anchor Inn', '12.00', /\$12\.00Owes you/],
     ['customer', 'Anchor Inn', '-12.00', /\d\$12\.00You owe/],
     ['supplier', 'Terra Imports', '12.00', /\$12\.00You owe/],
-  ])('words the balance of the %s %s at %s', async (type, name, balance, expectedText) => {
+  ])('formats the balance of the %s %s at %s', async (type, name, balance, expectedText) => {
     const arrange = ({ api }) => Object.assign(findByName(api.state.contacts, name), { balance })
 
     await renderApp(`/contacts?type=${type}`, { arrange })
@@ -63,7 +63,7 @@ describe('contact list', () => {
 
   test('searches only the own stored customers of an agent who is offline', async () => {
     const { services } = await renderApp('/contacts', { role: 'agent' })
-    act(() => services.connectivity.setIsOnline(false))
+    await setIsOnline(services, false)
 
     await typeText('Name, phone or email', 'mar')
 
@@ -148,7 +148,7 @@ describe('contact form', () => {
 
   test('lists a customer that an agent adds offline', async () => {
     const { services } = await renderApp('/contacts', { role: 'agent' })
-    act(() => services.connectivity.setIsOnline(false))
+    await setIsOnline(services, false)
     await pressButton('New customer')
     await typeText('Name', 'Quay Kiosk')
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
 import { RefreshControl } from 'react-native'
 import { createFakeKeyValueStore } from '@/dev/services/fakeServices'
+import { findByName } from '@/dev/testing/catalogRecords'
 import { advanceTime, pressButton, renderApp } from '@/dev/testing/renderApp'
 
 const DASHBOARD_ROUTE = 'GET /dashboards/{name}'
@@ -15,7 +16,7 @@ async function renderHome(editDashboard, options) {
   return view
 }
 
-function renderHomeWith(fields, options) {
+function renderHomeWithFields(fields, options) {
   return renderHome((dashboard) => Object.assign(dashboard, fields), options)
 }
 
@@ -28,14 +29,10 @@ async function selectDashboard(title) {
   await pressButton(title)
 }
 
-function getLastRequest(api, route = DASHBOARD_ROUTE) {
-  return api.listRequests(route).at(-1)
-}
-
 test('starts on the sales overview of the last 30 days', async () => {
   const { api } = await renderApp('/')
 
-  expect(getLastRequest(api)).toMatchObject({
+  expect(api.getLastRequest(DASHBOARD_ROUTE)).toMatchObject({
     path: { name: 'sales-overview' },
     query: { from: '2027-02-14', to: '2027-03-15' },
   })
@@ -93,8 +90,8 @@ test('remembers the dashboard, the period and the POS after a restart', async ()
 
   const { api } = await renderApp('/', { keyValueStore })
 
-  const riverside = api.state.posUnits.find((pos) => pos.name === 'Riverside')
-  expect(getLastRequest(api)).toMatchObject({
+  const riverside = findByName(api.state.posUnits, 'Riverside')
+  expect(api.getLastRequest(DASHBOARD_ROUTE)).toMatchObject({
     path: { name: 'purchases' },
     query: { from: '2027-02-01', to: '2027-02-28', posId: riverside.id },
   })
@@ -119,7 +116,7 @@ test('shows the cached figures with their dates when it opens offline on the nex
   expect(screen.getByText(/last figures on this phone, for 14 Feb – 15 Mar/)).toBeOnTheScreen()
 })
 
-test('pulling down loads the latest figures', async () => {
+test('pull to refresh loads the latest figures', async () => {
   const { api } = await renderApp('/')
   api.state.dashboards['sales-overview'].kpis[0].value = '777777.00'
 
@@ -139,7 +136,7 @@ test('Retry loads the dashboard after an error', async () => {
   expect(screen.getByRole('button', { name: 'View report' })).toBeOnTheScreen()
 })
 
-test('holding the chart shows the value under the finger', async () => {
+test('a long press on the chart shows the value at that position', async () => {
   await renderHome((dashboard) => Object.assign(dashboard.chart.rows[0], { netRevenue: '2712.00' }))
   const chart = screen.getByLabelText(SALES_CHART)
   const touch = { nativeEvent: { locationX: 0, pageX: 30, pageY: 300 } }
@@ -160,7 +157,7 @@ test('the chart of one day starts at its first hour with a sale', async () => {
     quantitySold: '0.000',
   }))
 
-  await renderHomeWith({ chart: { interval: 'hour', rows, previousRows: [] } })
+  await renderHomeWithFields({ chart: { interval: 'hour', rows, previousRows: [] } })
 
   expect(screen.getAllByText(/^\d+:00$/)[0]).toHaveTextContent('5:00')
 })
@@ -176,34 +173,38 @@ test.each([
   expect(getPathname()).toBe(expectedPathname)
 })
 
-test('words each insight with its figures', async () => {
-  const insights = [
-    buildInsight('pos-change', { amount: '3410.20', sharePercent: '60.37' }),
-    buildInsight('product-change', { amount: '-90.00', sharePercent: '140.00' }),
-    buildInsight('low-best-sellers', { count: 3 }),
-  ]
+test.each([
+  [
+    'pos-change',
+    { amount: '3410.20', sharePercent: '60.37' },
+    'Up $3,410.20, 60% of the increase',
+  ],
+  [
+    'product-change',
+    { amount: '-90.00', sharePercent: '140.00' },
+    'Down $90.00, while the rest grew overall',
+  ],
+  ['low-best-sellers', { count: 3 }, '3 best sellers are running out'],
+])('shows the insight %s with its figures', async (name, figures, expectedText) => {
+  await renderHomeWithFields({ insights: [buildInsight(name, figures)] })
 
-  await renderHomeWith({ insights })
-
-  expect(screen.getByText('Up $3,410.20, 60% of the increase')).toBeOnTheScreen()
-  expect(screen.getByText('Down $90.00, while the rest grew overall')).toBeOnTheScreen()
-  expect(screen.getByText('3 best sellers are running out')).toBeOnTheScreen()
+  expect(screen.getByText(expectedText)).toBeOnTheScreen()
 })
 
 test('an insight opens its evidence for the same dates', async () => {
   const insights = [buildInsight('pos-change', { amount: '10.00', sharePercent: '60.00' })]
-  const { api } = await renderHomeWith({ insights })
+  const { api } = await renderHomeWithFields({ insights })
 
   await pressButton(/Old Town grew the most/)
 
-  expect(getLastRequest(api, 'GET /reports/{name}')).toMatchObject({
+  expect(api.getLastRequest('GET /reports/{name}')).toMatchObject({
     path: { name: 'pos-change' },
     query: { from: '2027-02-14', to: '2027-03-15' },
   })
 })
 
 test('a new business gets the empty start with its first steps', async () => {
-  await renderHomeWith({ isEmpty: true, setup: { ...NEW_SETUP, hasProducts: true } })
+  await renderHomeWithFields({ isEmpty: true, setup: { ...NEW_SETUP, hasProducts: true } })
 
   expect(screen.getByText('No transactions yet')).toBeOnTheScreen()
   expect(screen.getByRole('button', { name: 'Import' })).toBeOnTheScreen()
@@ -211,14 +212,14 @@ test('a new business gets the empty start with its first steps', async () => {
 })
 
 test('the empty start offers a manager none of the admin’s steps', async () => {
-  await renderHomeWith({ isEmpty: true, setup: NEW_SETUP }, { role: 'manager' })
+  await renderHomeWithFields({ isEmpty: true, setup: NEW_SETUP }, { role: 'manager' })
 
   expect(screen.getByRole('button', { name: 'New sale' })).toBeOnTheScreen()
   expect(screen.queryByText(/^Import$|Get set up/)).toBeNull()
 })
 
 test('a period without sales is not the empty start', async () => {
-  await renderHomeWith({ isEmpty: true })
+  await renderHomeWithFields({ isEmpty: true })
 
   expect(screen.getByText('No sales in this period')).toBeOnTheScreen()
   expect(screen.queryByText('No transactions yet')).toBeNull()

@@ -22,7 +22,7 @@ test.each([
   ['supplier', '12.00', 'You owe $12'],
   ['supplier', '-12.00', 'Owes you $12'],
   ['supplier', '0.00', 'Nothing owed'],
-])('describeBalance words a %s balance of %s', (type, balance, expectedText) => {
+])('describeBalance formats a %s balance of %s', (type, balance, expectedText) => {
   const formatMoney = (amount) => `$${amount}`
 
   expect(describeBalance({ type, balance }, { formatMoney })).toBe(expectedText)

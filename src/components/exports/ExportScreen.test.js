@@ -1,6 +1,6 @@
-import { act, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { buildExportPage } from '@/dev/fake-api/routes/spreadsheets'
-import { advanceTime, pressButton, renderApp } from '@/dev/testing/renderApp'
+import { advanceTime, pressButton, renderApp, setIsOnline } from '@/dev/testing/renderApp'
 
 const ROUTE = 'GET /export/{entity}'
 
@@ -12,9 +12,9 @@ async function shareAsCsv(rowName) {
 
 async function exportSales(handler) {
   const arrange = ({ api }) => handler && api.setHandler(ROUTE, handler)
-  const app = await renderApp('/export', { arrange })
+  const view = await renderApp('/export', { arrange })
   await shareAsCsv(/^Sales/)
-  return app
+  return view
 }
 
 const overridePage =
@@ -118,14 +118,14 @@ test('offers CSV for a table that is too long for Excel', async () => {
   expect(screen.getByRole('button', { name: 'Share CSV file' })).toBeEnabled()
 })
 
-test('says so instead of sharing an empty table', async () => {
+test('shows a notice instead of sharing an empty table', async () => {
   const { services } = await exportSales(overridePage({ rows: [], rowCount: 0, nextCursor: null }))
 
   expect(screen.getByText(/^There’s nothing to export/)).toBeOnTheScreen()
   expect(services.sharing.sharedItems).toEqual([])
 })
 
-test('says so when the file cannot be shared', async () => {
+test('shows an error when the file cannot be shared', async () => {
   await renderApp('/export', { sharing: { shareFile: () => Promise.reject(new Error('ENOSPC')) } })
 
   await shareAsCsv(/^Sales/)
@@ -137,7 +137,7 @@ test('disables sharing while offline', async () => {
   const { services } = await renderApp('/export')
   await pressButton(/^Sales/)
 
-  await act(async () => services.connectivity.setIsOnline(false))
+  await setIsOnline(services, false)
 
   expect(screen.getByRole('button', { name: 'Share Excel file' })).toBeDisabled()
 })

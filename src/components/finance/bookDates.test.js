@@ -1,4 +1,3 @@
-import { resolveDateRange } from '@/src/utils/dateRange'
 import { getFirstOpenDate, getFiscalYearStart } from './bookDates'
 
 test.each([
@@ -14,14 +13,4 @@ test.each([
   ['2027-04-01', '2027-04-01'],
 ])('%s is in the fiscal year that starts on %s', (date, expectedDate) => {
   expect(getFiscalYearStart({ fiscalStartMonth: 4 }, date)).toBe(expectedDate)
-})
-
-test.each([
-  ['thisQuarter', { from: '2027-02-01', to: '2027-03-31' }],
-  ['lastQuarter', { from: '2026-11-01', to: '2027-01-31' }],
-  ['lastFiscalYear', { from: '2025-05-01', to: '2026-04-30' }],
-])('%s follows a fiscal year that starts in May', (preset, expectedRange) => {
-  const calendar = { today: '2027-03-31', fiscalStartMonth: 5 }
-
-  expect(resolveDateRange({ preset }, calendar)).toEqual(expectedRange)
 })

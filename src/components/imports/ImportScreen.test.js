@@ -1,32 +1,31 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { buildImportReply, buildImportRow, buildRowError } from '@/dev/fake-api/routes/spreadsheets'
-import { advanceTime, pressButton, renderApp } from '@/dev/testing/renderApp'
+import {
+  advanceTime,
+  getButton,
+  pressButton,
+  renderApp,
+  setIsOnline,
+  setSwitch,
+} from '@/dev/testing/renderApp'
 
 const ROUTE = 'POST /import/{entity}'
 
-const listBodies = (api) => api.listRequests(ROUTE).map((request) => request.body)
-const getButton = (name) => screen.getByRole('button', { name })
-
 async function chooseFile(arrange, entity = 'customers') {
-  const app = await renderApp(`/import?entity=${entity}`, { arrange })
+  const view = await renderApp(`/import?entity=${entity}`, { arrange })
   await pressButton('Choose an Excel file')
-  return app
+  return view
 }
 
 async function openReview(arrange) {
-  const app = await chooseFile(arrange)
+  const view = await chooseFile(arrange)
   await pressButton('Review the rows')
-  return app
-}
-
-async function enableSwitch(name) {
-  fireEvent(screen.getByLabelText(name), 'valueChange', true)
-  await advanceTime(50)
+  return view
 }
 
 async function commitValidRows() {
-  await enableSwitch('Skip rows with errors')
+  await setSwitch('Skip rows with errors', true)
   await pressButton('Import 1 customer')
 }
 
@@ -48,14 +47,14 @@ describe('choosing a file', () => {
   test('sends nothing when the picker is cancelled', async () => {
     const { api } = await chooseFile(({ services }) => (services.files.pickedFile = null))
 
-    expect(listBodies(api)).toEqual([])
+    expect(api.listBodies(ROUTE)).toEqual([])
   })
 
   test('refuses a file over 5 MB without uploading it', async () => {
     const { api } = await chooseFile(({ services }) => (services.files.pickedFile.size = 5_242_881))
 
     expect(screen.getByText(/^This file is over 5 MB/)).toBeOnTheScreen()
-    expect(listBodies(api)).toEqual([])
+    expect(api.listBodies(ROUTE)).toEqual([])
   })
 
   test('names the cause of a refusal', async () => {
@@ -74,7 +73,7 @@ describe('choosing a file', () => {
   test('is disabled while offline', async () => {
     const { services } = await renderApp('/import')
 
-    await act(async () => services.connectivity.setIsOnline(false))
+    await setIsOnline(services, false)
 
     expect(getButton('Choose an Excel file')).toBeDisabled()
   })
@@ -88,7 +87,7 @@ describe('choosing a file', () => {
     expect(services.sharing.sharedItems).toMatchObject([{ name: 'opening-stock-template.xlsx' }])
   })
 
-  test('is closed to a manager', async () => {
+  test('redirects a manager to Home', async () => {
     const { getPathname } = await renderApp('/import', { role: 'manager' })
 
     expect(getPathname()).toBe('/')
@@ -102,7 +101,7 @@ describe('mapping', () => {
     expect(getButton('Phone: Tel.')).toHaveTextContent(/555 0161 · 555 0199/)
   })
 
-  test('names the columns that are left out', async () => {
+  test('lists the unmapped columns', async () => {
     await chooseFile()
 
     expect(screen.getByText('Not imported: Mobile')).toBeOnTheScreen()
@@ -115,7 +114,7 @@ describe('mapping', () => {
     await pressButton(/Mobile/)
     await pressButton('Review the rows')
 
-    expect(listBodies(api)[1].mapping).toBe('{"name":"A","phone":"C"}')
+    expect(api.listBodies(ROUTE)[1].mapping).toBe('{"name":"A","phone":"C"}')
   })
 
   test('asks for a new proposal for another sheet', async () => {
@@ -124,7 +123,7 @@ describe('mapping', () => {
     await pressButton('Sheet: Customers')
     await pressButton('Archive')
 
-    const { sheet, headerRow, mapping } = listBodies(api)[1]
+    const { sheet, headerRow, mapping } = api.listBodies(ROUTE)[1]
     expect({ sheet, headerRow, mapping }).toEqual({ sheet: 'Archive' })
   })
 
@@ -150,7 +149,7 @@ describe('mapping', () => {
     await pressButton(`${pos.name} · ${pos.warehouses[0].name}`)
     await pressButton('Review the rows')
 
-    const { posId, warehouseId } = listBodies(api)[1]
+    const { posId, warehouseId } = api.listBodies(ROUTE)[1]
     expect({ posId, warehouseId }).toEqual({ warehouseId: pos.warehouses[0].id })
   })
 })
@@ -166,7 +165,7 @@ describe('review', () => {
   test('counts existing customers once they are to be updated', async () => {
     await openReview()
 
-    await enableSwitch('Update existing customers')
+    await setSwitch('Update existing customers', true)
 
     expect(screen.getByText('Row 3 · Changes phone')).toBeOnTheScreen()
     expect(getButton('Import 2 customers')).toBeOnTheScreen()
@@ -181,7 +180,7 @@ describe('review', () => {
     await pressButton('Save')
 
     expect(api.listRequests('POST /tax-rates')[0].body.percent).toBe('5.5')
-    expect(listBodies(api)).toHaveLength(3)
+    expect(api.listBodies(ROUTE)).toHaveLength(3)
   })
 
   test('returns to the mapping on the system back action', async () => {
@@ -202,7 +201,7 @@ describe('commit', () => {
 
     await commitValidRows()
 
-    expect(listBodies(api).at(-1)).toMatchObject({
+    expect(api.listBodies(ROUTE).at(-1)).toMatchObject({
       commit: 'true',
       skipErrors: 'true',
       sheet: 'Customers',
@@ -217,7 +216,7 @@ describe('commit', () => {
 
     await pressButton('Import 1 customer')
 
-    const [firstCommit, secondCommit] = listBodies(api).slice(2)
+    const [firstCommit, secondCommit] = api.listBodies(ROUTE).slice(2)
     expect(firstCommit.id).toBeDefined()
     expect(secondCommit).toEqual(firstCommit)
   })

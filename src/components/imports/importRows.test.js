@@ -1,6 +1,5 @@
 import { buildImportReply, buildRowError } from '@/dev/fake-api/routes/spreadsheets'
 import { buildErrorList } from './importWorksheets'
-import { assignColumn, listUnmappedGroups } from './mapping'
 import { describeRowError } from './rowDescriptions'
 
 function describeError(field, code, fields, heading = 'Since') {
@@ -8,7 +7,7 @@ function describeError(field, code, fields, heading = 'Since') {
   return describeRowError({ rowNumber: 7 }, error, [{ letter: 'A', heading }])
 }
 
-test('words an ambiguous date with its row, column, value and both readings', () => {
+test('describes an ambiguous date with its row, column, value and both readings', () => {
   const details = { first: '2027-04-03', second: '2027-03-04' }
 
   expect(describeError('validFrom', 'ambiguous_date', { value: '03/04/2027', details })).toEqual({
@@ -17,7 +16,7 @@ test('words an ambiguous date with its row, column, value and both readings', ()
   })
 })
 
-test('words a repeated key with the row that had it first', () => {
+test('describes a repeated key with the row that had it first', () => {
   const { title } = describeError('sku', 'repeated_key', { details: { rowNumber: 3 } })
 
   expect(title).toBe('Row 7: same SKU as row 3')
@@ -27,7 +26,7 @@ test('names a column without a heading by its letter', () => {
   expect(describeError('name', 'field_required', {}, null).subtitle).toBe('Column A is empty')
 })
 
-test('says so when a missing value has no column', () => {
+test('describes a missing value whose field is unmapped', () => {
   const { subtitle } = describeError('basePrice', 'field_required', { column: null })
 
   expect(subtitle).toBe('No column was chosen for the price')
@@ -37,16 +36,4 @@ test('lists each error in the shared error list', () => {
   expect(buildErrorList('customers', buildImportReply()).rows).toEqual([
     ['Row 4: the name is missing', null, 'Column A, “Customer”, is empty'],
   ])
-})
-
-test('takes an assigned column away from the field that had it', () => {
-  expect(assignColumn({ name: 'A', phone: 'B' }, 'email', 'B')).toEqual({ name: 'A', email: 'B' })
-})
-
-test('removes a field that is assigned no column', () => {
-  expect(assignColumn({ name: 'A', phone: 'B' }, 'phone', null)).toEqual({ name: 'A' })
-})
-
-test('counts a required group as mapped when any of its fields is', () => {
-  expect(listUnmappedGroups([['product', 'sku'], ['price']], { sku: 'A' })).toEqual([['price']])
 })

@@ -21,7 +21,7 @@ test('numbers the stops', () => {
   expect(route.stops.map((stop) => stop.stopNumber)).toEqual([1, 2])
 })
 
-test('leaves a gap out of the distance', () => {
+test('excludes a gap from the distance', () => {
   expect(Math.round(route.distanceMeters)).toBe(2224)
 })
 

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native'
-import { advanceTime, pressButton, renderApp, typeText } from '@/dev/testing/renderApp'
+import { screen } from '@testing-library/react-native'
+import { findByName } from '@/dev/testing/catalogRecords'
+import { advanceTime, pressButton, renderApp, setSwitch, typeText } from '@/dev/testing/renderApp'
 
-const getPosId = (api, name) => api.state.posUnits.find((pos) => pos.name === name).id
+const getPosId = (api, name) => findByName(api.state.posUnits, name).id
 
 describe('member list', () => {
   test('filters by role', async () => {
@@ -107,12 +108,12 @@ describe('member editor', () => {
     return view
   }
 
-  const listSentChanges = (api) => api.listRequests('PATCH /members/{id}').map(({ body }) => body)
+  const listSentChanges = (api) => api.listBodies('PATCH /members/{id}')
   const findAmara = (api) => api.state.members.find(({ email }) => email === 'amara@example.com')
 
   test('saves a changed right', async () => {
     const { api } = await openMember('Amara Okafor')
-    fireEvent(screen.getByLabelText('Can change prices'), 'valueChange', true)
+    await setSwitch('Can change prices', true)
 
     await pressButton('Save')
 

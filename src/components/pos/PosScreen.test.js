@@ -18,7 +18,7 @@ describe('day', () => {
 
     await pressButton('Previous day')
 
-    expect(api.listRequests('GET /pos/{id}/day').at(-1).query.date).toBe('2027-03-14')
+    expect(api.getLastRequest('GET /pos/{id}/day').query.date).toBe('2027-03-14')
   })
 
   test('cannot step past today', async () => {

@@ -28,7 +28,7 @@ test.each([
 
   await pressButton(`Sort by ${heading}`)
 
-  expect(api.listRequests(REPORT_ROUTE).at(-1).query).toMatchObject(expectedQuery)
+  expect(api.getLastRequest(REPORT_ROUTE).query).toMatchObject(expectedQuery)
 })
 
 test('a customer row opens the contact', async () => {
@@ -39,7 +39,7 @@ test('a customer row opens the contact', async () => {
   expect(getPathname()).toBe(`/contacts/${CUSTOMER_ID}`)
 })
 
-test('the walk-in row is named, and is not a button', async () => {
+test('the walk-in row is not pressable', async () => {
   await renderReport('top-customers', { rows: CUSTOMER_ROWS })
 
   expect(await screen.findByText('Walk-in customers')).toBeOnTheScreen()
@@ -52,19 +52,24 @@ test('a month row opens the sales and returns of that month', async () => {
 
   await pressButton('February 2027')
 
-  expect(api.listRequests('GET /documents').at(-1).query).toMatchObject({
+  expect(api.getLastRequest('GET /documents').query).toMatchObject({
     status: 'posted',
     from: '2027-02-01',
     to: '2027-02-28',
   })
 })
 
-test('evidence without rows states its rule and that there is nothing to list', async () => {
+test('the report of an insight states its rule', async () => {
   await renderApp('/reports/idle-stock')
 
   expect(
     await screen.findByText(/haven’t been sold, bought or moved for 60 days/),
   ).toBeOnTheScreen()
+})
+
+test('a report without rows shows the empty state', async () => {
+  await renderApp('/reports/idle-stock')
+
   expect(await screen.findByText('Nothing to list')).toBeOnTheScreen()
 })
 

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native'
-import { pressButton, renderApp, typeText } from '@/dev/testing/renderApp'
+import { screen } from '@testing-library/react-native'
+import { pressButton, renderApp, setSwitch, typeText } from '@/dev/testing/renderApp'
 
 test.each([
   ['Stores and warehouses', '/settings/stores'],
@@ -36,7 +36,7 @@ test.each([
 ])('with pricesIncludeTax=%p, the example has %s of tax', async (value, expectedTax) => {
   await renderApp('/settings/business')
 
-  fireEvent(screen.getByLabelText('Prices include tax'), 'valueChange', value)
+  await setSwitch('Prices include tax', value)
 
   expect(await screen.findByText(expectedTax)).toBeOnTheScreen()
 })

@@ -1,13 +1,10 @@
 import { screen } from '@testing-library/react-native'
-import { pressButton, typeText } from '@/dev/testing/renderApp'
+import { getButton, pressButton, restartApp, setIsOnline, typeText } from '@/dev/testing/renderApp'
 import {
   addProduct,
   chooseCustomer,
-  getButton,
   listCreatedDocuments,
   renderCart,
-  restartApp,
-  setIsOnline,
 } from '@/dev/testing/saleSteps'
 
 const OFFLINE = { arrange: ({ services }) => services.connectivity.setIsOnline(false) }

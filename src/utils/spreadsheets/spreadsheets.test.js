@@ -17,7 +17,8 @@ function buildTable(typesByKey, rows, totals = {}) {
 }
 
 describe('writeXlsx', () => {
-  const readBack = async (worksheet) => readFirstSheet(await writeXlsx(worksheet, { toLocalTime }))
+  const writeAndReadSheet = async (worksheet) =>
+    readFirstSheet(await writeXlsx(worksheet, { toLocalTime }))
 
   test.each([
     ['money', '1234567890.12', 1234567890.12, '#,##0.00'],
@@ -28,15 +29,20 @@ describe('writeXlsx', () => {
     ['text', '=SUM(A1)', '=SUM(A1)', '@'],
     ['text', 'Café <b> & 茶 👍', 'Café <b> & 茶 👍', '@'],
   ])('writes the %s %s with its own cell type', async (type, text, value, numFmt) => {
-    const cell = (await readBack(buildSingleCellWorksheet(type, text))).getCell('A2')
+    const cell = (await writeAndReadSheet(buildSingleCellWorksheet(type, text))).getCell('A2')
 
     expect([cell.value, cell.numFmt]).toEqual([value, numFmt])
   })
 
-  test('makes the header bold and frozen', async () => {
-    const sheet = await readBack(buildSingleCellWorksheet('text', 'Honey'))
+  test('makes the header bold', async () => {
+    const sheet = await writeAndReadSheet(buildSingleCellWorksheet('text', 'Honey'))
 
     expect(sheet.getCell('A1').font.bold).toBe(true)
+  })
+
+  test('freezes the header row', async () => {
+    const sheet = await writeAndReadSheet(buildSingleCellWorksheet('text', 'Honey'))
+
     expect(sheet.views).toMatchObject([{ state: 'frozen', ySplit: 1 }])
   })
 
@@ -45,7 +51,7 @@ describe('writeXlsx', () => {
     [30, 35],
     [200, 50],
   ])('gives a text of %i characters a column of width %i', async (length, expectedWidth) => {
-    const sheet = await readBack(buildSingleCellWorksheet('text', 'a'.repeat(length)))
+    const sheet = await writeAndReadSheet(buildSingleCellWorksheet('text', 'a'.repeat(length)))
 
     expect(sheet.getColumn(1).width).toBe(expectedWidth)
   })
@@ -54,7 +60,7 @@ describe('writeXlsx', () => {
     const rows = [{ date: '2027-01-31', total: '5.00' }]
     const table = buildTable({ date: 'date', total: 'money' }, rows, { total: '5.00' })
 
-    const sheet = await readBack(buildWorksheet('Sales', table))
+    const sheet = await writeAndReadSheet(buildWorksheet('Sales', table))
 
     expect(sheet.getRow(3).values.slice(1)).toEqual(['Total', 5])
   })
@@ -62,7 +68,7 @@ describe('writeXlsx', () => {
   test('gives the sheet a name that Excel accepts', async () => {
     const name = '6200 Rent/rates: shops and the warehouse'
 
-    const sheet = await readBack(buildSingleCellWorksheet('text', 'March', name))
+    const sheet = await writeAndReadSheet(buildSingleCellWorksheet('text', 'March', name))
 
     expect(sheet.name).toBe('6200 Rent rates  shops and the ')
   })

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { getContactId } from '@/dev/testing/catalogRecords'
 import {
   addDraft,
@@ -9,7 +9,7 @@ import {
   RIVERSIDE,
   setBalance,
 } from '@/dev/testing/documents'
-import { pressButton, renderApp, typeText } from '@/dev/testing/renderApp'
+import { pressButton, renderApp, setIsOnline, typeText } from '@/dev/testing/renderApp'
 
 const CREDIT_SALE = {
   type: 'sale',
@@ -148,7 +148,7 @@ describe('a draft', () => {
 
   test('needs a connection to be posted', async () => {
     const { services } = await renderDocument(addTransfer)
-    act(() => services.connectivity.setIsOnline(false))
+    await setIsOnline(services, false)
 
     await pressButton('Post')
 

@@ -62,7 +62,7 @@ describe('a payment', () => {
     expect(screen.getByLabelText('Amount')).toHaveDisplayValue('80.00')
   })
 
-  test('closes without a question when it holds only suggested values', async () => {
+  test('closes without a confirmation when it holds only suggested values', async () => {
     const { getPathname } = await renderPayment('Café Lumen')
 
     await pressButton('Close')

@@ -71,7 +71,7 @@ describe('a transfer', () => {
     expect(screen.queryAllByText(/Only 1|Not enough stock/)).toEqual([])
   })
 
-  test('is not open to an agent', async () => {
+  test('redirects an agent to Home', async () => {
     const { getPathname } = await renderEditor({ type: 'transfer' }, { role: 'agent' })
 
     await screen.findByText('Sell')

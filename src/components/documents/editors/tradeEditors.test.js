@@ -1,5 +1,5 @@
-import { act, screen } from '@testing-library/react-native'
-import { getContactId, getProductId } from '@/dev/testing/catalogRecords'
+import { screen } from '@testing-library/react-native'
+import { findByName, getContactId, getProductId } from '@/dev/testing/catalogRecords'
 import {
   addDraft,
   addPostedDocument,
@@ -9,7 +9,7 @@ import {
   renderEditor,
   SHOP_FLOOR_ID,
 } from '@/dev/testing/documents'
-import { pressButton, typeText } from '@/dev/testing/renderApp'
+import { pressButton, setIsOnline, typeText } from '@/dev/testing/renderApp'
 import { scanBarcode } from '@/dev/testing/scanBarcode'
 
 const SUPPLIER_ID = getContactId('Highland Roasters')
@@ -41,6 +41,17 @@ describe('a purchase', () => {
     await pressButton('Done')
 
     expect(screen.getByText('Post $99.00')).toBeOnTheScreen()
+  })
+
+  test('shows the tax rate of a line after that rate is deactivated', async () => {
+    function arrange({ api }) {
+      findByName(api.state.taxRates, 'Food').active = false
+    }
+    await renderPurchase({ arrange })
+
+    await pressButton(/^Quantity of Espresso/)
+
+    expect(screen.getByLabelText('Tax: Food · 10%')).toBeOnTheScreen()
   })
 
   test('adds a scanned product to its existing line', async () => {
@@ -113,10 +124,10 @@ describe('a purchase', () => {
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen()
   })
 
-  test('closes without a question after an offline post has queued the draft', async () => {
+  test('closes without a confirmation after an offline post has queued the draft', async () => {
     const { services, getPathname } = await renderPurchase()
     await pressButton(/^One more/)
-    act(() => services.connectivity.setIsOnline(false))
+    await setIsOnline(services, false)
     await pressButton(/^Post/)
     await screen.findByText(/^Posting needs a connection/)
 
@@ -140,7 +151,7 @@ describe('a saved draft', () => {
     expect(getSavedContent(api)).toMatchObject({ version: 1, lines: [{ quantity: '3' }] })
   })
 
-  test('is deleted with one question although it has changes', async () => {
+  test('is deleted after one confirmation although it has changes', async () => {
     const { getPathname } = await renderDraft(addDraft)
     await pressButton('One more Baguette')
     await pressButton('Delete draft')

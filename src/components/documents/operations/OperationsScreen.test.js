@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { addPostedDocument, buildLine, RIVERSIDE } from '@/dev/testing/documents'
-import { advanceTime, pressButton, renderApp, typeText } from '@/dev/testing/renderApp'
+import { advanceTime, pressButton, renderApp, setIsOnline, typeText } from '@/dev/testing/renderApp'
 
-const getLastQuery = (api) => api.listRequests('GET /documents').at(-1).query
+const getLastQuery = (api) => api.getLastRequest('GET /documents').query
 
 function addSale({ api }) {
   addPostedDocument(api, { type: 'sale', lines: [buildLine('Baguette', '1')] })
@@ -64,7 +64,7 @@ test('lists a draft that was saved offline with its amount', async () => {
   await pressButton('New operation')
   await pressButton('Opening cash')
   await typeText('Amount', '250')
-  act(() => services.connectivity.setIsOnline(false))
+  await setIsOnline(services, false)
 
   await pressButton('Save draft')
 

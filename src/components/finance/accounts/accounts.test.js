@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native'
-import { pressButton, renderApp, typeText } from '@/dev/testing/renderApp'
+import { screen } from '@testing-library/react-native'
+import { pressButton, renderApp, setSwitch, typeText } from '@/dev/testing/renderApp'
 
 async function submitNewAccount({ accountClass } = {}) {
   await pressButton('New account')
@@ -13,10 +13,10 @@ async function submitNewAccount({ accountClass } = {}) {
 }
 
 async function openAccountSheet(name) {
-  const app = await renderApp('/books/accounts')
+  const view = await renderApp('/books/accounts')
   await pressButton(name)
   await pressButton('Edit account')
-  return app
+  return view
 }
 
 test('adds an equity account under financing', async () => {
@@ -43,7 +43,7 @@ test('shows the refusal of a code that is in use', async () => {
 test('deactivates an account', async () => {
   const { api } = await openAccountSheet(/Equipment/)
 
-  fireEvent(screen.getByLabelText('Active'), 'valueChange', false)
+  await setSwitch('Active', false)
   await pressButton('Save')
 
   expect(api.state.accounts.find(({ code }) => code === '1500').active).toBe(false)

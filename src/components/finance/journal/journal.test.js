@@ -16,15 +16,15 @@ async function openLoanEntry({ role, lockDate = null } = {}) {
     addLoanEntry(state)
     state.business.lockDate = lockDate
   }
-  const app = await renderApp('/books/journal', { role, arrange })
+  const view = await renderApp('/books/journal', { role, arrange })
   await pressButton(/Quayside loan/)
-  return app
+  return view
 }
 
 async function openDuplicateForm() {
-  const app = await openLoanEntry()
+  const view = await openLoanEntry()
   await pressButton('Duplicate')
-  return app
+  return view
 }
 
 test('filters the journal by source', async () => {

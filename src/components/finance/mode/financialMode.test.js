@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native'
-import { advanceTime, pressButton, renderApp, typeText } from '@/dev/testing/renderApp'
+import { screen } from '@testing-library/react-native'
+import { advanceTime, pressButton, renderApp, setSwitch, typeText } from '@/dev/testing/renderApp'
 
 const MODE_ROUTE = 'PUT /business/financial-mode'
 
@@ -78,7 +78,7 @@ test.each([
 ])('answering "%s" to the confirmation leaves financialMode=%s', async (answer, expectedMode) => {
   const { api } = await renderApp('/books/edit/settings')
 
-  fireEvent(screen.getByLabelText('Financial mode'), 'valueChange', false)
+  await setSwitch('Financial mode', false)
   await pressButton(answer)
 
   expect(api.state.business.financialMode).toBe(expectedMode)

@@ -2,8 +2,6 @@ import { screen } from '@testing-library/react-native'
 import balanceSheet from '@/dev/fake-api/fixtures/balanceSheet.json'
 import { pressButton, renderApp } from '@/dev/testing/renderApp'
 
-const getLastQuery = (api, route) => api.listRequests(route).at(-1).query
-
 function renderWithTable(name, table, search = '') {
   const arrange = ({ api }) =>
     api.setHandler(`GET /reports/${name}`, () => ({ totals: {}, nextCursor: null, ...table }))
@@ -27,7 +25,7 @@ test('requests the balances at the end of last month', async () => {
   await pressButton('On 15 Mar')
   await pressButton(/End of last month/)
 
-  expect(getLastQuery(api, 'GET /reports/trial-balance')).toEqual({ to: '2027-02-28' })
+  expect(api.getLastRequest('GET /reports/trial-balance').query).toEqual({ to: '2027-02-28' })
 })
 
 test('opens a ledger with the period and POS of the statement', async () => {
@@ -39,7 +37,7 @@ test('opens a ledger with the period and POS of the statement', async () => {
 
   await pressButton(/^Sales revenue/)
 
-  expect(getLastQuery(api, 'GET /accounts/{id}/ledger')).toMatchObject({
+  expect(api.getLastRequest('GET /accounts/{id}/ledger').query).toMatchObject({
     from: '2026-10-01',
     to: '2026-12-31',
     posId: api.state.posUnits[1].id,
@@ -52,7 +50,7 @@ test('opens the income statement of the fiscal year from current earnings', asyn
   await pressButton(/^Current earnings/)
 
   const expectedQuery = { from: '2027-01-01', to: '2027-03-15' }
-  expect(getLastQuery(api, 'GET /reports/income-statement')).toEqual(expectedQuery)
+  expect(api.getLastRequest('GET /reports/income-statement').query).toEqual(expectedQuery)
 })
 
 test('opens the journal of a source from the cash flow', async () => {
@@ -60,7 +58,7 @@ test('opens the journal of a source from the cash flow', async () => {
 
   await pressButton(/^Supplier payments/)
 
-  expect(getLastQuery(api, 'GET /journals').source).toBe('supplier_payment')
+  expect(api.getLastRequest('GET /journals').query.source).toBe('supplier_payment')
 })
 
 test('opens the head-office ledger from an aggregated statement', async () => {
@@ -75,7 +73,7 @@ test('opens the head-office ledger from an aggregated statement', async () => {
   await pressButton(/^Cash, /)
   await pressButton(/^Head office/)
 
-  expect(getLastQuery(api, 'GET /accounts/{id}/ledger').isHeadOffice).toBe('true')
+  expect(api.getLastRequest('GET /accounts/{id}/ledger').query.isHeadOffice).toBe('true')
 })
 
 test('shows tax to reclaim when purchases carry more tax than sales', async () => {

@@ -1,10 +1,9 @@
 import { screen } from '@testing-library/react-native'
-import { pressButton, typeText } from '@/dev/testing/renderApp'
+import { findByName } from '@/dev/testing/catalogRecords'
+import { getButton, pressButton, typeText } from '@/dev/testing/renderApp'
 import {
   addProduct,
   chooseCustomer,
-  findNamed,
-  getButton,
   listCreatedDocuments,
   postCashSale,
   renderCart,
@@ -180,7 +179,7 @@ describe('a refused post', () => {
   test('shows the new total after total_changed', async () => {
     const { api } = await renderCart()
     api.refuseRoute(POST_ROUTE, 409, 'total_changed', { total: '33.00' })
-    findNamed(api.state.products, 'Espresso beans 1 kg').basePrice = '30.00'
+    findByName(api.state.products, 'Espresso beans 1 kg').basePrice = '30.00'
     api.state.revision += 1
 
     await postCashSale()
@@ -190,7 +189,7 @@ describe('a refused post', () => {
 
   async function postWithShortage() {
     const { api } = await renderCart()
-    const productId = findNamed(api.state.products, 'Espresso beans 1 kg').id
+    const productId = findByName(api.state.products, 'Espresso beans 1 kg').id
     const [warehouseId] = api.state.posUnits[0].warehouseIds
     const shortages = [{ productId, warehouseId, availableQuantity: '2.000' }]
     api.refuseRoute(POST_ROUTE, 409, 'insufficient_stock', { shortages })
@@ -208,7 +207,7 @@ describe('a refused post', () => {
     expect(screen.queryByText(/Not enough stock/)).toBeNull()
   })
 
-  test('points to where stock is added', async () => {
+  test('offers a purchase from Add stock', async () => {
     await postWithShortage()
 
     await pressButton('Add stock')

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native'
-import { advanceTime, pressButton, typeText } from '@/dev/testing/renderApp'
 import {
+  advanceTime,
   getButton,
-  listCreatedDocuments,
-  postCashSale,
-  renderCart,
+  pressButton,
   restartApp,
   setIsOnline,
-} from '@/dev/testing/saleSteps'
+  typeText,
+} from '@/dev/testing/renderApp'
+import { listCreatedDocuments, postCashSale, renderCart } from '@/dev/testing/saleSteps'
 
 const POST_ROUTE = 'POST /documents/{id}/post'
 
@@ -134,7 +134,7 @@ describe('a post that gets no reply', () => {
     return { ...view, sale: view.api.state.documents[0] }
   }
 
-  test('withholds the cart until the outcome is known', async () => {
+  test('hides the cart until the outcome is known', async () => {
     await postWithoutReply()
 
     expect(screen.getByText('Checking your last sale')).toBeOnTheScreen()
@@ -151,10 +151,14 @@ describe('a post that gets no reply', () => {
   })
 
   test('empties the cart after a restart when the sale was posted', async () => {
-    const firstRun = await postWithoutReply()
-    const postedSale = { ...firstRun.sale, status: 'posted', postedAt: firstRun.sale.recordedAt }
+    const firstLaunch = await postWithoutReply()
+    const postedSale = {
+      ...firstLaunch.sale,
+      status: 'posted',
+      postedAt: firstLaunch.sale.recordedAt,
+    }
 
-    await restartApp(firstRun, '/sale', {
+    await restartApp(firstLaunch, '/sale', {
       arrange: ({ api }) => api.state.documents.push(postedSale),
     })
 

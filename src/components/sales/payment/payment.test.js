@@ -7,18 +7,18 @@ import {
   suggestCashAmounts,
 } from './payment'
 
-function settleSixty(fields) {
+function settleTotalOf60(fields) {
   const { tenders, change, unpaid } = settlePayment(createPayment(fields), '60.00')
   return { tenders, change: change.toFixed(2), unpaid: unpaid.toFixed(2) }
 }
 
 describe('settlePayment', () => {
   test('takes exact cash by default', () => {
-    expect(settleSixty().tenders).toEqual([{ method: 'cash', amount: '60.00' }])
+    expect(settleTotalOf60().tenders).toEqual([{ method: 'cash', amount: '60.00' }])
   })
 
   test('keeps only the total when more cash is received', () => {
-    expect(settleSixty({ amounts: { cash: '100' } })).toEqual({
+    expect(settleTotalOf60({ amounts: { cash: '100' } })).toEqual({
       tenders: [{ method: 'cash', amount: '60.00', receivedAmount: '100.00' }],
       change: '40.00',
       unpaid: '0.00',
@@ -26,22 +26,24 @@ describe('settlePayment', () => {
   })
 
   test('leaves the rest unpaid when less cash is received', () => {
-    expect(settleSixty({ amounts: { cash: '25.5' } }).unpaid).toBe('34.50')
+    expect(settleTotalOf60({ amounts: { cash: '25.5' } }).unpaid).toBe('34.50')
   })
 
   test('has no tenders for pay later', () => {
-    expect(settleSixty({ method: 'later' })).toMatchObject({ tenders: [], unpaid: '60.00' })
+    expect(settleTotalOf60({ method: 'later' })).toMatchObject({ tenders: [], unpaid: '60.00' })
   })
 
   test('gives change from the cash part of a split', () => {
-    expect(settleSixty({ isSplit: true, amounts: { cash: '20', card: '45' } }).tenders).toEqual([
-      { method: 'cash', amount: '15.00', receivedAmount: '20.00' },
-      { method: 'card', amount: '45.00' },
-    ])
+    expect(settleTotalOf60({ isSplit: true, amounts: { cash: '20', card: '45' } }).tenders).toEqual(
+      [
+        { method: 'cash', amount: '15.00', receivedAmount: '20.00' },
+        { method: 'card', amount: '45.00' },
+      ],
+    )
   })
 
   test('gives no change for a card amount above the total', () => {
-    const settlement = settleSixty({ isSplit: true, amounts: { card: '70' } })
+    const settlement = settleTotalOf60({ isSplit: true, amounts: { card: '70' } })
 
     expect(settlement).toMatchObject({ change: '0.00', unpaid: '-10.00' })
   })

@@ -1,14 +1,21 @@
-import { fireEvent, screen } from '@testing-library/react-native'
-import { advanceTime, pressButton, renderApp, typeText } from '@/dev/testing/renderApp'
+import { screen } from '@testing-library/react-native'
+import { findByName } from '@/dev/testing/catalogRecords'
+import {
+  advanceTime,
+  getButton,
+  pressButton,
+  renderApp,
+  restartApp,
+  submitText,
+  typeText,
+} from '@/dev/testing/renderApp'
 import {
   addProduct,
-  findNamed,
-  getButton,
   listCreatedDocuments,
   postCashSale,
-  restartApp,
   SEARCH_LABEL,
 } from '@/dev/testing/saleSteps'
+import { scanBarcode } from '@/dev/testing/scanBarcode'
 import { ProductAvatar } from '@/src/components/common/Avatar'
 
 // Every tile renders one avatar, so its calls count the tiles' renders.
@@ -16,12 +23,6 @@ jest.mock('@/src/components/common/Avatar', () => {
   const avatars = jest.requireActual('@/src/components/common/Avatar')
   return { ...avatars, ProductAvatar: jest.fn(avatars.ProductAvatar) }
 })
-
-async function submitCode(label, code) {
-  await typeText(label, code)
-  fireEvent(screen.getByLabelText(label), 'submitEditing')
-  await advanceTime(50)
-}
 
 test('a category hides the products of other categories', async () => {
   await renderApp('/sale')
@@ -32,9 +33,17 @@ test('a category hides the products of other categories', async () => {
   expect(screen.queryByText('Aged cheddar')).toBeNull()
 })
 
-test('a search covers every category and ignores accents', async () => {
+test('a search covers every category', async () => {
   await renderApp('/sale')
   await pressButton('Bakery')
+
+  await typeText(SEARCH_LABEL, 'duck')
+
+  expect(screen.getByText('Duck pâté')).toBeOnTheScreen()
+})
+
+test('a search ignores accents', async () => {
+  await renderApp('/sale')
 
   await typeText(SEARCH_LABEL, 'pate')
 
@@ -48,7 +57,7 @@ test.each([
 ])('a tile shows the stock quantity %s as "%s"', async (quantity, expectedLabel) => {
   await renderApp('/sale', {
     arrange({ api: { state } }) {
-      state.stockQuantities[findNamed(state.products, 'Baguette').id] = quantity
+      state.stockQuantities[findByName(state.products, 'Baguette').id] = quantity
     },
   })
 
@@ -81,7 +90,7 @@ test('the camera adds the product with the scanned barcode', async () => {
   await renderApp('/sale')
   await pressButton('Scan a barcode')
 
-  await submitCode('Type a barcode', '2000000000101')
+  await scanBarcode('2000000000101')
   await pressButton('Done')
 
   expect(getButton('Charge $26.40')).toBeOnTheScreen()
@@ -90,7 +99,7 @@ test('the camera adds the product with the scanned barcode', async () => {
 test('Enter in the search field adds the product with that SKU', async () => {
   await renderApp('/sale')
 
-  await submitCode(SEARCH_LABEL, 'cof-101')
+  await submitText(SEARCH_LABEL, 'cof-101')
 
   expect(getButton('Charge $26.40')).toBeOnTheScreen()
 })
@@ -106,15 +115,15 @@ test('choosing another POS reprices the cart', async () => {
 })
 
 test('the chosen warehouse is used again after a restart', async () => {
-  const firstRun = await renderApp('/sale')
+  const firstLaunch = await renderApp('/sale')
   await pressButton('Old Town')
   await pressButton(/Back room/)
 
-  const { api } = await restartApp(firstRun, '/sale')
+  const { api } = await restartApp(firstLaunch, '/sale')
   await addProduct('Baguette')
   await postCashSale()
 
-  const warehouseId = findNamed(api.state.posUnits[0].warehouses, 'Back room').id
+  const warehouseId = findByName(api.state.posUnits[0].warehouses, 'Back room').id
   expect(listCreatedDocuments(api)).toMatchObject([{ warehouseId }])
 })
 

@@ -1,22 +1,15 @@
 import { screen } from '@testing-library/react-native'
 import { buildFakeDocument } from '@/dev/fake-api/routes/documents'
-import { pressButton, renderApp } from '@/dev/testing/renderApp'
-import {
-  chooseCustomer,
-  findNamed,
-  getButton,
-  listCreatedDocuments,
-  renderCart,
-  restartApp,
-  setIsOnline,
-} from '@/dev/testing/saleSteps'
+import { findByName } from '@/dev/testing/catalogRecords'
+import { getButton, pressButton, renderApp, restartApp, setIsOnline } from '@/dev/testing/renderApp'
+import { chooseCustomer, listCreatedDocuments, renderCart } from '@/dev/testing/saleSteps'
 
 const SALE_ID = '5b0e3f0c-52a1-4f7e-9c55-0d6a1c9e7a11'
 
 /** Arranges a sale of 3 baguettes on the server. */
 function arrangeSale(fields) {
   return ({ api: { state } }) => {
-    const lines = [{ productId: findNamed(state.products, 'Baguette').id, quantity: '3.000' }]
+    const lines = [{ productId: findByName(state.products, 'Baguette').id, quantity: '3.000' }]
     state.documents = [buildFakeDocument(state, { id: SALE_ID, type: 'sale', lines, ...fields })]
   }
 }
@@ -45,19 +38,21 @@ test('a duplicate has the lines, but not the id, date or payment', async () => {
 })
 
 test('opening a draft first saves the sale in progress', async () => {
-  const firstRun = await renderCart()
+  const firstLaunch = await renderCart()
 
-  const { api } = await restartApp(firstRun, `/sale?draftId=${SALE_ID}`, { arrange: arrangeSale() })
+  const { api } = await restartApp(firstLaunch, `/sale?draftId=${SALE_ID}`, {
+    arrange: arrangeSale(),
+  })
 
   expect(await screen.findByRole('button', { name: 'Charge $10.56' })).toBeOnTheScreen()
   expect(api.state.documents[0].lines).toMatchObject([{ productName: 'Espresso beans 1 kg' }])
 })
 
 test('contactId starts a sale for that customer', async () => {
-  const firstRun = await renderApp('/sale')
-  const { id } = findNamed(firstRun.api.state.contacts, 'Café Lumen')
+  const firstLaunch = await renderApp('/sale')
+  const { id } = findByName(firstLaunch.api.state.contacts, 'Café Lumen')
 
-  await restartApp(firstRun, `/sale?contactId=${id}`)
+  await restartApp(firstLaunch, `/sale?contactId=${id}`)
 
   expect(await screen.findByText('Shop floor · Café Lumen')).toBeOnTheScreen()
 })
@@ -73,7 +68,7 @@ test('a draft that was saved offline can be resumed offline', async () => {
   expect(getButton('Quantity of Espresso beans 1 kg: 1')).toBeOnTheScreen()
 })
 
-test('a draft that was deleted offline leaves the server after reconnecting', async () => {
+test('a draft that was deleted offline is deleted on the server after reconnecting', async () => {
   const { api, services } = await renderApp('/sale', { arrange: arrangeSale() })
   await pressButton('1 draft')
   await setIsOnline(services, false)
