@@ -174,11 +174,7 @@ test.each([
 })
 
 test.each([
-  [
-    'pos-change',
-    { amount: '3410.20', sharePercent: '60.37' },
-    'Up $3,410.20, 60% of the increase',
-  ],
+  ['pos-change', { amount: '3410.20', sharePercent: '60.37' }, 'Up $3,410.20, 60% of the increase'],
   [
     'product-change',
     { amount: '-90.00', sharePercent: '140.00' },

@@ -14,7 +14,7 @@ function getSection({ isOpening, difference }) {
  * without one of `entries` are omitted.
  */
 export function buildCountReview(comparisons, entries) {
-const entriesByProductId = Object.fromEntries(entries.map((entry) => [entry.productId, entry]))
+  const entriesByProductId = Object.fromEntries(entries.map((entry) => [entry.productId, entry]))
   const lines = comparisons
     .filter(({ productId }) => productId in entriesByProductId)
     .map((line) => {
