@@ -12,9 +12,8 @@ from time_machine import Traveller
 from tillstead.catalog.models import Product
 from tillstead.core.clock import get_day_start
 from tillstead.core.principal import Principal
-from tillstead.documents.drafts import create_draft
 from tillstead.documents.models import Document
-from tillstead.documents.posting import post_document
+from tillstead.documents.posting import create_posted_document
 from tillstead.documents.schemas import DocumentCreate
 
 OPENING_HOUR = 8
@@ -58,5 +57,4 @@ def build_line(
 
 
 def post_new_document(session: Session, principal: Principal, **fields: object) -> Document:
-    draft = create_draft(session, principal, DocumentCreate(**fields))
-    return post_document(session, principal, draft.id)
+    return create_posted_document(session, principal, DocumentCreate(**fields))

@@ -11,11 +11,12 @@ from seed.demo import CLOSING_HOUR, OPENING_HOUR, Demo, DemoPos, build_line, pos
 from seed.records import CUSTOMERS_BY_AGENT
 from seed.stock import load_quantities
 from tillstead.balances.models import TenderMethod
+from tillstead.business.locking import lock_business
 from tillstead.catalog.models import ProductKind
-from tillstead.documents.drafts import create_draft
-from tillstead.documents.models import Document, Tender
-from tillstead.documents.posting import cancel_document, post_document
-from tillstead.documents.schemas import DocumentCreate
+from tillstead.documents.drafts import build_draft, create_draft
+from tillstead.documents.models import Document
+from tillstead.documents.posting import cancel_document, create_posted_document
+from tillstead.documents.schemas import DocumentCreate, TenderContent
 
 # Monday first.
 WEEKDAY_FACTORS = (0.7, 0.75, 0.85, 1.0, 1.35, 1.55, 0.8)
@@ -54,12 +55,11 @@ def post_counter_sale(
     body = DocumentCreate(
         type="sale", pos_id=pos.id, contact_id=demo.customer_ids.get(customer), lines=lines
     )
-    draft = create_draft(session, pos.manager, body)
-    # The tender needs the resolved total. Adding it here avoids saving the draft a second time.
+    business = lock_business(session, pos.manager.business_id, is_shared=True)
+    total = build_draft(session, pos.manager, business, body).total
     method = demo.random.choices([TenderMethod.CASH, TenderMethod.CARD], [2, 3])[0]
-    draft.tenders.append(Tender(position=0, method=method, amount=draft.total))
-    session.flush()
-    return post_document(session, pos.manager, draft.id)
+    body.tenders = [TenderContent(method=method, amount=total)]
+    return create_posted_document(session, pos.manager, body)
 
 
 def cancel_or_return_at_random(session: Session, demo: Demo, pos: DemoPos, sale: Document) -> None:

@@ -118,6 +118,10 @@ export const handlers = {
     state.documents.unshift(buildFakeDocument(state, body))
     return state.documents[0]
   },
+  'POST /documents/post'({ state, body }) {
+    const { id } = handlers['POST /documents']({ state, body })
+    return handlers['POST /documents/{id}/post']({ state, path: { id } })
+  },
   'GET /documents/{id}': ({ state, path }) => getRecord(state.documents, path.id),
   'PUT /documents/{id}': ({ state, path, body }) =>
     changeDocument({ state, path }, buildFakeDocument(state, { ...body, id: path.id })),

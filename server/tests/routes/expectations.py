@@ -132,6 +132,7 @@ TRADE_ROUTES = {
     "POST /stock-counts": Expectation(MANAGERS, POS, fields=COUNT),
     "GET /documents": Expectation(SELLERS),
     "POST /documents": Expectation(SELLERS, POS, fields=SALE),
+    "POST /documents/post": Expectation(SELLERS, POS, fields={**SALE, "contactId": "$contact"}),
     "GET /documents/{id}": Expectation(SELLERS, POS, "$sale"),
     "PUT /documents/{id}": Expectation(SELLERS, POS, "$draft", {**SALE, "version": 1}),
     "DELETE /documents/{id}": Expectation(SELLERS, POS, "$draft"),

@@ -10,10 +10,9 @@ from tillstead.catalog.products import insert_product, publish_product_change
 from tillstead.catalog.schemas import OpeningStock, ProductCreate
 from tillstead.core.principal import Principal
 from tillstead.core.records import find_created_record, get_record
-from tillstead.documents.drafts import create_draft
 from tillstead.documents.enums import Direction, DocumentType, Reason
 from tillstead.documents.models import Document
-from tillstead.documents.posting import post_document
+from tillstead.documents.posting import create_posted_document
 from tillstead.documents.schemas import DocumentCreate, LineContent
 from tillstead.pos.models import Warehouse
 
@@ -32,7 +31,7 @@ def post_adjustment(
         reason=reason,
         lines=lines,
     )
-    return post_document(session, principal, create_draft(session, principal, content).id)
+    return create_posted_document(session, principal, content)
 
 
 def create_stocked_product(

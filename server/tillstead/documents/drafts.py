@@ -20,14 +20,20 @@ from tillstead.documents.schemas import DocumentContent, DocumentCreate, Documen
 UNSAVED_VERSION = 0
 
 
-def create_draft(session: Session, principal: Principal, body: DocumentCreate) -> Document:
-    validate_content(principal, body)
-    business = lock_business(session, principal.business_id, is_shared=True)
+def find_created_document(
+    session: Session, principal: Principal, body: DocumentCreate
+) -> Document | None:
+    """Return the document of an earlier request with this id. Its content must be equal."""
     is_visible = build_document_filter(principal)
-    if existing_document := find_created_record(session, principal, Document, body.id, is_visible):
-        if existing_document.content_hash != calculate_content_hash(body):
-            require_version(existing_document, UNSAVED_VERSION)
-        return existing_document
+    document = find_created_record(session, principal, Document, body.id, is_visible)
+    if document and document.content_hash != calculate_content_hash(body):
+        require_version(document, UNSAVED_VERSION)
+    return document
+
+
+def build_draft(
+    session: Session, principal: Principal, business: Business, body: DocumentCreate
+) -> Document:
     document = Document(
         id=body.id,
         business_id=business.id,
@@ -35,7 +41,18 @@ def create_draft(session: Session, principal: Principal, body: DocumentCreate) -
         version=UNSAVED_VERSION,
         created_by=principal.member_id,
     )
-    save_content(session, principal, business, document, body)
+    apply_content(session, principal, business, document, body)
+    return document
+
+
+def create_draft(session: Session, principal: Principal, body: DocumentCreate) -> Document:
+    validate_content(principal, body)
+    business = lock_business(session, principal.business_id, is_shared=True)
+    if existing_document := find_created_document(session, principal, body):
+        return existing_document
+    document = build_draft(session, principal, business, body)
+    session.add(document)
+    session.flush()
     record_document_change(session, principal, "create", document, before=None)
     return document
 
@@ -53,7 +70,8 @@ def update_draft(
         message = f"type {body.type} differs from the draft's type {document.type}"
         raise InvalidRequestError("type_mismatch", message, field="type")
     before = take_document_snapshot(document)
-    save_content(session, principal, business, document, body)
+    apply_content(session, principal, business, document, body)
+    session.flush()
     record_document_change(session, principal, "update", document, before)
     return document
 
@@ -65,7 +83,7 @@ def delete_draft(session: Session, principal: Principal, document_id: UUID) -> N
     session.delete(document)
 
 
-def save_content(
+def apply_content(
     session: Session,
     principal: Principal,
     business: Business,
@@ -77,8 +95,6 @@ def save_content(
     resolve_document(session, principal, business, document)
     document.version += 1
     document.recorded_at = get_now()
-    session.add(document)
-    session.flush()
 
 
 def require_draft(document: Document) -> None:

@@ -46,7 +46,7 @@ class DocumentLine(Base):
     # True for an adjustment line that is booked against Opening balance equity.
     is_opening: Mapped[bool] = mapped_column(default=False)
 
-    product: Mapped[Product] = relationship()
+    product: Mapped[Product] = relationship(viewonly=True)
 
     __table_args__ = (
         Index(None, "original_line_id", postgresql_where=text("original_line_id IS NOT NULL")),
@@ -134,19 +134,26 @@ class Document(Record):
     tenders: Mapped[list[Tender]] = relationship(
         cascade="all, delete-orphan", order_by=Tender.position
     )
-    pos: Mapped[Pos] = relationship(foreign_keys=pos_id)
-    warehouse: Mapped[Warehouse | None] = relationship(foreign_keys=warehouse_id)
-    contact: Mapped[Contact | None] = relationship()
-    agent: Mapped[Member | None] = relationship(foreign_keys=agent_id)
-    original_document: Mapped["Document | None"] = relationship(remote_side="Document.id")
-    account: Mapped[Account | None] = relationship()
-    destination_pos: Mapped[Pos | None] = relationship(foreign_keys=destination_pos_id)
-    destination_warehouse: Mapped[Warehouse | None] = relationship(
-        foreign_keys=destination_warehouse_id
+    # These are view-only, which a flush skips. Assign the id column to change one.
+    pos: Mapped[Pos] = relationship(foreign_keys=pos_id, viewonly=True)
+    warehouse: Mapped[Warehouse | None] = relationship(foreign_keys=warehouse_id, viewonly=True)
+    contact: Mapped[Contact | None] = relationship(viewonly=True)
+    agent: Mapped[Member | None] = relationship(foreign_keys=agent_id, viewonly=True)
+    original_document: Mapped["Document | None"] = relationship(
+        remote_side="Document.id", viewonly=True
     )
-    creator: Mapped[Member] = relationship(foreign_keys=created_by)
-    posting_member: Mapped[Member | None] = relationship(foreign_keys=posted_by)
-    cancelling_member: Mapped[Member | None] = relationship(foreign_keys=cancelled_by)
+    account: Mapped[Account | None] = relationship(viewonly=True)
+    destination_pos: Mapped[Pos | None] = relationship(
+        foreign_keys=destination_pos_id, viewonly=True
+    )
+    destination_warehouse: Mapped[Warehouse | None] = relationship(
+        foreign_keys=destination_warehouse_id, viewonly=True
+    )
+    creator: Mapped[Member] = relationship(foreign_keys=created_by, viewonly=True)
+    posting_member: Mapped[Member | None] = relationship(foreign_keys=posted_by, viewonly=True)
+    cancelling_member: Mapped[Member | None] = relationship(
+        foreign_keys=cancelled_by, viewonly=True
+    )
 
     @property
     def net_amount(self) -> Decimal:

@@ -1,7 +1,8 @@
 """Posts and cancels documents.
 
 Both take their locks in one order, which prevents deadlocks: the business, the document, its
-original, stock levels, the number counter, movement totals, document totals, account totals.
+original, stock levels, the number counter, business stock levels, movement totals, document totals,
+account totals.
 """
 
 from decimal import Decimal
@@ -11,14 +12,15 @@ from sqlalchemy.orm import Session
 
 from tillstead.accounting.entries import write_entries
 from tillstead.business.locking import lock_business
+from tillstead.business.models import Business
 from tillstead.business.periods import require_open_date
 from tillstead.core.clock import get_now
 from tillstead.core.errors import ConflictError
 from tillstead.core.money import format_money
 from tillstead.core.principal import Principal
 from tillstead.documents.access import lock_document
-from tillstead.documents.content import require_fields
-from tillstead.documents.drafts import require_draft
+from tillstead.documents.content import require_fields, validate_content
+from tillstead.documents.drafts import build_draft, find_created_document, require_draft
 from tillstead.documents.enums import DocumentStatus, DocumentType
 from tillstead.documents.history import record_document_change, take_document_snapshot
 from tillstead.documents.journal import build_cancellation_entries, build_posting_entries
@@ -28,6 +30,7 @@ from tillstead.documents.numbering import assign_document_numbers
 from tillstead.documents.resolution import assign_document_totals, resolve_document
 from tillstead.documents.returns import load_posted_returns, lock_original_document
 from tillstead.documents.rules.registry import RULES_BY_TYPE
+from tillstead.documents.schemas import DocumentCreate
 from tillstead.documents.stored_totals import update_stored_totals
 from tillstead.inventory.movements import write_stock_movements
 from tillstead.inventory.reversals import load_receipt_costs, reverse_stock_movements
@@ -42,11 +45,36 @@ def post_document(
     if document.status is DocumentStatus.POSTED:
         return document
     require_draft(document)
-    rules = RULES_BY_TYPE[document.type]
     before = take_document_snapshot(document)
-
     resolve_document(session, principal, business, document)
     require_expected_total(document, expected_total)
+    post_resolved_draft(session, principal, business, document)
+    record_document_change(session, principal, "post", document, before)
+    return document
+
+
+def create_posted_document(
+    session: Session,
+    principal: Principal,
+    body: DocumentCreate,
+    expected_total: Decimal | None = None,
+) -> Document:
+    """Post `body` without storing a draft first, so a refusal leaves nothing."""
+    validate_content(principal, body)
+    business = lock_business(session, principal.business_id, is_shared=True)
+    if find_created_document(session, principal, body):
+        return post_document(session, principal, body.id, expected_total)
+    document = build_draft(session, principal, business, body)
+    require_expected_total(document, expected_total)
+    post_resolved_draft(session, principal, business, document)
+    record_document_change(session, principal, "post", document, before=None)
+    return document
+
+
+def post_resolved_draft(
+    session: Session, principal: Principal, business: Business, document: Document
+) -> None:
+    rules = RULES_BY_TYPE[document.type]
     require_open_date(business, document.date)
     require_fields(document, rules.required_fields)
     rules.validate_posting(document)
@@ -62,14 +90,14 @@ def post_document(
     document.status = DocumentStatus.POSTED
     document.posted_by = principal.member_id
     document.posted_at = document.recorded_at = get_now()
+    session.add(document)
+    session.flush()
 
     write_stock_movements(session, levels, document_id=document.id, date=document.date)
     write_money_movements(session, document, is_reversal=False)
     update_stored_totals(session, document, levels, is_reversal=False)
     write_entries(session, principal, build_posting_entries(business, document, levels))
-    record_document_change(session, principal, "post", document, before)
     session.flush()
-    return document
 
 
 def cancel_document(

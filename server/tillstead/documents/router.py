@@ -15,6 +15,7 @@ from tillstead.documents.schemas import (
     DocumentResponse,
     DocumentSummary,
     DocumentUpdate,
+    PostedDocumentCreate,
 )
 from tillstead.documents.serialization import serialize_document
 
@@ -33,6 +34,15 @@ def create_document(
     session: RequestSession, principal: SellerPrincipal, body: DocumentCreate
 ) -> DocumentResponse:
     return serialize_document(session, principal, drafts.create_draft(session, principal, body))
+
+
+@router.post("/post", status_code=201)
+def create_posted_document(
+    session: RequestSession, principal: SellerPrincipal, body: PostedDocumentCreate
+) -> DocumentResponse:
+    """Create and post a document in one transaction. A refusal stores no draft."""
+    document = posting.create_posted_document(session, principal, body, body.expected_total)
+    return serialize_document(session, principal, document)
 
 
 @router.get("/{id}")

@@ -76,6 +76,10 @@ class DocumentPostRequest(RequestModel):
     expected_total: SignedMoneyInput | None = None
 
 
+class PostedDocumentCreate(DocumentCreate, DocumentPostRequest):
+    """A document to create and post in one request."""
+
+
 class DocumentCancelRequest(RequestModel):
     cancellation_note: LongText | None = None
 
