@@ -11,15 +11,16 @@ export function useLines(shortages, resolveLine = (line) => line) {
   const { getValues } = useFormContext()
   const { field, fieldState } = useController({ name: 'lines' })
   const { value: lines, onChange } = field
+  const getCurrentLines = useCallback(() => getValues('lines'), [getValues])
 
   /** An `index` past the last line appends, and a quantity of zero or less removes. */
   const changeLine = useCallback(
     (index, changes) => {
-      const changedLines = [...getValues('lines')]
+      const changedLines = [...getCurrentLines()]
       changedLines[index] = { ...changedLines[index], ...changes }
       onChange(changedLines.filter(({ quantity }) => Big(quantity).gt(0)))
     },
-    [getValues, onChange],
+    [getCurrentLines, onChange],
   )
 
   // The stock check sums a product's outbound lines.
@@ -44,7 +45,7 @@ export function useLines(shortages, resolveLine = (line) => line) {
   return {
     lines,
     listError: fieldState.error?.message,
-    getCurrentLines: () => getValues('lines'),
+    getCurrentLines,
     changeLine,
     findLineError,
   }

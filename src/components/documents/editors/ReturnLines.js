@@ -1,3 +1,4 @@
+import { memo, useCallback } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Button, FieldError, ListCard, ListRow, Section } from '@/src/components/common'
 import { useFormat } from '@/src/context/SessionContext'
@@ -9,26 +10,50 @@ import { changeFields } from '../editing/useDraftForm'
 import { useLines } from '../editing/useLines'
 import { getReturnableQuantity } from './refunds'
 
+/** Returns `lines.length`, which appends, if no line has `originalLineId`. */
+function findLineIndex(lines, originalLineId) {
+  const index = lines.findIndex((line) => line.originalLineId === originalLineId)
+  return index === -1 ? lines.length : index
+}
+
 /** Every line of the `original`. The form holds only those with a quantity to return. */
 export function ReturnLines({ editor, original }) {
   const { t } = useTranslation('documents', { keyPrefix: 'returns' })
-  const binding = useLines(editor.shortages, (line) =>
-    findById(original.lines, line.originalLineId),
+  const { lines, listError, getCurrentLines, changeLine, findLineError } = useLines(
+    editor.shortages,
+    (line) => findById(original.lines, line.originalLineId),
   )
 
+  const changeQuantity = useCallback(
+    (originalLineId, quantity) =>
+      changeLine(findLineIndex(getCurrentLines(), originalLineId), { originalLineId, quantity }),
+    [changeLine, getCurrentLines],
+  )
+
+  function renderLine(originalLine) {
+    const index = findLineIndex(lines, originalLine.id)
+    return (
+      <ReturnLine
+        key={originalLine.id}
+        originalLine={originalLine}
+        quantity={lines[index]?.quantity}
+        error={lines[index] && findLineError(index)}
+        onChange={changeQuantity}
+      />
+    )
+  }
+
   function returnAllLines() {
-    const lines = original.lines
+    const returnableLines = original.lines
       .filter((line) => getReturnableQuantity(line).gt(0))
       .map((line) => ({ originalLineId: line.id, quantity: getReturnableQuantity(line).toFixed() }))
-    changeFields(editor.form, { lines })
+    changeFields(editor.form, { lines: returnableLines })
   }
 
   return (
     <Section title={t('items', { context: editor.values.type })}>
       <ListCard>
-        {original.lines.map((line) => (
-          <ReturnLine key={line.id} originalLine={line} binding={binding} />
-        ))}
+        {original.lines.map(renderLine)}
         <Button
           variant="link"
           icon="checkmark-done"
@@ -36,28 +61,26 @@ export function ReturnLines({ editor, original }) {
           onPress={returnAllLines}
         />
       </ListCard>
-      <FieldError message={binding.listError} />
+      <FieldError message={listError} />
     </Section>
   )
 }
 
-function ReturnLine({ originalLine, binding: { lines, changeLine, findLineError } }) {
+// Its props keep their identity, so that a change renders only its own line.
+const ReturnLine = memo(function ReturnLine({ originalLine, quantity, error, onChange }) {
   const { t } = useTranslation('documents')
   const { formatMoney, formatQuantity } = useFormat()
   const sheet = useDisclosure()
   const { id, productName, unit, unitPrice } = originalLine
-  const line = lines.find((candidate) => candidate.originalLineId === id)
-  const index = line ? lines.indexOf(line) : lines.length
   const maxQuantity = getReturnableQuantity(originalLine)
   const returnableQuantity = maxQuantity.toFixed()
-  const setQuantity = (quantity) => changeLine(index, { originalLineId: id, quantity })
 
   function findReturnError() {
-    if (maxQuantity.gte(line.quantity)) return findLineError(index)
+    if (maxQuantity.gte(quantity ?? 0)) return error
     return { message: t('errors:return_quantity_exceeded', { returnableQuantity }), maxQuantity }
   }
 
-  if (!line && maxQuantity.eq(0)) {
+  if (!quantity && maxQuantity.eq(0)) {
     return <ListRow title={productName} titleColor="textMuted" caption={t('returns.allReturned')} />
   }
   return (
@@ -68,22 +91,20 @@ function ReturnLine({ originalLine, binding: { lines, changeLine, findLineError 
           quantity: formatQuantity(maxQuantity, unit),
           amount: formatMoney(unitPrice),
         })}
-        quantity={line?.quantity ?? '0'}
-        error={line && findReturnError()}
-        onChange={(quantity) =>
-          setQuantity(maxQuantity.lt(quantity) ? returnableQuantity : quantity)
-        }
+        quantity={quantity ?? '0'}
+        error={findReturnError()}
+        onChange={(value) => onChange(id, maxQuantity.lt(value) ? returnableQuantity : value)}
         onEdit={sheet.open}
       />
       {sheet.isOpen && (
         <LineSheet
           name={productName}
           unit={unit}
-          line={{ quantity: line?.quantity ?? returnableQuantity }}
-          onSave={({ quantity }) => setQuantity(quantity)}
+          line={{ quantity: quantity ?? returnableQuantity }}
+          onSave={(line) => onChange(id, line.quantity)}
           onClose={sheet.close}
         />
       )}
     </>
   )
-}
+})
