@@ -10,7 +10,7 @@ export function Badge({ label, tone = 'primary', icon }) {
   return (
     <View style={[styles.badge, { backgroundColor }]}>
       {icon && <Icon name={icon} size={12} color={tone} />}
-      <Text variant="badge" color={tone}>
+      <Text variant="badge" color={tone} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -31,4 +31,5 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: radius.pill,
   },
+  label: { flexShrink: 1 },
 })

@@ -44,7 +44,7 @@ export function LedgerScreen() {
       subtitle={account && `${account.code} · ${t(`codes:${account.accountClass}`)}`}
       actions={actions}
     >
-      <Row gap="sm">
+      <Row gap="sm" isWrapping>
         <PeriodFilter period={period} />
         <BookFilter selection={selection} />
       </Row>

@@ -52,7 +52,7 @@ export function JournalScreen() {
   const header = (
     <Header title={t('links.journal.title')}>
       <SearchField value={searchText} onChange={setSearchText} placeholder={t('journal.search')} />
-      <Row gap="sm">
+      <Row gap="sm" isWrapping>
         <PeriodFilter period={period} />
         <BookFilter selection={selection} />
       </Row>

@@ -48,7 +48,7 @@ function Statement({ name }) {
       title={title}
       actions={<ShareTableAction route={`/reports/${name}`} query={query} title={title} />}
     >
-      <Row gap="sm">
+      <Row gap="sm" isWrapping>
         {isAsOfDate ? (
           <AsOfDateFilter date={asOfDate} onSelect={setAsOfDate} />
         ) : (
