@@ -24,6 +24,7 @@ ItemT = TypeVar("ItemT")
 ResponseT = TypeVar("ResponseT", bound=ResponseModel)
 AnyRow = Row[*tuple[Any, ...]]
 AnySelect = Select[*tuple[Any, ...]]
+Expression = SQLColumnExpression[Any]
 
 
 class PageQuery(RequestModel):

@@ -11,9 +11,8 @@ from tillstead.dashboards.schemas import Interval
 from tillstead.dashboards.tables import Report
 from tillstead.members.models import Member
 from tillstead.staff.access import build_staff_filter
+from tillstead.staff.attendance import IS_FLAGGED
 from tillstead.staff.models import AttendanceRecord
-
-IS_FLAGGED = func.cardinality(AttendanceRecord.flags) > 0
 
 
 def match_attendance(context: ReportContext) -> ColumnElement[bool]:

@@ -7,9 +7,9 @@ from sqlalchemy import Subquery, case, func, select, union_all
 from tillstead.accounting.models import AccountTotal
 from tillstead.balances.totals_models import MovementTotal
 from tillstead.business.models import Business
-from tillstead.core.pagination import AnySelect
+from tillstead.core.pagination import AnySelect, Expression
 from tillstead.dashboards import cash_sources as sources
-from tillstead.dashboards.columns import Expression, label_sums
+from tillstead.dashboards.columns import label_sums
 from tillstead.dashboards.context import ReportContext
 from tillstead.dashboards.figures import Figures, load_ranking
 from tillstead.dashboards.queries import (

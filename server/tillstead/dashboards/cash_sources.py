@@ -16,8 +16,8 @@ from tillstead.accounting.models import (
 from tillstead.balances.models import CashMovement
 from tillstead.balances.totals_models import MovementTotal
 from tillstead.core.money import ZERO
-from tillstead.core.pagination import AnySelect
-from tillstead.dashboards.columns import Expression, label_columns
+from tillstead.core.pagination import AnySelect, Expression
+from tillstead.dashboards.columns import label_columns
 from tillstead.dashboards.context import ReportContext
 
 CHANGE_KEYS = ("movement_change", "ledger_change")

@@ -3,11 +3,10 @@
 from collections.abc import Mapping
 from typing import Any, NamedTuple
 
-from sqlalchemy import Label, SQLColumnExpression, func
+from sqlalchemy import Label, func
 
+from tillstead.core.pagination import Expression
 from tillstead.reports.table import Cell, ValueType, format_cell
-
-Expression = SQLColumnExpression[Any]
 
 AGE_KEYS = ("days0To30", "days31To60", "days61To90", "daysOver90")
 AGED_DEBT_KEYS = [f"{key}{side}" for side in ("Receivables", "Payables") for key in AGE_KEYS]

@@ -6,7 +6,8 @@ from sqlalchemy import Subquery, func, select
 
 from tillstead.balances.models import BalanceMovement
 from tillstead.contacts.models import Contact, ContactType
-from tillstead.dashboards.columns import AGE_KEYS, AGED_DEBT_KEYS, Expression, label_columns
+from tillstead.core.pagination import Expression
+from tillstead.dashboards.columns import AGE_KEYS, AGED_DEBT_KEYS, label_columns
 from tillstead.dashboards.context import ReportContext
 from tillstead.dashboards.figures import RANKING_ROW_COUNT, Figures
 from tillstead.dashboards.queries import group_by_record

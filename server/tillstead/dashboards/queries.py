@@ -6,8 +6,8 @@ from sqlalchemy import ARRAY, Date, Integer, case, cast, extract, func, literal,
 
 from tillstead.catalog.models import Product
 from tillstead.contacts.models import Contact
-from tillstead.core.pagination import AnySelect
-from tillstead.dashboards.columns import Expression, label_columns
+from tillstead.core.pagination import AnySelect, Expression
+from tillstead.dashboards.columns import label_columns
 from tillstead.dashboards.context import ReportContext
 from tillstead.dashboards.schemas import Interval
 from tillstead.dashboards.tables import Report

@@ -4,9 +4,9 @@ from sqlalchemy import ColumnElement, Integer, cast, func, or_, select
 
 from tillstead.catalog.models import Product
 from tillstead.contacts.models import Contact
-from tillstead.core.pagination import AnySelect
+from tillstead.core.pagination import AnySelect, Expression
 from tillstead.core.totals import PeriodTotal
-from tillstead.dashboards.columns import Expression, label_sums
+from tillstead.dashboards.columns import label_sums
 from tillstead.dashboards.context import ReportContext
 from tillstead.dashboards.figures import (
     RANKING_ROW_COUNT,

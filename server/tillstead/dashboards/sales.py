@@ -4,8 +4,8 @@ from collections.abc import Mapping
 
 from sqlalchemy import Subquery, case, func, literal, select, union_all
 
-from tillstead.core.pagination import AnySelect
-from tillstead.dashboards.columns import Expression, label_columns, label_sums
+from tillstead.core.pagination import AnySelect, Expression
+from tillstead.dashboards.columns import label_columns, label_sums
 from tillstead.dashboards.context import ReportContext
 from tillstead.dashboards.figures import Figures, load_ranking
 from tillstead.dashboards.queries import build_period_report, group_by_bucket, group_by_record

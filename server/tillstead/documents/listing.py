@@ -10,6 +10,7 @@ from tillstead.catalog.models import Product
 from tillstead.contacts.models import Contact
 from tillstead.contacts.visibility import get_contact
 from tillstead.core.database import build_id_filter
+from tillstead.core.date_ranges import build_date_filter
 from tillstead.core.pagination import Page, fetch_page
 from tillstead.core.principal import Principal
 from tillstead.core.records import get_record
@@ -58,6 +59,7 @@ def build_list_filters(
     conditions = [
         build_scope_filter(principal, Document, filters.pos_id),
         build_document_filter(principal),
+        build_date_filter(Document.date, filters),
     ]
     if filters.search:
         conditions.append(build_document_search_filter(session, principal, filters.search))
@@ -65,10 +67,6 @@ def build_list_filters(
         conditions.append(Document.type.in_(filters.type))
     if filters.status:
         conditions.append(Document.status == filters.status)
-    if filters.start_date:
-        conditions.append(Document.date >= filters.start_date)
-    if filters.end_date:
-        conditions.append(Document.date <= filters.end_date)
     if filters.contact_id:
         contact = get_contact(session, principal, filters.contact_id, "contactId")
         conditions.append(Document.contact_id == contact.id)

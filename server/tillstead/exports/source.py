@@ -4,16 +4,15 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from typing import Any, NamedTuple
 
-from sqlalchemy import ColumnElement, FromClause, SQLColumnExpression, select
+from sqlalchemy import ColumnElement, FromClause, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from tillstead.core.models import BusinessRow
+from tillstead.core.pagination import Expression
 from tillstead.reports.table import ValueType
 
 # The phone builds a file in memory, so it could not use more rows.
 MAX_EXPORT_ROW_COUNT = 100_000
-
-Expression = SQLColumnExpression[Any]
 
 
 class ExportColumn(NamedTuple):

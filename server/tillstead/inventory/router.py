@@ -1,7 +1,7 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Query
-from sqlalchemy import ColumnElement, Text, func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 
 from tillstead.auth.dependencies import ManagerPrincipal, SellerPrincipal
@@ -11,7 +11,7 @@ from tillstead.core.pagination import AnySelect, Page, fetch_page
 from tillstead.core.principal import Principal
 from tillstead.core.records import get_record
 from tillstead.core.scope import build_scope_filter
-from tillstead.core.search import build_search_text_filter
+from tillstead.core.search import build_name_key, build_search_text_filter
 from tillstead.documents import stock_counts
 from tillstead.documents.models import Document
 from tillstead.inventory.levels import (
@@ -79,7 +79,7 @@ def list_stock_levels(
         query = query.where(Product.active | (StockLevel.quantity != 0))
     if filters.is_low:
         query = query.where(IS_LOW_STOCK)
-    sort_keys = (func.lower(Product.name, type_=Text), Product.id, StockLevel.warehouse_id)
+    sort_keys = (build_name_key(Product.name), Product.id, StockLevel.warehouse_id)
     rows, next_cursor = fetch_page(session, query, filters, sort_keys)
     items = [StockLevelResponse.model_validate(row) for row in rows]
     return Page(items=items, next_cursor=next_cursor)

@@ -4,11 +4,9 @@ These queries share no code with the posting path that they check.
 """
 
 from dataclasses import dataclass
-from typing import Any
 
 from sqlalchemy import (
     ColumnElement,
-    SQLColumnExpression,
     Uuid,
     case,
     cast,
@@ -30,14 +28,12 @@ from tillstead.accounting.models import (
 from tillstead.balances.models import CashMovement
 from tillstead.balances.totals_models import MovementTotal
 from tillstead.core.models import BusinessRow
-from tillstead.core.pagination import AnySelect
+from tillstead.core.pagination import AnySelect, Expression
 from tillstead.core.totals import PeriodTotal
 from tillstead.documents.enums import DocumentStatus, DocumentType
 from tillstead.documents.models import Document, DocumentLine
 from tillstead.documents.totals_models import CustomerTotal, ProductTotal, SalesTotal, TaxTotal
 from tillstead.inventory.models import MovementKind, StockMovement
-
-Expression = SQLColumnExpression[Any]
 
 
 def build_type_sign(**signs_by_type: int) -> ColumnElement[int]:

@@ -28,6 +28,7 @@ from tillstead.staff.schemas import AttendanceQuery, AttendanceResponse
 from tillstead.staff.wages import get_hourly_rate, write_wage_difference
 
 MICROSECONDS_PER_HOUR = 3_600_000_000
+IS_FLAGGED = func.cardinality(AttendanceRecord.flags) > 0
 
 
 def calculate_hours(duration: dt.timedelta) -> Decimal:
@@ -44,8 +45,7 @@ def build_review_filter() -> ColumnElement[bool]:
         CompensationEntry.created_at > AttendanceRecord.created_at,
         CompensationEntry.created_at > AttendanceRecord.clock_out,
     )
-    is_flagged = func.cardinality(AttendanceRecord.flags) > 0
-    return and_(is_flagged, AttendanceRecord.correction_reason.is_(None), ~is_paid)
+    return and_(IS_FLAGGED, AttendanceRecord.correction_reason.is_(None), ~is_paid)
 
 
 def list_records(

@@ -3,10 +3,11 @@ from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from tillstead.audit.models import AuditEvent
 from tillstead.core.date_ranges import build_instant_filter
+from tillstead.core.pagination import Expression
 from tillstead.core.principal import Principal
 from tillstead.core.scope import build_scope_filter
 from tillstead.exports.schemas import ExportQuery
-from tillstead.exports.source import ExportColumn, ExportSource, Expression, define_lookup
+from tillstead.exports.source import ExportColumn, ExportSource, define_lookup
 from tillstead.members.models import Member
 from tillstead.reports.table import ValueType
 

@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, func, select
 from tillstead.accounting.models import Account
 from tillstead.balances.models import TenderMethod
 from tillstead.contacts.models import Contact
+from tillstead.core.pagination import Expression
 from tillstead.core.principal import Principal
 from tillstead.core.scope import build_scope_filter
 from tillstead.documents.enums import DocumentType
@@ -13,7 +14,6 @@ from tillstead.documents.models import Document, Tender
 from tillstead.exports.source import (
     ExportColumn,
     ExportColumns,
-    Expression,
     define_code,
     define_lookup,
     define_money,
