@@ -3,6 +3,7 @@
 from collections import defaultdict
 from datetime import date
 from decimal import Decimal
+from itertools import zip_longest
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -79,37 +80,37 @@ def cancel_or_return_at_random(session: Session, demo: Demo, pos: DemoPos, sale:
         )
 
 
+def post_agent_sale(
+    session: Session, demo: Demo, login: str, day_index: int, lines: list[dict[str, object]]
+) -> None:
+    names = [
+        name
+        for name in CUSTOMERS_BY_AGENT[login]
+        if name != LAPSED_CUSTOMER or day_index <= LAPSE_DAY_INDEX
+    ]
+    agent, contact_id = demo.members[login], demo.customer_ids[demo.random.choice(names)]
+    (pos_id,) = agent.pos_ids
+    post_new_document(
+        session, agent, type="sale", pos_id=pos_id, contact_id=contact_id, lines=lines
+    )
+
+
 def seed_sales_day(session: Session, demo: Demo, day: date, day_index: int) -> None:
     factor = WEEKDAY_FACTORS[day.weekday()] * (0.85 + day_index / 280)
-    for pos in demo.pos_units:
+    for pos, agent_login in zip_longest(demo.pos_units, AGENT_LOGINS):
         quantities = load_quantities(session, pos)
         sale_count = round(pos.daily_sale_count * factor)
         hours = [
             demo.random.triangular(OPENING_HOUR, CLOSING_HOUR - 1, 12.5) for _ in range(sale_count)
         ]
-        for hour in sorted(hours):
+        for index, hour in enumerate(sorted(hours)):
             demo.set_time(day, hour)
             if lines := choose_lines(demo, quantities, pack_size=1):
                 sale = post_counter_sale(session, demo, pos, lines)
                 cancel_or_return_at_random(session, demo, pos, sale)
-
-    for login, pos in zip(AGENT_LOGINS, demo.pos_units, strict=False):
-        names = [
-            name
-            for name in CUSTOMERS_BY_AGENT[login]
-            if name != LAPSED_CUSTOMER or day_index <= LAPSE_DAY_INDEX
-        ]
-        demo.set_time(day, demo.random.uniform(10, 15))
-        if lines := choose_lines(demo, load_quantities(session, pos), round(4 * factor)):
-            contact_id = demo.customer_ids[demo.random.choice(names)]
-            post_new_document(
-                session,
-                demo.members[login],
-                type="sale",
-                pos_id=pos.id,
-                contact_id=contact_id,
-                lines=lines,
-            )
+            has_agent_sale = agent_login and index == sale_count // 3
+            if has_agent_sale and (lines := choose_lines(demo, quantities, round(4 * factor))):
+                post_agent_sale(session, demo, agent_login, day_index, lines)
 
 
 def seed_drafts(session: Session, demo: Demo) -> None:

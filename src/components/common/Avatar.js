@@ -3,7 +3,7 @@ import { useColors } from '@/src/hooks/useTheme'
 import { Icon } from './Icon'
 import { Text } from './Text'
 
-const NAME_TONES = ['accent', 'info', 'success', 'warning', 'danger', 'primary']
+const NAME_TONES = ['accent', 'info', 'success', 'warning', 'primary']
 
 function getNameTone(name) {
   const checksum = [...name].reduce((sum, character) => sum + character.codePointAt(0), 0)

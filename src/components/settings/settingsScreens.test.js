@@ -5,7 +5,7 @@ test.each([
   ['Stores and warehouses', '/settings/stores'],
   ['Tax rates', '/settings/tax-rates'],
   ['Members', '/settings/members'],
-  ['Financial settings', '/books/edit/settings'],
+  ['Accounting settings', '/books/edit/settings'],
   ['Audit log', '/audit'],
   ['Privacy', '/account/privacy'],
   ['About Tillstead', '/account/about'],

@@ -7,6 +7,7 @@ import { useStockQuantities } from '@/src/api/stock'
 import { ChipBar, NoMatchesState, ScreenContent } from '@/src/components/common'
 import { spacing } from '@/src/config/theme'
 import { useRefreshControl } from '@/src/hooks/useRefreshControl'
+import { listCategories } from '@/src/utils/categories'
 import { resolvePrice } from '@/src/utils/pricing'
 import { filterBySearch } from '@/src/utils/search'
 import { usePriceContext } from '../state/useSale'
@@ -31,10 +32,7 @@ const CategoryBar = memo(function CategoryBar({ categories, value, onChange }) {
 function useProductFilter(allProducts, search) {
   const [selectedCategory, setCategory] = useState(null)
   const products = useMemo(() => allProducts.filter((product) => product.active), [allProducts])
-  const categories = useMemo(
-    () => [...new Set(products.map((product) => product.category))].filter(Boolean).sort(),
-    [products],
-  )
+  const categories = useMemo(() => listCategories(products), [products])
   const category = !search && categories.includes(selectedCategory) ? selectedCategory : null
   const matches = useMemo(
     () =>
