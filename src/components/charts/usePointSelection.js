@@ -41,8 +41,8 @@ export function usePointSelection(getIndex, onTap) {
   }
   const pressableProps = {
     onPress() {
- if (!gestureRef.current?.hasSelected) onTap?.()
-},
+      if (!gestureRef.current?.hasSelected) onTap?.()
+    },
     delayLongPress: 250,
     onLongPress: selectPoint,
     onPressOut: clearSelection,

@@ -46,7 +46,13 @@ export function CountSheet({ queue, count, quantities, onClose }) {
 
   const closeSheet = () => submitWith(saveAndClose)
   const clearButton = (
-    <IconButton icon="close-circle" size={20} color="textMuted" label={t('count.clear')} onPress={() => count.removeEntry(product.id)} />
+    <IconButton
+      icon="close-circle"
+      size={20}
+      color="textMuted"
+      label={t('count.clear')}
+      onPress={() => count.removeEntry(product.id)}
+    />
   )
   const footer = (
     <Row gap="sm" align="stretch">
@@ -67,7 +73,8 @@ export function CountSheet({ queue, count, quantities, onClose }) {
         <DecimalField
           name="quantity"
           label={t('count.quantity')}
-          suffix={product.unit} trailing={entry && clearButton}
+          suffix={product.unit}
+          trailing={entry && clearButton}
           placeholder={entry && formatQuantity(entry.quantity)}
           hint={entry && t('count.countedAt', { time: formatDateTime(entry.countedAt) })}
           autoFocus
@@ -84,7 +91,7 @@ export function CountSheet({ queue, count, quantities, onClose }) {
             />
           )}
           <Chip label={t('count.noneLeft')} onPress={() => saveAndAdvance({ quantity: '0' })} />
-                  </Row>
+        </Row>
       </Sheet>
     </FormProvider>
   )
