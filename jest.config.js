@@ -24,5 +24,10 @@ function defineProject(platform) {
   }
 }
 
-// A file's first test includes the time to transform and load every route.
-module.exports = { projects: ['ios', 'android'].map(defineProject), testTimeout: 180_000 }
+module.exports = {
+  projects: ['ios', 'android'].map(defineProject),
+  // A file's first test includes the time to transform and load every route.
+  testTimeout: 180_000,
+  // Each file loads the app anew, and a worker otherwise grows past 3 GB.
+  workerIdleMemoryLimit: '1GB',
+}
