@@ -6,6 +6,7 @@ import { useBottomInset } from '@/src/hooks/useBottomInset'
 import { useRefreshControl } from '@/src/hooks/useRefreshControl'
 import { createStylesHook, useColors } from '@/src/hooks/useTheme'
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton'
+import { ListCell } from './ListCell'
 import { SectionTitle } from './Section'
 
 const getId = (item) => item.id
@@ -54,6 +55,7 @@ export function CardList({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       ref={listRef}
       data={items}
       renderItem={renderItem}

@@ -8,6 +8,7 @@ import {
   QueryFallback,
   RefreshErrorBanner,
   ScreenContent,
+  ListCell,
 } from '@/src/components/common'
 import { spacing } from '@/src/config/theme'
 import { useFormat } from '@/src/context/SessionContext'
@@ -118,6 +119,7 @@ function TableGrid({
           <TableHeader columns={columns} scrollX={scrollX} sort={sort} onSort={onSort} />
           <View style={[styles.body, query.isPlaceholderData && styles.stale]}>
             <FlashList
+              CellRendererComponent={ListCell}
               key={`${sort?.key} ${sort?.isDescending}`}
               data={rows}
               renderItem={({ item }) =>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useCatalog } from '@/src/api/catalog'
 import { useStockQuantities } from '@/src/api/stock'
-import { ChipBar, NoMatchesState, ScreenContent } from '@/src/components/common'
+import { ChipBar, NoMatchesState, ScreenContent, ListCell } from '@/src/components/common'
 import { spacing } from '@/src/config/theme'
 import { useRefreshControl } from '@/src/hooks/useRefreshControl'
 import { listCategories } from '@/src/utils/categories'
@@ -91,6 +91,7 @@ const FilteredGrid = memo(function FilteredGrid({ search, onSearchChange, onAdd,
     <>
       <CategoryBar categories={filter.categories} value={category} onChange={selectCategory} />
       <FlashList
+        CellRendererComponent={ListCell}
         ref={listRef}
         data={filter.matches}
         numColumns={2}
