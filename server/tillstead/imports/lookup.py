@@ -24,7 +24,8 @@ def load_records(
 ) -> Sequence[AnyRow]:
     """Return plain rows, which load several times faster than ORM objects."""
     scope_filter = build_scope_filter(context.principal, model)
-    query = select(model.__table__).where(scope_filter, *conditions)
+    columns = [column for column in model.__table__.columns if column.computed is None]
+    query = select(*columns).where(scope_filter, *conditions)
     return context.session.connection().execute(query).all()
 
 

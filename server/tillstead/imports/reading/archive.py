@@ -47,8 +47,14 @@ def expand_archive(content: bytes, file_name: str) -> BytesIO:
     expanded_content = BytesIO()
     with ZipFile(expanded_content, "w") as archive:
         for name, part in parts.items():
-            archive.writestr(name, part)
+            is_sheet = name.startswith("xl/worksheets/")
+            archive.writestr(name, declare_dimension(part) if is_sheet else part)
     return expanded_content
+
+
+def declare_dimension(sheet: bytes) -> bytes:
+    """openpyxl parses a sheet twice unless it declares a dimension. The value is never used."""
+    return sheet.replace(b"<sheetData>", b'<dimension ref="A1"/><sheetData>', 1)
 
 
 def require_zip_file(content: bytes, file_name: str) -> None:
