@@ -1,3 +1,4 @@
+import gc
 from importlib.metadata import version
 
 from fastapi import FastAPI
@@ -29,6 +30,7 @@ from tillstead.pos.routers import units, warehouses
 from tillstead.reports.routers import pos_summaries, reconciliation, statements
 from tillstead.staff.routers import agent_sales, attendance, compensation, locations
 
+GC_ALLOCATION_THRESHOLD = 50_000
 ROUTER_MODULES = (
     *(health, registration, sessions, account, invites, business, financial_mode, members),
     *(pos_summaries, units, warehouses, contacts, balances),
@@ -58,3 +60,7 @@ app.add_middleware(
 )
 for module in ROUTER_MODULES:
     app.include_router(module.router)
+
+# The collector would otherwise rescan the application's long-lived objects several times a request.
+gc.freeze()
+gc.set_threshold(GC_ALLOCATION_THRESHOLD)
