@@ -188,3 +188,9 @@ def test_has_balance_filter_excludes_settled_contacts(admin, customer):
     post_credit_sale(admin, create_customer(admin, "Anchor Inn"), "5.00")
 
     assert list_values(admin, "/contacts", "name", hasBalance=True) == ["Anchor Inn"]
+
+
+def test_has_balance_filter_nets_the_balances_of_all_pos_units(admin, customer, other_pos_id):
+    post_payment(admin, customer["id"], "in", "1000.00")
+
+    assert admin.list_items("/contacts", hasBalance=True) == []

@@ -1,3 +1,5 @@
+from concurrent.futures import Future
+
 import pytest
 
 from tests.support.dashboards import DEFAULT_RANGE, TODAY_RANGE, get_dashboard, get_report
@@ -14,6 +16,7 @@ from tests.support.factories import (
 )
 from tests.support.lists import list_cells
 from tests.support.staff import record_compensation, record_shift
+from tillstead.dashboards.responses import INSIGHT_EXECUTOR
 
 PREVIOUS_DATE, CURRENT_DATE = "2027-02-20", "2027-03-05"
 
@@ -217,3 +220,12 @@ def test_dashboard_keeps_the_first_three_of_four_findings(admin, service):
 
     expected = ["product-change", "low-best-sellers", "overdue-debts"]
     assert [insight["name"] for insight in insights] == expected
+
+
+def test_dashboard_has_its_insights_while_no_worker_is_free(admin, service, monkeypatch):
+    post_sale(admin, service, date="2026-11-01")
+    monkeypatch.setattr(INSIGHT_EXECUTOR, "submit", lambda *_: Future())
+
+    insights = get_dashboard(admin, "receivables-payables")["insights"]
+
+    assert [insight["name"] for insight in insights] == ["overdue-debts"]

@@ -109,6 +109,27 @@ def test_sales_in_opposite_line_order_do_not_deadlock(admin, pos_ids, lines):
     assert count_statuses(post_concurrently(admin, drafts)) == {200: 16}
 
 
+def test_documents_of_different_types_and_dates_do_not_deadlock(admin, pos_ids, lines, service):
+    customer = {"contactId": create_customer(admin)["id"]}
+    cash = {"tenders": [build_tender("1.00")]}
+    drafts = [
+        create_draft(admin, document_type, posId=source, date=date, **fields)
+        for source, destination in (pos_ids, pos_ids[::-1])
+        for date in ("2027-03-15", "2027-03-01", "2027-02-01")
+        for document_type, fields in (
+            ("sale", {"lines": [build_line(service), lines[0]], **customer, **cash}),
+            ("payment", {"direction": "in", **customer, **cash}),
+            ("transfer", {"destinationPosId": destination, "lines": lines[1:]}),
+            (
+                "cash_adjustment",
+                {"reason": "transfer", "direction": "out", "destinationPosId": destination, **cash},
+            ),
+        )
+    ]
+
+    assert count_statuses(post_concurrently(admin, drafts)) == {200: 24}
+
+
 @repeat_race
 def test_either_the_cancellation_or_the_return_succeeds(admin, attempt):
     sale = post_sale(admin, create_stocked_product(admin))

@@ -9,6 +9,7 @@ from tests.support.factories import (
     post_sale,
 )
 from tests.support.lists import list_values
+from tillstead.documents import listing
 
 
 @pytest.fixture(autouse=True)
@@ -46,6 +47,15 @@ def test_documents_are_listed_newest_first(admin):
 )
 def test_filter_selects_the_matching_documents(admin, query, expected_numbers):
     assert list_numbers(admin, **query) == expected_numbers
+
+
+@pytest.mark.parametrize(
+    ("search", "expected"), [("meridian", ["OT-S-000002"]), ("cafe", ["OT-S-000001"])]
+)
+def test_search_for_a_common_name_selects_its_documents(admin, monkeypatch, search, expected):
+    monkeypatch.setattr(listing, "COMMON_NAME_MATCH_COUNT", 1)
+
+    assert list_numbers(admin, search=search) == expected
 
 
 def test_product_filter_selects_documents_with_that_line(admin):

@@ -194,3 +194,11 @@ def test_inactive_tax_rate_is_a_row_error(admin):
     admin.delete(f"/tax-rates/{create_tax_rate(admin, '7')['id']}")
 
     assert list_errors(import_column(admin, "Tax", "7%")) == [(2, "taxRate", "inactive_record")]
+
+
+def test_imported_reorder_level_makes_stock_low(admin):
+    product = create_stocked_product(admin, "10")
+
+    import_products(admin, ["Name", "Reorder level"], [product["name"], 10])
+
+    assert admin.get("/stock-levels/summary")["lowStockCount"] == 1

@@ -72,6 +72,33 @@ def test_low_stock_compares_the_sum_of_the_warehouses_of_a_pos(admin, product):
     assert admin.list_items("/stock-levels", isLow=True) == []
 
 
+@pytest.mark.parametrize(
+    ("reorder_level", "expected"), [("50", 2), ("49.999", 1), ("9", 0), (None, 0)]
+)
+def test_low_stock_follows_an_edited_reorder_level(
+    admin, product, other_pos, reorder_level, expected
+):
+    admin.patch(f"/products/{product['id']}", reorderLevel=reorder_level)
+
+    assert admin.get("/stock-levels/summary")["lowStockCount"] == expected
+
+
+def test_purchase_above_the_reorder_level_ends_low_stock(admin, product):
+    post_purchase(admin, product, "1", "4.00")
+
+    assert admin.list_items("/stock-levels", isLow=True) == []
+
+
+def test_summary_of_one_product_excludes_the_others(admin, product):
+    create_stocked_product(admin, name="Mug")
+
+    assert admin.get("/stock-levels/summary", productId=product["id"])["value"] == "40.00"
+
+
+def test_summary_of_one_warehouse_excludes_the_others(admin, other_pos):
+    assert admin.get("/stock-levels/summary", warehouseId=admin.warehouse_id)["value"] == "40.00"
+
+
 def test_product_without_a_reorder_level_is_never_low(admin):
     post_sale(admin, create_stocked_product(admin, "1"))
 

@@ -19,7 +19,7 @@ def create_records(admin):
     pos_ids = list_values(admin, "/pos", "id")
     agent = factories.create_member(admin, "agent", pos_ids, **pay_terms)
     goods = [
-        factories.create_product(admin, cost="2.50", taxRateId=tax_rate["id"])
+        factories.create_product(admin, cost="2.50", reorderLevel="3", taxRateId=tax_rate["id"])
         for tax_rate in (factories.create_tax_rate(admin, percent) for percent in ("21", "8.875"))
     ]
     records = Records(

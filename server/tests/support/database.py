@@ -27,18 +27,23 @@ def configure_test_environment():
 
 
 @contextmanager
-def create_migrated_database():
-    url = os.environ["DATABASE_URL"]
+def create_database(url):
     name = make_url(url).database
     with psycopg.connect(url, dbname="postgres", autocommit=True) as connection:
         connection.execute(f"DROP DATABASE IF EXISTS {name}")
         connection.execute(f"CREATE DATABASE {name}")
         connection.execute(f"ALTER DATABASE {name} SET synchronous_commit = off")
         try:
-            command.upgrade(ALEMBIC_CONFIG, "head")
             yield
         finally:
             connection.execute(f"DROP DATABASE {name} WITH (FORCE)")
+
+
+@contextmanager
+def create_migrated_database():
+    with create_database(os.environ["DATABASE_URL"]):
+        command.upgrade(ALEMBIC_CONFIG, "head")
+        yield
 
 
 @contextmanager

@@ -12,12 +12,12 @@ from tillstead.core.database import build_id_filter
 from tillstead.core.errors import ConflictError, InvalidRequestError
 from tillstead.core.money import ZERO
 from tillstead.core.pagination import Page, fetch_page
+from tillstead.core.periods import Period
 from tillstead.core.principal import Principal
 from tillstead.core.records import find_created_record, get_record, reject_duplicates
 from tillstead.core.schemas import assign_fields, require_unchanged_fields
 from tillstead.core.scope import build_scope_filter
 from tillstead.core.search import build_search_filter
-from tillstead.core.totals import Period
 from tillstead.events.publishing import LiveEvent, publish_events
 
 UNIQUE_FIELDS = {"uq_accounts_business_id_code": "code"}

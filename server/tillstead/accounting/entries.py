@@ -20,9 +20,9 @@ from tillstead.accounting.models import (
     JournalLine,
 )
 from tillstead.audit.log import Actor
-from tillstead.core.bulk import insert_rows
+from tillstead.core.bulk import BulkWrite, build_inserts, execute_writes
 from tillstead.core.money import ZERO
-from tillstead.core.totals import increment_totals
+from tillstead.core.totals import build_increments
 
 ACCOUNT_ID_QUERY = select(Account.key, Account.id).where(
     Account.business_id == bindparam("business_id")
@@ -83,13 +83,19 @@ def build_reversal(entry: JournalEntry, date: dt.date) -> PendingEntry:
 
 
 def write_entries(session: Session, actor: Actor, pending_entries: Iterable[PendingEntry]) -> None:
+    execute_writes(session, *build_entry_writes(session, actor, pending_entries))
+
+
+def build_entry_writes(
+    session: Session, actor: Actor, pending_entries: Iterable[PendingEntry]
+) -> list[BulkWrite]:
     """Write the entries that have lines.
 
-    Call it once per transaction: a second call could lock account totals out of order.
+    Write all of a transaction's entries at once, or it could lock account totals out of order.
     """
     entries = [entry for entry in pending_entries if entry.lines]
     if not entries:
-        return
+        return []
     account_ids = load_account_ids(session, actor.business_id)
     entry_rows = [
         vars(entry) | {"business_id": actor.business_id, "created_by": actor.member_id}
@@ -110,9 +116,11 @@ def write_entries(session: Session, actor: Actor, pending_entries: Iterable[Pend
         for entry in entries
         for account, amount in entry.lines
     ]
-    insert_rows(session, JournalEntry, entry_rows)
-    insert_rows(session, JournalLine, line_rows)
-    increment_totals(session, AccountTotal, line_rows)
+    return [
+        *build_inserts(JournalEntry, entry_rows),
+        *build_inserts(JournalLine, line_rows),
+        build_increments(AccountTotal, line_rows),
+    ]
 
 
 def load_account_ids(session: Session, business_id: UUID) -> dict[AccountKey, UUID]:

@@ -16,6 +16,7 @@ from tillstead.accounting.models import EntrySource, JournalEntry, ManualFlowTot
 from tillstead.accounting.schemas import JournalEntryCreate, ReversalCreate
 from tillstead.audit.log import Snapshot, take_snapshot, write_audit_event
 from tillstead.business.locking import lock_business
+from tillstead.core.bulk import execute_writes
 from tillstead.core.errors import (
     ConflictError,
 )
@@ -23,7 +24,7 @@ from tillstead.core.money import format_money
 from tillstead.core.principal import Principal
 from tillstead.core.records import find_created_record, get_record
 from tillstead.core.scope import require_pos_in_scope
-from tillstead.core.totals import increment_totals
+from tillstead.core.totals import build_increments
 from tillstead.events.publishing import LiveEvent, publish_events
 
 
@@ -113,7 +114,7 @@ def increment_flow_totals(session: Session, entry: JournalEntry) -> None:
         for line in entry.lines
         if not line.account.is_cash
     ]
-    increment_totals(session, ManualFlowTotal, increments)
+    execute_writes(session, build_increments(ManualFlowTotal, increments))
 
 
 def take_entry_snapshot(entry: JournalEntry) -> Snapshot:

@@ -10,7 +10,7 @@ from tillstead.audit.models import NOT_AUDITED
 from tillstead.core.models import BusinessRow, MoneyColumn, Record, SequenceKey
 from tillstead.core.money import sum_amounts
 from tillstead.core.search import define_trigram_index
-from tillstead.core.totals import PeriodTotal, define_total_key
+from tillstead.core.totals import PeriodTotal, define_period_index, define_total_key
 from tillstead.members.models import Member
 from tillstead.pos.models import Pos
 
@@ -172,6 +172,7 @@ class AccountTotal(PeriodTotal):
             name="uq_account_totals_key",
             postgresql_nulls_not_distinct=True,
         ),
+        define_period_index(),
     )
 
     pos_id: Mapped[UUID | None] = mapped_column(ForeignKey("pos_units.id"))

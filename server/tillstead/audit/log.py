@@ -1,4 +1,4 @@
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable, Iterator, Mapping
 from contextlib import contextmanager
 from dataclasses import dataclass
 from decimal import Decimal
@@ -11,7 +11,7 @@ from pydantic_core import to_jsonable_python
 from sqlalchemy.orm import Session
 
 from tillstead.audit.models import AuditEvent
-from tillstead.core.bulk import insert_rows
+from tillstead.core.bulk import BulkWrite, build_inserts, execute_writes
 from tillstead.core.models import Base
 from tillstead.core.principal import Principal
 from tillstead.core.records import get_entity_name
@@ -40,14 +40,19 @@ def list_audited_columns(model: type[Base]) -> list[tuple[str, str, int | None]]
     ]
 
 
+def build_snapshot(model: type[Base], column_values: Mapping[str, object]) -> Snapshot:
+    """Return the audited columns under camelCase keys, with decimals at their column's scale."""
+    snapshot = {}
+    for name, key, scale in list_audited_columns(model):
+        value = column_values.get(name)
+        snapshot[key] = f"{value:z.{scale}f}" if isinstance(value, Decimal) else value
+    jsonable_snapshot: Snapshot = to_jsonable_python(snapshot)
+    return jsonable_snapshot
+
+
 def take_snapshot(record: Base) -> Snapshot:
-    """Return the audited columns of `record` as JSON values under camelCase keys."""
-    values = {}
-    for attribute, key, scale in list_audited_columns(type(record)):
-        value = getattr(record, attribute)
-        values[key] = f"{value:z.{scale}f}" if isinstance(value, Decimal) else value
-    snapshot: Snapshot = to_jsonable_python(values)
-    return snapshot
+    columns = list_audited_columns(type(record))
+    return build_snapshot(type(record), {name: getattr(record, name) for name, _, _ in columns})
 
 
 def write_audit_event(
@@ -61,7 +66,7 @@ def write_audit_event(
 ) -> None:
     (entity_id,) = record.__mapper__.primary_key_from_instance(record)
     change = AuditedChange(action, entity_id, before, after)
-    write_audit_events(session, actor, type(record), [change])
+    execute_writes(session, *build_audit_writes(actor, type(record), [change]))
 
 
 class AuditedChange(NamedTuple):
@@ -71,16 +76,15 @@ class AuditedChange(NamedTuple):
     after: Snapshot | None
 
 
-def write_audit_events(
-    session: Session, actor: Actor, model: type[Base], changes: Iterable[AuditedChange]
-) -> None:
-    """Audit the changes to many records of `model` in one statement."""
+def build_audit_writes(
+    actor: Actor, model: type[Base], changes: Iterable[AuditedChange]
+) -> list[BulkWrite]:
     shared_values = {
         "business_id": actor.business_id,
         "member_id": actor.member_id,
         "entity": get_entity_name(model),
     }
-    insert_rows(session, AuditEvent, [shared_values | change._asdict() for change in changes])
+    return build_inserts(AuditEvent, [shared_values | change._asdict() for change in changes])
 
 
 def audit_creation(session: Session, actor: Actor, record: Base) -> None:

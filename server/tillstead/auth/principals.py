@@ -15,6 +15,7 @@ ALL_POS_IDS = select(func.array_agg(Pos.id)).where(Pos.business_id == Member.bus
 PRINCIPAL_QUERY = (
     select(
         Member.id,
+        Member.display_name,
         Member.business_id,
         Member.role,
         Member.can_override_price,
@@ -34,6 +35,7 @@ SESSION_PRINCIPAL_QUERY = PRINCIPAL_QUERY.join(
 def build_principal(row: AnyRow) -> Principal:
     return Principal(
         member_id=row.id,
+        display_name=row.display_name,
         business_id=row.business_id,
         role=row.role,
         pos_ids=frozenset(row.pos_ids or []),
@@ -44,7 +46,8 @@ def build_principal(row: AnyRow) -> Principal:
 
 def load_session_principal(session: Session, auth_session_id: UUID) -> Principal:
     """Return the current role and scope of a token's member, or raise 401 if it is revoked."""
-    row = session.execute(SESSION_PRINCIPAL_QUERY, {"auth_session_id": auth_session_id}).first()
+    parameters = {"auth_session_id": auth_session_id}
+    row = session.connection().execute(SESSION_PRINCIPAL_QUERY, parameters).first()
     if row is None:
         raise InvalidTokenError
     return build_principal(row)

@@ -2,34 +2,33 @@ from collections import defaultdict
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, exists, func, select
 from sqlalchemy.orm import Session
 
-from tillstead.balances.models import BalanceMovement
 from tillstead.balances.schemas import BalanceSummary
+from tillstead.balances.totals_models import ContactBalance
 from tillstead.contacts.models import Contact, ContactType
 from tillstead.contacts.schemas import PosBalance
 from tillstead.contacts.visibility import build_contact_filter
-from tillstead.core.database import build_id_filter
-from tillstead.core.pagination import AnySelect
+from tillstead.core.database import SQL_ZERO, build_id_filter
 from tillstead.core.principal import Principal
 from tillstead.core.scope import build_scope_filter
+
+IS_OPEN_BALANCE = ContactBalance.balance != SQL_ZERO
 
 
 def get_pos_balances(
     session: Session, principal: Principal, contact_ids: Iterable[UUID]
 ) -> defaultdict[UUID, list[PosBalance]]:
     """Return each contact's non-zero balances within the scope, largest first."""
-    balance = func.sum(BalanceMovement.amount).label("balance")
     rows = session.execute(
-        select(BalanceMovement.contact_id, BalanceMovement.pos_id, balance)
+        select(ContactBalance.contact_id, ContactBalance.pos_id, ContactBalance.balance)
         .where(
-            build_scope_filter(principal, BalanceMovement),
-            build_id_filter(BalanceMovement.contact_id, contact_ids),
+            build_scope_filter(principal, ContactBalance),
+            build_id_filter(ContactBalance.contact_id, contact_ids),
+            IS_OPEN_BALANCE,
         )
-        .group_by(BalanceMovement.contact_id, BalanceMovement.pos_id)
-        .having(balance != 0)
-        .order_by(balance.desc())
+        .order_by(ContactBalance.balance.desc())
     )
     balances_by_contact_id = defaultdict(list)
     for row in rows:
@@ -37,33 +36,34 @@ def get_pos_balances(
     return balances_by_contact_id
 
 
-def select_open_balances(principal: Principal) -> AnySelect:
-    """Select (contact_id, balance) of the contacts whose balance within the scope is not zero."""
-    balance = func.sum(BalanceMovement.amount).label("balance")
-    return (
-        select(BalanceMovement.contact_id, balance)
-        .where(build_scope_filter(principal, BalanceMovement))
-        .group_by(BalanceMovement.contact_id)
-        .having(balance != 0)
-    )
-
-
 def build_open_balance_filter(principal: Principal) -> ColumnElement[bool]:
-    return Contact.id.in_(
-        select_open_balances(principal).with_only_columns(BalanceMovement.contact_id)
+    """Match the contacts whose balance within the scope is not zero."""
+    conditions = (
+        ContactBalance.contact_id == Contact.id,
+        build_scope_filter(principal, ContactBalance),
+        IS_OPEN_BALANCE,
     )
+    balance = select(func.sum(ContactBalance.balance)).where(*conditions).scalar_subquery()
+    # EXISTS is implied, but it lets PostgreSQL start from the balances when few are open.
+    return exists().where(*conditions) & (balance != 0)
 
 
 def summarize_balances(
     session: Session, principal: Principal, contact_type: ContactType
 ) -> BalanceSummary:
-    balances = select_open_balances(principal).subquery()
-    query = (
-        select(
-            func.coalesce(func.sum(balances.c.balance), 0).label("balance"),
-            func.count().label("contact_count"),
+    balance = func.sum(ContactBalance.balance).label("balance")
+    balances = select(balance).where(
+        build_scope_filter(principal, ContactBalance),
+        ContactBalance.contact_type == contact_type,
+        IS_OPEN_BALANCE,
+    )
+    if principal.is_agent:
+        balances = balances.join_from(ContactBalance, Contact).where(
+            build_contact_filter(principal)
         )
-        .join_from(balances, Contact, Contact.id == balances.c.contact_id)
-        .where(Contact.type == contact_type, build_contact_filter(principal))
+    open_balances = balances.group_by(ContactBalance.contact_id).having(balance != 0).subquery()
+    query = select(
+        func.coalesce(func.sum(open_balances.c.balance), 0).label("balance"),
+        func.count().label("contact_count"),
     )
     return BalanceSummary.model_validate(session.execute(query).one())

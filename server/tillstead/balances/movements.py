@@ -4,15 +4,28 @@ from decimal import Decimal
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy.orm import Session
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import insert
 
 from tillstead.accounting.models import AccountKey
 from tillstead.balances.models import BalanceMovement, CashMovement, TenderMethod
-from tillstead.balances.totals_models import MovementTotal
+from tillstead.balances.totals_models import CashTotal, ContactBalance
 from tillstead.contacts.models import Contact
-from tillstead.core.bulk import insert_rows
+from tillstead.core.bulk import BulkWrite, build_inserts, build_row_source
 from tillstead.core.money import sum_amounts
-from tillstead.core.totals import increment_totals
+from tillstead.core.totals import build_increments
+
+BALANCE_COLUMNS = ("contact_id", "pos_id", "business_id", "contact_type", "balance")
+*BALANCE_KEYS, BALANCE_CHANGE = build_row_source(ContactBalance, BALANCE_COLUMNS).columns
+INSERT_BALANCES = insert(ContactBalance).from_select(
+    BALANCE_COLUMNS,
+    # Lock rows in (contact_id, pos_id) order to prevent deadlocks.
+    select(*BALANCE_KEYS, func.sum(BALANCE_CHANGE)).group_by(*BALANCE_KEYS).order_by(*BALANCE_KEYS),
+)
+INCREMENT_BALANCES = INSERT_BALANCES.on_conflict_do_update(
+    "pk_contact_balances",
+    set_={"balance": ContactBalance.balance + INSERT_BALANCES.excluded.balance},
+)
 
 
 class CashChange(NamedTuple):
@@ -33,8 +46,7 @@ def get_cash_account_key(method: TenderMethod) -> AccountKey:
     return AccountKey.CASH if method is TenderMethod.CASH else AccountKey.BANK
 
 
-def write_cash_movements(
-    session: Session,
+def build_cash_writes(
     changes: Sequence[CashChange],
     *,
     business_id: UUID,
@@ -42,7 +54,7 @@ def write_cash_movements(
     document_id: UUID | None = None,
     compensation_entry_id: UUID | None = None,
     is_reversal: bool = False,
-) -> None:
+) -> list[BulkWrite]:
     """Write one movement per non-zero change. A reversal negates the amounts."""
     rows = [
         {
@@ -58,7 +70,6 @@ def write_cash_movements(
         for change in changes
         if change.amount
     ]
-    insert_rows(session, CashMovement, rows)
 
     increments = []
     for pos_id in {change.pos_id for change in changes}:
@@ -68,12 +79,12 @@ def write_cash_movements(
         increments.append(
             {"business_id": business_id, "pos_id": pos_id, "date": date, column_name: amount}
         )
-    increment_totals(session, MovementTotal, increments)
+    return [*build_inserts(CashMovement, rows), build_increments(CashTotal, increments)]
 
 
-def write_balance_movements(
-    session: Session, changes: Sequence[BalanceChange], *, is_reversal: bool = False
-) -> None:
+def build_balance_writes(
+    changes: Sequence[BalanceChange], *, is_reversal: bool = False
+) -> list[BulkWrite]:
     """Write one movement per non-zero change. A reversal negates the amounts."""
     rows = [
         {
@@ -89,4 +100,8 @@ def write_balance_movements(
         for change in changes
         if change.amount
     ]
-    insert_rows(session, BalanceMovement, rows)
+    increments = [row | {"balance": row["amount"]} for row in rows]
+    return [
+        *build_inserts(BalanceMovement, rows),
+        BulkWrite(ContactBalance.__tablename__, INCREMENT_BALANCES, increments),
+    ]

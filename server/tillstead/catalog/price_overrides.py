@@ -35,7 +35,9 @@ def build_override_filter(principal: Principal) -> ColumnElement[bool]:
     return or_(
         PriceOverride.scope_pos_id.in_(principal.pos_ids),
         visible_agent.exists(),
-        visible_customer.exists(),
+        visible_customer.exists()
+        if principal.is_agent
+        else PriceOverride.scope == PriceScope.CUSTOMER,
     )
 
 

@@ -18,6 +18,7 @@ class Contact(Record):
     __tablename__ = "contacts"
     __table_args__ = (
         Index("ix_contacts_name", "business_id", func.lower(column("name")), "id"),
+        Index("ix_contacts_type_name", "business_id", "type", func.lower(column("name")), "id"),
         define_trigram_index("search_text"),
     )
 

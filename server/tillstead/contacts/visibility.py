@@ -16,6 +16,8 @@ def build_contact_filter(principal: Principal) -> ColumnElement[bool]:
 
 def build_sale_contact_filter(principal: Principal) -> ColumnElement[bool]:
     """Match the contacts that `principal` may name on a sale: also customers with no agent."""
+    if not principal.is_agent:
+        return true()
     is_unassigned_customer = and_(Contact.type == ContactType.CUSTOMER, Contact.agent_id.is_(None))
     return or_(build_contact_filter(principal), is_unassigned_customer)
 

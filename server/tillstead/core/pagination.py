@@ -13,6 +13,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import Session
 
+from tillstead.core.database import apply_report_settings
 from tillstead.core.errors import InvalidRequestError
 from tillstead.core.fields import LongText, SearchText
 from tillstead.core.schemas import RequestModel, ResponseModel
@@ -78,6 +79,7 @@ def fetch_page(
         query = query.where(position < values if is_descending else position > values)
     ordering = [key.desc() if is_descending else key.asc() for key in sort_keys]
     query = query.add_columns(*labels).order_by(*ordering).limit(page.limit + 1)
+    apply_report_settings(session)
     rows = session.execute(query).all()
     if len(rows) <= page.limit:
         return rows, None

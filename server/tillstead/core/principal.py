@@ -15,6 +15,7 @@ class Principal:
     """The member who makes a request. An admin's `pos_ids` holds every POS of the business."""
 
     member_id: UUID
+    display_name: str
     business_id: UUID
     role: Role
     pos_ids: frozenset[UUID]

@@ -1,11 +1,12 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
+from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
 from psycopg.errors import UniqueViolation
 from pydantic.alias_generators import to_snake
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, Select, bindparam, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
@@ -42,6 +43,11 @@ def get_record(
     return record
 
 
+@cache
+def build_id_query(model: type[Record]) -> Select[UUID]:
+    return select(model.id).where(model.id == bindparam("id"))
+
+
 def find_created_record(
     session: Session,
     principal: Principal,
@@ -54,7 +60,7 @@ def find_created_record(
     Concurrent requests with the same `record_id` are serialized, so exactly one gets None.
     """
     acquire_advisory_lock(session, f"create:{record_id}")
-    if session.scalar(select(model.id).where(model.id == record_id)) is None:
+    if session.connection().scalar(build_id_query(model), {"id": record_id}) is None:
         return None
     return get_record(session, principal, model, record_id, *conditions, field="id")
 

@@ -1,35 +1,50 @@
-"""Stored totals per day and per month, so that a report reads few rows for any date range."""
+"""Stored totals per day, month and quarter, so that a report reads few rows for any date range."""
 
 import datetime as dt
-from collections.abc import Iterable, Mapping
-from enum import StrEnum
 from functools import cache
-from typing import Any, ClassVar
+from typing import ClassVar
 
-from sqlalchemy import ColumnElement, UniqueConstraint, and_, or_
-from sqlalchemy.dialects.postgresql import Insert
-from sqlalchemy.orm import Mapped, Session
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Date,
+    DateTime,
+    FromClause,
+    Index,
+    Text,
+    UniqueConstraint,
+    any_,
+    cast,
+    false,
+    func,
+    literal,
+    literal_column,
+    or_,
+    select,
+    true,
+)
+from sqlalchemy.dialects.postgresql import Insert, array, insert
+from sqlalchemy.orm import Mapped
 
-from tillstead.core.bulk import build_insert, execute_with_rows
+from tillstead.core.bulk import BulkWrite, Rows, build_row_source
+from tillstead.core.database import SQL_ZERO
 from tillstead.core.models import BusinessRow, SequenceKey
+from tillstead.core.periods import EARLIEST_DATE, LATEST_DATE, Period, split_date_range
 
 PERIOD_KEY_COLUMNS = ("business_id", "period", "date")
-
-
-class Period(StrEnum):
-    DAY = "day"
-    MONTH = "month"
 
 
 class PeriodTotal(BusinessRow):
     """Sums of `amount_columns` per `key_columns`, for the period that starts on `date`.
 
-    Every amount is stored twice, in its day row and in its month row, so a query must filter on
-    `period` or use `build_period_filter`.
+    Every amount is stored once for each of `periods`, so a query must filter on `period` or use
+    `build_period_filter`.
     """
 
     __abstract__ = True
 
+    # Longest first.
+    periods: ClassVar[tuple[Period, ...]] = (Period.MONTH, Period.DAY)
     key_columns: ClassVar[tuple[str, ...]]
     amount_columns: ClassVar[tuple[str, ...]]
 
@@ -47,56 +62,66 @@ def define_total_key(table_name: str, key_columns: tuple[str, ...]) -> UniqueCon
     )
 
 
+def define_period_index() -> Index:
+    """PostgreSQL stores each repeated key once, so this scans far faster than the unique key."""
+    return Index(None, *PERIOD_KEY_COLUMNS)
+
+
+def build_increment_statement(model: type[PeriodTotal], increments: FromClause) -> Insert:
+    """Add each row of `increments` (business_id, date, keys, amounts) to each of its periods."""
+    # With constants in place of parameters, PostgreSQL plans the statement only once.
+    period_names = array([literal_column(f"'{period}'", Text) for period in model.periods])
+    periods = func.unnest(period_names).table_valued("period").render_derived("periods")
+    start_date = cast(func.date_trunc(periods.c.period, cast(increments.c.date, DateTime)), Date)
+    keys = [increments.c.business_id, periods.c.period, start_date]
+    keys += [increments.c[name] for name in model.key_columns]
+    sums = [func.coalesce(func.sum(increments.c[name]), SQL_ZERO) for name in model.amount_columns]
+    # Lock rows in key order to prevent deadlocks.
+    rows = (
+        select(*keys, *sums).join_from(increments, periods, true()).group_by(*keys).order_by(*keys)
+    )
+
+    key_names = (*PERIOD_KEY_COLUMNS, *model.key_columns)
+    statement = insert(model).from_select((*key_names, *model.amount_columns), rows)
+    totals = {
+        name: getattr(model, name) + statement.excluded[name] for name in model.amount_columns
+    }
+    return statement.on_conflict_do_update(index_elements=key_names, set_=totals)
+
+
 @cache
-def build_increment_statement(model: type[PeriodTotal]) -> Insert:
-    key_names = (*PERIOD_KEY_COLUMNS, *model.key_columns)
-    statement = build_insert(model, (*key_names, *model.amount_columns))
-    sums = {name: getattr(model, name) + statement.excluded[name] for name in model.amount_columns}
-    return statement.on_conflict_do_update(index_elements=key_names, set_=sums)
+def build_row_increment_statement(model: type[PeriodTotal]) -> Insert:
+    names = ("business_id", "date", *model.key_columns, *model.amount_columns)
+    return build_increment_statement(model, build_row_source(model, names))
 
 
-def increment_totals(
-    session: Session, model: type[PeriodTotal], increments: Iterable[Mapping[str, Any]]
-) -> None:
-    """Add each increment (business_id, date, key and amount columns) to its day and month."""
-    amounts_by_key: dict[tuple[Any, ...], dict[str, Any]] = {}
-    for increment in increments:
-        date, key_values = increment["date"], [increment[name] for name in model.key_columns]
-        for period, start_date in ((Period.DAY, date), (Period.MONTH, date.replace(day=1))):
-            key = (increment["business_id"], period, start_date, *key_values)
-            amounts = amounts_by_key.setdefault(key, dict.fromkeys(model.amount_columns, 0))
-            for name in amounts:
-                amounts[name] += increment.get(name, 0)
-
-    key_names = (*PERIOD_KEY_COLUMNS, *model.key_columns)
-    # Lock rows in key order, NULL first, to prevent deadlocks.
-    keys = sorted(amounts_by_key, key=lambda key: [(value is not None, value) for value in key])
-    rows = [dict(zip(key_names, key, strict=True)) | amounts_by_key[key] for key in keys]
-    execute_with_rows(session, build_increment_statement(model), rows)
+def build_increments(model: type[PeriodTotal], rows: Rows) -> BulkWrite:
+    """Add each row to the totals of its business_id, date and keys. An absent amount is 0."""
+    return BulkWrite(model.__tablename__, build_row_increment_statement(model), rows)
 
 
 def build_period_filter(
-    model: type[PeriodTotal], start_date: dt.date | None, end_date: dt.date
+    model: type[PeriodTotal], start_date: dt.date | None, end_date: dt.date | None
 ) -> ColumnElement[bool]:
-    """Cover the inclusive range once: month rows for its whole months, day rows for the rest.
+    """Cover the inclusive range once, with the fewest periods. None leaves that end open."""
+    ranges = split_date_range(start_date or EARLIEST_DATE, end_date or LATEST_DATE, model.periods)
+    conditions = [
+        (model.period == period) & model.date.between(first_date, last_date)
+        for period, first_date, last_date in ranges
+    ]
+    return or_(false(), *conditions)
 
-    A `start_date` of None covers everything up to `end_date`.
+
+def build_period_lookup(
+    model: type[PeriodTotal], start_date: dt.date, end_date: dt.date
+) -> ColumnElement[bool]:
+    """Like `build_period_filter`, for a query that also fixes the key columns.
+
+    It names each period, so that the unique index leads straight to each row.
     """
-    is_day, is_month = model.period == Period.DAY, model.period == Period.MONTH
-    months_end = (end_date + dt.timedelta(days=1)).replace(day=1)
-    trailing_days = and_(is_day, model.date.between(months_end, end_date))
-    if start_date is None:
-        return or_(and_(is_month, model.date < months_end), trailing_days)
-
-    months_start = start_date if start_date.day == 1 else get_next_month_start(start_date)
-    if months_start >= months_end:
-        return and_(is_day, model.date.between(start_date, end_date))
-    return or_(
-        and_(is_day, model.date >= start_date, model.date < months_start),
-        and_(is_month, model.date >= months_start, model.date < months_end),
-        trailing_days,
-    )
-
-
-def get_next_month_start(date: dt.date) -> dt.date:
-    return (date.replace(day=1) + dt.timedelta(days=31)).replace(day=1)
+    conditions = [
+        (model.period == period_range.period)
+        & (model.date == any_(literal(period_range.list_period_starts(), ARRAY(Date))))
+        for period_range in split_date_range(start_date, end_date, model.periods)
+    ]
+    return or_(*conditions)

@@ -2,7 +2,7 @@
 
 import datetime as dt
 
-from tillstead.core.totals import get_next_month_start
+from tillstead.core.periods import Period, get_next_period_start
 from tillstead.dashboards.schemas import Interval
 
 HOURS_PER_DAY = 24
@@ -19,7 +19,7 @@ def choose_interval(start_date: dt.date, end_date: dt.date) -> Interval:
 
 def get_next_bucket_start(date: dt.date, interval: Interval) -> dt.date:
     if interval is Interval.MONTH:
-        return get_next_month_start(date)
+        return get_next_period_start(Period.MONTH, date)
     return date + dt.timedelta(days=7 - date.weekday() if interval is Interval.WEEK else 1)
 
 

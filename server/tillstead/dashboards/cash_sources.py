@@ -14,7 +14,7 @@ from tillstead.accounting.models import (
     JournalLine,
 )
 from tillstead.balances.models import CashMovement
-from tillstead.balances.totals_models import MovementTotal
+from tillstead.balances.totals_models import CashTotal
 from tillstead.core.money import ZERO
 from tillstead.core.pagination import AnySelect, Expression
 from tillstead.dashboards.columns import label_columns
@@ -42,11 +42,11 @@ def select_cash_account_ids(context: ReportContext) -> AnySelect:
 
 def select_movement_totals(condition: ColumnElement[bool]) -> AnySelect:
     return select_cash_rows(
-        MovementTotal.pos_id,
-        MovementTotal.date,
-        cashIn=MovementTotal.cash_in,
-        cashOut=MovementTotal.cash_out,
-        movement_change=MovementTotal.cash_in - MovementTotal.cash_out,
+        CashTotal.pos_id,
+        CashTotal.date,
+        cashIn=CashTotal.cash_in,
+        cashOut=CashTotal.cash_out,
+        movement_change=CashTotal.cash_in - CashTotal.cash_out,
     ).where(condition)
 
 

@@ -1,10 +1,12 @@
 """The type of each key that a KPI, chart or report uses, and how it is totalled."""
 
 from collections.abc import Mapping
+from decimal import Decimal
 from typing import Any, NamedTuple
 
 from sqlalchemy import Label, func
 
+from tillstead.core.money import HUNDRED, prorate_amount
 from tillstead.core.pagination import Expression
 from tillstead.reports.table import Cell, ValueType, format_cell
 
@@ -41,12 +43,12 @@ VALUE_TYPES = {
 class Ratio(NamedTuple):
     numerator_key: str
     denominator_key: str
-    scale: int = 1
+    scale: Decimal = Decimal(1)
 
 
 RATIOS = {
     "averageSale": Ratio("netRevenue", "saleCount"),
-    "grossMarginPercent": Ratio("grossProfit", "netRevenue", scale=100),
+    "grossMarginPercent": Ratio("grossProfit", "netRevenue", scale=HUNDRED),
 }
 
 
@@ -54,10 +56,12 @@ def build_ratio(numerator: Expression, denominator: Expression) -> Expression:
     return func.round(numerator / func.nullif(denominator, 0), 2)
 
 
-def add_ratios(values: Mapping[str, Expression]) -> dict[str, Expression]:
+def add_ratios(values: Mapping[str, Any]) -> dict[str, Any]:
     """Return `values` with every ratio whose two operands are among them."""
     ratios = {
-        key: build_ratio(values[numerator_key] * scale, values[denominator_key])
+        key: prorate_amount(values[numerator_key], scale, values[denominator_key])
+        if values[denominator_key]
+        else None
         for key, (numerator_key, denominator_key, scale) in RATIOS.items()
         if numerator_key in values and denominator_key in values
     }

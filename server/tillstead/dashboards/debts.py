@@ -2,9 +2,11 @@
 
 import datetime as dt
 
-from sqlalchemy import Subquery, func, select
+from sqlalchemy import Subquery, case, func, null, select, union_all
 
+from tillstead.balances.contact_balances import IS_OPEN_BALANCE
 from tillstead.balances.models import BalanceMovement
+from tillstead.balances.totals_models import ContactBalance
 from tillstead.contacts.models import Contact, ContactType
 from tillstead.core.pagination import Expression
 from tillstead.dashboards.columns import AGE_KEYS, AGED_DEBT_KEYS, label_columns
@@ -16,8 +18,29 @@ from tillstead.dashboards.tables import Report, Values, load_report
 # The upper limit of each of AGE_KEYS but the last.
 MAX_AGES_IN_DAYS = (30, 60, 90)
 KEYS_BY_CONTACT_TYPE = {ContactType.CUSTOMER: "receivables", ContactType.SUPPLIER: "payables"}
+BALANCE_KEY_COLUMNS = ("contact_id", "pos_id", "contact_type")
 # Also matches the reversal of a charge, which takes it out on its original date.
 IS_CHARGE = (BalanceMovement.amount > 0) != BalanceMovement.is_reversal
+
+
+def select_aging_rows(context: ReportContext) -> Subquery:
+    """Select rows whose `balance` sums to the balance on the last day, and the recent charges.
+
+    They are the current balances less later movements, so older movements are never read.
+    """
+    balances = select(
+        *ContactBalance.__table__.columns[BALANCE_KEY_COLUMNS],
+        *label_columns(balance=ContactBalance.balance, charge=null(), date=null()),
+    ).where(context.match_scope(ContactBalance), IS_OPEN_BALANCE)
+    is_later = BalanceMovement.date > context.end_date
+    first_date = context.balance_date - dt.timedelta(days=MAX_AGES_IN_DAYS[-1])
+    movements = select(
+        *BalanceMovement.__table__.columns[BALANCE_KEY_COLUMNS],
+        case((is_later, -BalanceMovement.amount)),
+        case((IS_CHARGE & ~is_later, BalanceMovement.amount)),
+        BalanceMovement.date,
+    ).where(context.match_scope(BalanceMovement), BalanceMovement.date >= first_date)
+    return union_all(balances, movements).subquery()
 
 
 def select_aged_balances(context: ReportContext) -> Subquery:
@@ -27,19 +50,19 @@ def select_aged_balances(context: ReportContext) -> Subquery:
     balance up to an age is the lesser of the balance and the charges up to that age. A credit
     balance thus falls in the first group.
     """
-    balance = func.sum(BalanceMovement.amount)
+    rows = select_aging_rows(context).columns
+    balance = func.sum(rows.balance)
 
     def sum_outstanding(max_age_in_days: int) -> Expression:
         first_date = context.balance_date - dt.timedelta(days=max_age_in_days)
-        charges = balance.filter(BalanceMovement.date >= first_date, IS_CHARGE)
+        charges = func.sum(rows.charge).filter(rows.date >= first_date)
         return func.least(balance, func.coalesce(charges, 0))
 
     up_to_30, up_to_60, up_to_90 = map(sum_outstanding, MAX_AGES_IN_DAYS)
     amounts = (up_to_30, up_to_60 - up_to_30, up_to_90 - up_to_60, balance - up_to_90)
-    key = (BalanceMovement.contact_id, BalanceMovement.pos_id, BalanceMovement.contact_type)
+    key = rows[BALANCE_KEY_COLUMNS]
     return (
         select(*key, *label_columns(balance=balance, **dict(zip(AGE_KEYS, amounts, strict=True))))
-        .where(context.match_scope(BalanceMovement), BalanceMovement.date <= context.end_date)
         .group_by(*key)
         .having(balance != 0)
         .subquery()

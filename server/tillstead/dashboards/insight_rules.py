@@ -15,7 +15,7 @@ from tillstead.dashboards.context import ReportContext
 from tillstead.dashboards.debts import select_aged_balances
 from tillstead.dashboards.inventory import get_level_model
 from tillstead.dashboards.queries import NamedModel, group_by_record
-from tillstead.dashboards.rankings import select_sales_by_product
+from tillstead.dashboards.rankings import select_quantity_sold, select_sales_by_product
 from tillstead.dashboards.sales import select_sales_by_pos
 from tillstead.dashboards.tables import Report
 from tillstead.documents.enums import DocumentStatus, DocumentType
@@ -75,27 +75,32 @@ def build_below_cost_report(context: ReportContext) -> Report:
 
 
 def build_low_best_seller_report(context: ReportContext) -> Report:
-    sales = select_sales_by_product(context.replace_range(context.today, RECENT_DAY_COUNT))
-    product = sales.selected_columns
-    best_sellers = (
-        select(product.id, product.name, product.quantitySold)
-        .where(product.quantitySold > 0)
+    recent_period = context.replace_range(context.today, RECENT_DAY_COUNT)
+    product = select_sales_by_product(recent_period).selected_columns
+    ranking = (
+        select(product.id, product.name)
         .order_by(product.netRevenue.desc(), product.id)
         .limit(BEST_SELLER_COUNT)
         .subquery()
     )
+    quantity_sold = select_quantity_sold(recent_period, ranking.c.id).label("quantitySold")
+    # MATERIALIZED runs the lookup once per product, however often the query uses its result.
+    best_sellers = select(ranking, quantity_sold).cte().prefix_with("MATERIALIZED")
     stock_quantity = (
         select(func.coalesce(func.sum(StockLevel.quantity), 0))
         .where(context.match_scope(StockLevel), StockLevel.product_id == best_sellers.c.id)
         .scalar_subquery()
     )
     days_of_stock = func.floor(
-        func.greatest(stock_quantity, 0) * RECENT_DAY_COUNT / best_sellers.c.quantitySold
+        func.greatest(stock_quantity, 0)
+        * RECENT_DAY_COUNT
+        / func.nullif(best_sellers.c.quantitySold, 0)
     )
     columns = label_columns(daysOfStock=days_of_stock, stockQuantity=stock_quantity)
     is_stocked = select(Product.active & (Product.kind != ProductKind.SERVICE))
     query = select(best_sellers, *columns).where(
         is_stocked.where(Product.id == best_sellers.c.id).scalar_subquery(),
+        best_sellers.c.quantitySold > 0,
         days_of_stock < MIN_DAYS_OF_STOCK,
     )
     keys = ("name", "daysOfStock", "stockQuantity", "quantitySold")

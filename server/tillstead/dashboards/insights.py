@@ -1,7 +1,9 @@
 from collections.abc import Iterable
+from dataclasses import replace
 from decimal import Decimal
 from itertools import islice
 
+from tillstead.core.database import apply_report_settings, begin_transaction
 from tillstead.dashboards import insight_rules as rules
 from tillstead.dashboards.columns import VALUE_TYPES
 from tillstead.dashboards.context import ReportContext
@@ -70,3 +72,11 @@ def find_insights(context: ReportContext, names: Iterable[InsightName]) -> list[
     """Apply the rules in order, and stop at MAX_INSIGHT_COUNT findings."""
     findings = (find_insight(context, name) for name in names)
     return list(islice(filter(None, findings), MAX_INSIGHT_COUNT))
+
+
+def find_insights_in_new_transaction(
+    context: ReportContext, names: Iterable[InsightName]
+) -> list[Insight]:
+    with begin_transaction(is_read_only=True) as session:
+        apply_report_settings(session)
+        return find_insights(replace(context, session=session), names)

@@ -2,17 +2,17 @@ from decimal import ROUND_HALF_UP, Decimal
 
 from sqlalchemy import Subquery, func, select, union_all
 
-from tillstead.balances.totals_models import MovementTotal
 from tillstead.catalog.models import Product
 from tillstead.core.money import ZERO
 from tillstead.dashboards.columns import label_sums
 from tillstead.dashboards.context import ReportContext
 from tillstead.dashboards.figures import Figures, load_ranking
 from tillstead.dashboards.queries import group_by_record
-from tillstead.dashboards.tables import Report, Values, load_report
+from tillstead.dashboards.rankings import get_product_total_model
+from tillstead.dashboards.tables import Report, Values, load_rows
 from tillstead.documents.totals_models import SalesTotal
 from tillstead.inventory.levels import count_low_stock
-from tillstead.inventory.models import BusinessStockLevel, StockLevel, StockMovement
+from tillstead.inventory.models import BusinessStockLevel, StockLevel, WarehouseTotal
 from tillstead.pos.models import Pos, Warehouse
 
 LevelModel = type[StockLevel] | type[BusinessStockLevel]
@@ -22,17 +22,16 @@ def get_level_model(context: ReportContext) -> LevelModel:
     return BusinessStockLevel if context.is_whole_business else StockLevel
 
 
-def select_closing_stock(context: ReportContext, model: LevelModel, key_name: str) -> Subquery:
-    """Select rows that sum to the stock on the last day: the levels, less later movements."""
-    levels = select(getattr(model, key_name), model.quantity, model.value)
-    later_movements = select(
-        getattr(StockMovement, key_name), -StockMovement.quantity, -StockMovement.value
-    ).where(context.match_scope(StockMovement), StockMovement.date > context.end_date)
-    return union_all(levels.where(context.match_scope(model)), later_movements).subquery()
+def select_closing_stock(context: ReportContext) -> Subquery:
+    """Select rows that sum to the stock on the last day: the levels, less later changes."""
+    level, total = get_level_model(context), get_product_total_model(context)
+    levels = select(level.product_id, level.quantity, level.value).where(context.match_scope(level))
+    later_changes = select(total.product_id, -total.stock_quantity, -total.stock_value)
+    return union_all(levels, later_changes.where(context.match_later_totals(total))).subquery()
 
 
 def build_inventory_report(context: ReportContext) -> Report:
-    stock = select_closing_stock(context, get_level_model(context), "product_id")
+    stock = select_closing_stock(context)
     value, quantity = label_sums(inventoryValue=stock.c.value, stockQuantity=stock.c.quantity)
     sums = select(value, quantity).having((value != 0) | (quantity != 0))
     query = group_by_record(sums, stock.c.product_id, Product)
@@ -41,20 +40,19 @@ def build_inventory_report(context: ReportContext) -> Report:
 
 def load_values_by_location(context: ReportContext) -> list[Values]:
     """Return the stock value by POS or, within one POS, by warehouse."""
+    sums = select(*label_sums(inventoryValue=WarehouseTotal.value)).where(
+        context.match_cumulative_totals(WarehouseTotal)
+    )
     if context.has_several_pos_units:
-        sums = select(*label_sums(inventoryValue=MovementTotal.stock_value))
-        sums = sums.where(context.match_cumulative_totals(MovementTotal))
-        query = group_by_record(sums, MovementTotal.pos_id, Pos)
+        query = group_by_record(sums, WarehouseTotal.pos_id, Pos)
     else:
-        stock = select_closing_stock(context, StockLevel, "warehouse_id")
-        sums = select(*label_sums(inventoryValue=stock.c.value))
-        query = group_by_record(sums, stock.c.warehouse_id, Warehouse)
+        query = group_by_record(sums, WarehouseTotal.warehouse_id, Warehouse)
     report = Report(query, ("name", "inventoryValue"), "inventoryValue")
-    return [row for row in load_report(context.session, report).rows if row["inventoryValue"]]
+    return [row for row in load_rows(context.session, report) if row["inventoryValue"]]
 
 
 def load_most_valuable_products(context: ReportContext) -> list[Values]:
-    stock = select_closing_stock(context, get_level_model(context), "product_id")
+    stock = select_closing_stock(context)
     sums = select(*label_sums(inventoryValue=stock.c.value))
     query = group_by_record(sums, stock.c.product_id, Product)
     return load_ranking(context, Report(query, ("name", "inventoryValue"), "inventoryValue"))
@@ -67,10 +65,10 @@ def calculate_days_of_stock(value: Decimal, cogs: Decimal, day_count: int) -> De
 
 
 def load_inventory_totals(context: ReportContext) -> Values:
-    value_sum = select(func.coalesce(func.sum(MovementTotal.stock_value), 0))
+    value_sum = select(func.coalesce(func.sum(WarehouseTotal.value), 0))
     cogs_sum = select(func.coalesce(func.sum(SalesTotal.cogs), 0))
     query = select(
-        value_sum.where(context.match_cumulative_totals(MovementTotal)).scalar_subquery(),
+        value_sum.where(context.match_cumulative_totals(WarehouseTotal)).scalar_subquery(),
         cogs_sum.where(context.match_totals(SalesTotal)).scalar_subquery(),
     )
     value, cogs = context.session.execute(query).one()

@@ -1,11 +1,15 @@
 """Sales by product, customer and agent."""
 
+from collections.abc import Iterable
+from decimal import Decimal
+
 from sqlalchemy import ColumnElement, Integer, cast, func, or_, select
 
 from tillstead.catalog.models import Product
 from tillstead.contacts.models import Contact
+from tillstead.core.database import build_id_filter
 from tillstead.core.pagination import AnySelect, Expression
-from tillstead.core.totals import PeriodTotal
+from tillstead.core.totals import PeriodTotal, build_period_lookup
 from tillstead.dashboards.columns import label_sums
 from tillstead.dashboards.context import ReportContext
 from tillstead.dashboards.figures import (
@@ -15,8 +19,8 @@ from tillstead.dashboards.figures import (
     narrow_report,
 )
 from tillstead.dashboards.queries import add_name_code, group_by_record
-from tillstead.dashboards.sales import select_sales_sums
-from tillstead.dashboards.tables import Report, Values, load_report
+from tillstead.dashboards.sales import STORED_SALES_SUMS
+from tillstead.dashboards.tables import Report, Values, load_report, load_totals
 from tillstead.documents.totals_models import (
     BusinessProductTotal,
     CustomerTotal,
@@ -27,9 +31,9 @@ from tillstead.documents.totals_models import (
 from tillstead.members.models import Member
 
 
-def match_nonzero_totals(model: type[PeriodTotal]) -> ColumnElement[bool]:
-    """Leave out the rows of zeros that cancellations leave."""
-    return or_(*(getattr(model, name) != 0 for name in model.amount_columns))
+def match_nonzero_totals(model: type[PeriodTotal], names: Iterable[str]) -> ColumnElement[bool]:
+    """Leave out the rows whose named amounts are all 0, such as those that cancellations leave."""
+    return or_(*(getattr(model, name) != 0 for name in names))
 
 
 def count_group_with_sales(sale_count: Expression) -> Expression:
@@ -51,8 +55,19 @@ def select_sales_by_product(context: ReportContext) -> AnySelect:
             quantitySold=model.quantity,
         ),
         count_group_with_sales(model.line_count).label("productCount"),
-    ).where(context.match_totals(model), match_nonzero_totals(model))
+    ).where(context.match_totals(model), match_nonzero_totals(model, model.sales_columns))
     return group_by_record(sums, model.product_id, Product)
+
+
+def select_quantity_sold(context: ReportContext, product_id: Expression) -> ColumnElement[Decimal]:
+    """Look up one product's quantity. For a few products, that beats a sum for every product."""
+    model = get_product_total_model(context)
+    query = select(func.sum(model.quantity)).where(
+        context.match_scope(model),
+        build_period_lookup(model, context.start_date, context.end_date),
+        model.product_id == product_id,
+    )
+    return query.scalar_subquery()
 
 
 def build_product_report(context: ReportContext) -> Report:
@@ -66,7 +81,10 @@ def select_sales_by_customer(context: ReportContext) -> AnySelect:
     sums = select(
         *label_sums(netRevenue=CustomerTotal.net_revenue, saleCount=CustomerTotal.sale_count),
         (is_customer * count_group_with_sales(CustomerTotal.sale_count)).label("customerCount"),
-    ).where(context.match_totals(CustomerTotal), match_nonzero_totals(CustomerTotal))
+    ).where(
+        context.match_totals(CustomerTotal),
+        match_nonzero_totals(CustomerTotal, CustomerTotal.amount_columns),
+    )
     return group_by_record(sums, CustomerTotal.contact_id, Contact)
 
 
@@ -78,35 +96,48 @@ def build_customer_report(context: ReportContext) -> Report:
 
 def build_agent_report(context: ReportContext) -> Report:
     sums = (
-        select_sales_sums()
-        .add_columns(*label_sums(commission=SalesTotal.commission))
-        .where(context.match_totals(SalesTotal), match_nonzero_totals(SalesTotal))
+        STORED_SALES_SUMS.add_columns(*label_sums(commission=SalesTotal.commission))
+        .where(
+            context.match_totals(SalesTotal),
+            match_nonzero_totals(SalesTotal, SalesTotal.amount_columns),
+        )
         .where(SalesTotal.agent_id.is_not(None))
     )
     keys = ("name", "netRevenue", "saleCount", "averageSale", "commission")
     return Report(group_by_record(sums, SalesTotal.agent_id, Member), keys, "netRevenue")
 
 
-def load_product_totals(context: ReportContext) -> Values:
-    """Return the totals of the product report, without the cost of a sum for each product."""
-    model = get_product_total_model(context)
-    sold_ids = select(model.product_id).where(context.match_totals(model), model.line_count > 0)
-    product_count = select(func.count()).select_from(sold_ids.distinct().subquery())
-    query = select_sales_sums().where(context.match_totals(SalesTotal))
-    totals = context.session.execute(query.add_columns(product_count.label("productCount"))).one()
-    return {key: total or 0 for key, total in totals._asdict().items()}
+def load_sales_totals(context: ReportContext, count_key: str, ids: AnySelect) -> Values:
+    """Return a ranking's totals without a sum per record. `count_key` counts distinct `ids`."""
+    record_count = select(func.count(*ids.distinct().subquery().columns))
+    query = STORED_SALES_SUMS.add_columns(record_count.label(count_key))
+    return load_totals(context.session, query.where(context.match_totals(SalesTotal)))
 
 
 def load_product_figures(context: ReportContext) -> Figures:
-    report = narrow_report(
-        build_product_report(context), "productCount", "quantitySold", "grossProfit"
+    session, model, previous = context.session, get_product_total_model(context), context.previous
+    report = narrow_report(build_product_report(context), "productCount")
+    rows, ranking_totals, _ = load_report(session, report, limit=RANKING_ROW_COUNT)
+    quantity_query = select(Product.id, select_quantity_sold(context, Product.id)).where(
+        build_id_filter(Product.id, [row["id"] for row in rows])
     )
-    current = load_report(context.session, report, limit=RANKING_ROW_COUNT)
-    return Figures(current.totals, load_product_totals(context.previous), current.rows)
+    quantities = dict(session.execute(quantity_query).all())
+    sales_query = STORED_SALES_SUMS.where(context.match_totals(SalesTotal))
+    sold_ids = select(model.product_id).where(previous.match_totals(model), model.line_count > 0)
+    return Figures(
+        totals=load_totals(session, sales_query) | ranking_totals,
+        previous_totals=load_sales_totals(previous, "productCount", sold_ids),
+        chart_rows=[row | {"quantitySold": quantities[row["id"]]} for row in rows],
+    )
 
 
 def load_customer_figures(context: ReportContext) -> Figures:
-    return load_ranked_figures(context, build_customer_report)
+    report = build_customer_report(context)
+    rows, totals, _ = load_report(context.session, report, limit=RANKING_ROW_COUNT)
+    buyer_ids = select(CustomerTotal.contact_id).where(
+        context.previous.match_totals(CustomerTotal), CustomerTotal.sale_count > 0
+    )
+    return Figures(totals, load_sales_totals(context.previous, "customerCount", buyer_ids), rows)
 
 
 def load_agent_figures(context: ReportContext) -> Figures:

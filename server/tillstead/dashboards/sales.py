@@ -18,10 +18,8 @@ from tillstead.documents.totals_models import SalesTotal
 from tillstead.inventory.models import MovementKind, StockMovement
 from tillstead.pos.models import Pos
 
-STORED_AMOUNTS = {name: getattr(SalesTotal, name) for name in SalesTotal.amount_columns}
 
-
-def select_sales_sums(amounts: Mapping[str, Expression] = STORED_AMOUNTS) -> AnySelect:
+def select_sales_sums(amounts: Mapping[str, Expression]) -> AnySelect:
     net_revenue = amounts["gross_revenue"] - amounts["discounts"] - amounts["returns"]
     sums = label_sums(
         grossRevenue=amounts["gross_revenue"],
@@ -34,6 +32,9 @@ def select_sales_sums(amounts: Mapping[str, Expression] = STORED_AMOUNTS) -> Any
         quantitySold=amounts["quantity"],
     )
     return select(*sums)
+
+
+STORED_SALES_SUMS = select_sales_sums(dict(SalesTotal.__table__.columns.items()))
 
 
 def select_sale_events(context: ReportContext) -> Subquery:
@@ -71,12 +72,12 @@ def select_sales_by_period(context: ReportContext) -> AnySelect:
         events = select_sale_events(context)
         sums = select_sales_sums(dict(events.c.items()))
         return group_by_bucket(context, sums, events.c.date, events.c.posted_at)
-    sums = select_sales_sums().where(context.match_bucket_totals(SalesTotal))
+    sums = STORED_SALES_SUMS.where(context.match_bucket_totals(SalesTotal))
     return group_by_bucket(context, sums, SalesTotal.date)
 
 
 def select_sales_by_pos(context: ReportContext) -> AnySelect:
-    sums = select_sales_sums().where(context.match_totals(SalesTotal))
+    sums = STORED_SALES_SUMS.where(context.match_totals(SalesTotal))
     return group_by_record(sums, SalesTotal.pos_id, Pos)
 
 

@@ -8,12 +8,13 @@ from sqlalchemy import Subquery, func, select
 from sqlalchemy.orm import Session
 
 from tillstead.core.errors import InvalidRequestError
-from tillstead.core.pagination import AnySelect, decode_cursor, encode_cursor
+from tillstead.core.pagination import AnySelect, Expression, decode_cursor, encode_cursor
 from tillstead.dashboards.columns import (
     ADDITIVE_TYPES,
     RATIOS,
     VALUE_TYPES,
     add_ratios,
+    build_ratio,
     format_row,
     label_columns,
 )
@@ -45,33 +46,49 @@ def list_additive_keys(source: Subquery) -> list[str]:
     return [column.name for column in source.c if column.name in ADDITIVE_TYPES]
 
 
+def build_sort_value(source: Subquery, sort_key: str) -> Expression:
+    if sort_key == "name":
+        return func.lower(source.c.name)
+    if sort_key in RATIOS:
+        numerator_key, denominator_key, scale = RATIOS[sort_key]
+        return build_ratio(source.c[numerator_key] * scale, source.c[denominator_key])
+    return source.c[sort_key]
+
+
+def select_sorted_rows(report: Report, source: Subquery) -> AnySelect:
+    sort_value = build_sort_value(source, report.sort_key)
+    ordering = sort_value.desc() if report.is_descending else sort_value.asc()
+    return select(source).order_by(ordering.nulls_last(), source.c.id)
+
+
+def load_rows(session: Session, report: Report, *, limit: int | None = None) -> list[Values]:
+    query = select_sorted_rows(report, report.query.subquery()).limit(limit)
+    return [add_ratios(row._asdict()) for row in session.execute(query)]
+
+
 def load_report(
     session: Session, report: Report, *, limit: int | None = None, offset: int = 0
 ) -> ReportResult:
     source = report.query.subquery()
-    values = add_ratios(dict(source.c.items()))
-    totals = add_ratios({key: func.sum(source.c[key]).over() for key in list_additive_keys(source)})
-    sort_value = func.lower(source.c.name) if report.sort_key == "name" else values[report.sort_key]
-    ordering = sort_value.desc() if report.is_descending else sort_value.asc()
-    query = (
-        select(*label_columns(**values), func.count().over().label("row_count"))
-        .add_columns(*(total.label(f"total_{key}") for key, total in totals.items()))
-        .order_by(ordering.nulls_last(), values["id"])
+    keys, total_keys = source.c.keys(), list_additive_keys(source)
+    query = select_sorted_rows(report, source).add_columns(
+        func.count().over().label("row_count"),
+        *(func.sum(source.c[key]).over().label(f"total_{key}") for key in total_keys),
     )
     rows = session.execute(query.limit(limit).offset(offset)).mappings().all()
     if not rows:
-        return ReportResult([], {key: None if key in RATIOS else 0 for key in totals}, 0)
+        return ReportResult([], add_ratios(dict.fromkeys(total_keys, 0)), 0)
     return ReportResult(
-        rows=[{key: row[key] for key in values} for row in rows],
-        totals={key: rows[0][f"total_{key}"] for key in totals},
+        rows=[add_ratios({key: row[key] for key in keys}) for row in rows],
+        totals=add_ratios({key: rows[0][f"total_{key}"] for key in total_keys}),
         row_count=rows[0]["row_count"],
     )
 
 
-def load_totals(session: Session, report: Report) -> Values:
-    source = report.query.subquery()
+def load_totals(session: Session, query: AnySelect) -> Values:
+    source = query.subquery()
     sums = {key: func.coalesce(func.sum(source.c[key]), 0) for key in list_additive_keys(source)}
-    return session.execute(select(*label_columns(**add_ratios(sums)))).one()._asdict()
+    return add_ratios(session.execute(select(*label_columns(**sums))).one()._asdict())
 
 
 def apply_sort(report: Report, filters: ReportQuery) -> Report:

@@ -4,18 +4,24 @@ from sqlalchemy.orm import Session
 
 from tillstead.business.locking import lock_business
 from tillstead.business.models import Business
+from tillstead.core.bulk import execute_writes
 from tillstead.core.clock import get_now
 from tillstead.core.errors import ConflictError, InvalidRequestError
+from tillstead.core.money import ZERO
 from tillstead.core.principal import Principal
 from tillstead.core.records import find_created_record
 from tillstead.documents.access import build_document_filter, lock_document
 from tillstead.documents.content import assign_content, calculate_content_hash, validate_content
 from tillstead.documents.enums import DocumentStatus
-from tillstead.documents.history import record_document_change, take_document_snapshot
+from tillstead.documents.history import (
+    build_history_writes,
+    take_document_snapshot,
+)
 from tillstead.documents.models import Document
 from tillstead.documents.references import assign_destination_pos
 from tillstead.documents.resolution import resolve_document
 from tillstead.documents.schemas import DocumentContent, DocumentCreate, DocumentUpdate
+from tillstead.documents.storage import store_document
 
 UNSAVED_VERSION = 0
 
@@ -39,6 +45,8 @@ def build_draft(
         business_id=business.id,
         status=DocumentStatus.DRAFT,
         version=UNSAVED_VERSION,
+        commission_percent=ZERO,
+        commission=ZERO,
         created_by=principal.member_id,
     )
     apply_content(session, principal, business, document, body)
@@ -51,9 +59,7 @@ def create_draft(session: Session, principal: Principal, body: DocumentCreate) -
     if existing_document := find_created_document(session, principal, body):
         return existing_document
     document = build_draft(session, principal, business, body)
-    session.add(document)
-    session.flush()
-    record_document_change(session, principal, "create", document, before=None)
+    store_document(session, document, *build_history_writes(principal, "create", document, None))
     return document
 
 
@@ -71,15 +77,15 @@ def update_draft(
         raise InvalidRequestError("type_mismatch", message, field="type")
     before = take_document_snapshot(document)
     apply_content(session, principal, business, document, body)
-    session.flush()
-    record_document_change(session, principal, "update", document, before)
+    store_document(session, document, *build_history_writes(principal, "update", document, before))
     return document
 
 
 def delete_draft(session: Session, principal: Principal, document_id: UUID) -> None:
     document = lock_document(session, principal, document_id)
     require_draft(document)
-    record_document_change(session, principal, "delete", document, take_document_snapshot(document))
+    before = take_document_snapshot(document)
+    execute_writes(session, *build_history_writes(principal, "delete", document, before))
     session.delete(document)
 
 

@@ -1,13 +1,12 @@
 """The audit event and the live event of a change to a document."""
 
-from sqlalchemy.orm import Session
-
-from tillstead.audit.log import Snapshot, take_snapshot, write_audit_event
+from tillstead.audit.log import AuditedChange, Snapshot, build_audit_writes, build_snapshot
+from tillstead.core.bulk import BulkWrite
 from tillstead.core.money import format_money, format_quantity
 from tillstead.core.principal import Principal
 from tillstead.documents.enums import DocumentStatus
 from tillstead.documents.models import Document
-from tillstead.events.publishing import LiveEvent, publish_events
+from tillstead.events.publishing import LiveEvent, build_event_write
 
 
 def take_document_snapshot(document: Document) -> Snapshot:
@@ -24,19 +23,21 @@ def take_document_snapshot(document: Document) -> Snapshot:
         {"method": tender.method, "amount": format_money(tender.amount)}
         for tender in document.tenders
     ]
-    return take_snapshot(document) | {"lines": lines, "tenders": tenders}
+    return build_snapshot(Document, vars(document)) | {"lines": lines, "tenders": tenders}
 
 
-def record_document_change(
-    session: Session,
-    principal: Principal,
-    action: str,
-    document: Document,
-    before: Snapshot | None,
-) -> None:
+def build_history_writes(
+    principal: Principal, action: str, document: Document, before: Snapshot | None
+) -> list[BulkWrite]:
     after = None if action == "delete" else take_document_snapshot(document)
-    write_audit_event(session, principal, action, document, before=before, after=after)
+    change = AuditedChange(action, document.id, before, after)
+    return [
+        *build_audit_writes(principal, Document, [change]),
+        build_event_write(*list_live_events(document)),
+    ]
 
+
+def list_live_events(document: Document) -> list[LiveEvent]:
     is_draft = document.status is DocumentStatus.DRAFT
     pos_ids = [document.pos_id]
     if document.destination_pos_id and not is_draft:
@@ -60,4 +61,4 @@ def record_document_change(
             )
             for warehouse in document.warehouses
         ]
-    publish_events(session, *events)
+    return events

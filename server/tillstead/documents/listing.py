@@ -22,6 +22,7 @@ from tillstead.documents.schemas import DocumentQuery, DocumentSummary, LineSumm
 from tillstead.documents.serialization import assign_names
 from tillstead.members.visibility import get_member
 
+COMMON_NAME_MATCH_COUNT = 200
 NAMED_RELATIONSHIPS = (
     Document.pos,
     Document.warehouse,
@@ -31,20 +32,28 @@ NAMED_RELATIONSHIPS = (
 )
 
 
+def build_contact_name_filter(
+    session: Session, principal: Principal, search: str
+) -> ColumnElement[bool]:
+    """Look up the documents of a rare name by contact, and scan the newest for a common one."""
+    is_match = build_search_filter(search, Contact.name, strip_accents(Contact.name))
+    query = select(Contact.id).where(
+        build_scope_filter(principal, Contact),
+        # The stored text has an index, but it also holds the phone and email.
+        build_search_text_filter(search, Contact.search_text),
+        is_match,
+    )
+    contact_ids = session.scalars(query.limit(COMMON_NAME_MATCH_COUNT)).all()
+    if len(contact_ids) == COMMON_NAME_MATCH_COUNT:
+        return is_match
+    return build_id_filter(Document.contact_id, contact_ids)
+
+
 def build_document_search_filter(
     session: Session, principal: Principal, search: str
 ) -> ColumnElement[bool]:
     """Match a contact's name, or the end of a number: "42" and "S-000042" find OT-S-000042."""
-    # With the ids as values, PostgreSQL can tell a rare name from a common one and pick its index.
-    contact_ids = session.scalars(
-        select(Contact.id).where(
-            build_scope_filter(principal, Contact),
-            # The stored text is quick to scan, but it also holds the phone and email.
-            build_search_text_filter(search, Contact.search_text),
-            build_search_filter(search, Contact.name, strip_accents(Contact.name)),
-        )
-    )
-    condition = build_id_filter(Document.contact_id, contact_ids)
+    condition = build_contact_name_filter(session, principal, search)
     if digits := re.search(r"[0-9]{1,9}$", search):
         condition |= and_(
             Document.sequence_number == int(digits[0]),

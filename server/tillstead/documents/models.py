@@ -25,7 +25,7 @@ class DocumentLine(Base):
     id: Mapped[UuidKey]
     document_id: Mapped[UUID] = mapped_column(ForeignKey("documents.id"), index=True)
     position: Mapped[int]
-    product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"), index=True)
+    product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"))
     product_name: Mapped[str]
     product_kind: Mapped[ProductKind]
     unit: Mapped[str | None]
@@ -49,6 +49,7 @@ class DocumentLine(Base):
     product: Mapped[Product] = relationship(viewonly=True)
 
     __table_args__ = (
+        Index(None, "product_id", "document_id"),
         Index(None, "original_line_id", postgresql_where=text("original_line_id IS NOT NULL")),
     )
 
@@ -134,7 +135,8 @@ class Document(Record):
     tenders: Mapped[list[Tender]] = relationship(
         cascade="all, delete-orphan", order_by=Tender.position
     )
-    # These are view-only, which a flush skips. Assign the id column to change one.
+    # These are view-only: assign the id column to change one. A new document is in no session and
+    # cannot load them, so `resolve_document` assigns each.
     pos: Mapped[Pos] = relationship(foreign_keys=pos_id, viewonly=True)
     warehouse: Mapped[Warehouse | None] = relationship(foreign_keys=warehouse_id, viewonly=True)
     contact: Mapped[Contact | None] = relationship(viewonly=True)
@@ -148,11 +150,6 @@ class Document(Record):
     )
     destination_warehouse: Mapped[Warehouse | None] = relationship(
         foreign_keys=destination_warehouse_id, viewonly=True
-    )
-    creator: Mapped[Member] = relationship(foreign_keys=created_by, viewonly=True)
-    posting_member: Mapped[Member | None] = relationship(foreign_keys=posted_by, viewonly=True)
-    cancelling_member: Mapped[Member | None] = relationship(
-        foreign_keys=cancelled_by, viewonly=True
     )
 
     @property

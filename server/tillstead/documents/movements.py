@@ -2,15 +2,13 @@
 
 from sqlalchemy.orm import Session
 
-from tillstead.balances.movements import (
-    BalanceChange,
-    write_balance_movements,
-    write_cash_movements,
-)
+from tillstead.balances.movements import BalanceChange, build_balance_writes, build_cash_writes
+from tillstead.core.bulk import BulkWrite, build_inserts, get_column_values
 from tillstead.documents.commission import build_commission_entries
 from tillstead.documents.models import Document
 from tillstead.documents.rules.registry import RULES_BY_TYPE
 from tillstead.inventory.movements import LockedLevels, lock_stock_levels
+from tillstead.staff.models import CompensationEntry
 
 
 def lock_document_stock(session: Session, document: Document) -> LockedLevels:
@@ -18,18 +16,19 @@ def lock_document_stock(session: Session, document: Document) -> LockedLevels:
     return lock_stock_levels(session, document.warehouses, product_ids)
 
 
-def write_money_movements(session: Session, document: Document, *, is_reversal: bool) -> None:
-    rules = RULES_BY_TYPE[document.type]
-    write_cash_movements(
-        session,
-        rules.list_cash_changes(document),
-        business_id=document.business_id,
-        date=document.date,
-        document_id=document.id,
-        is_reversal=is_reversal,
-    )
-    write_balance_movements(session, list_balance_changes(document), is_reversal=is_reversal)
-    session.add_all(build_commission_entries(document, is_reversal=is_reversal))
+def build_money_writes(document: Document, *, is_reversal: bool) -> list[BulkWrite]:
+    commission_entries = build_commission_entries(document, is_reversal=is_reversal)
+    return [
+        *build_cash_writes(
+            RULES_BY_TYPE[document.type].list_cash_changes(document),
+            business_id=document.business_id,
+            date=document.date,
+            document_id=document.id,
+            is_reversal=is_reversal,
+        ),
+        *build_balance_writes(list_balance_changes(document), is_reversal=is_reversal),
+        *build_inserts(CompensationEntry, list(map(get_column_values, commission_entries))),
+    ]
 
 
 def list_balance_changes(document: Document) -> list[BalanceChange]:

@@ -1,8 +1,7 @@
 """Posts and cancels documents.
 
 Both take their locks in one order, which prevents deadlocks: the business, the document, its
-original, stock levels, the number counter, business stock levels, movement totals, document totals,
-account totals.
+original, stock levels, the number counter, and then the stored totals in the order of their writes.
 """
 
 from decimal import Decimal
@@ -10,7 +9,8 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from tillstead.accounting.entries import write_entries
+from tillstead.accounting.entries import PendingEntry, build_entry_writes
+from tillstead.audit.log import Snapshot
 from tillstead.business.locking import lock_business
 from tillstead.business.models import Business
 from tillstead.business.periods import require_open_date
@@ -22,17 +22,21 @@ from tillstead.documents.access import lock_document
 from tillstead.documents.content import require_fields, validate_content
 from tillstead.documents.drafts import build_draft, find_created_document, require_draft
 from tillstead.documents.enums import DocumentStatus, DocumentType
-from tillstead.documents.history import record_document_change, take_document_snapshot
+from tillstead.documents.history import (
+    build_history_writes,
+    take_document_snapshot,
+)
 from tillstead.documents.journal import build_cancellation_entries, build_posting_entries
 from tillstead.documents.models import Document
-from tillstead.documents.movements import lock_document_stock, write_money_movements
+from tillstead.documents.movements import build_money_writes, lock_document_stock
 from tillstead.documents.numbering import assign_document_numbers
 from tillstead.documents.resolution import assign_document_totals, resolve_document
 from tillstead.documents.returns import load_posted_returns, lock_original_document
 from tillstead.documents.rules.registry import RULES_BY_TYPE
 from tillstead.documents.schemas import DocumentCreate
-from tillstead.documents.stored_totals import update_stored_totals
-from tillstead.inventory.movements import write_stock_movements
+from tillstead.documents.storage import store_document
+from tillstead.documents.stored_totals import build_total_writes
+from tillstead.inventory.movements import LockedLevels, build_stock_writes
 from tillstead.inventory.reversals import load_receipt_costs, reverse_stock_movements
 from tillstead.inventory.stock_check import require_sufficient_stock
 
@@ -48,8 +52,7 @@ def post_document(
     before = take_document_snapshot(document)
     resolve_document(session, principal, business, document)
     require_expected_total(document, expected_total)
-    post_resolved_draft(session, principal, business, document)
-    record_document_change(session, principal, "post", document, before)
+    post_resolved_draft(session, principal, business, document, before)
     return document
 
 
@@ -66,13 +69,16 @@ def create_posted_document(
         return post_document(session, principal, body.id, expected_total)
     document = build_draft(session, principal, business, body)
     require_expected_total(document, expected_total)
-    post_resolved_draft(session, principal, business, document)
-    record_document_change(session, principal, "post", document, before=None)
+    post_resolved_draft(session, principal, business, document, before=None)
     return document
 
 
 def post_resolved_draft(
-    session: Session, principal: Principal, business: Business, document: Document
+    session: Session,
+    principal: Principal,
+    business: Business,
+    document: Document,
+    before: Snapshot | None,
 ) -> None:
     rules = RULES_BY_TYPE[document.type]
     require_open_date(business, document.date)
@@ -90,14 +96,9 @@ def post_resolved_draft(
     document.status = DocumentStatus.POSTED
     document.posted_by = principal.member_id
     document.posted_at = document.recorded_at = get_now()
-    session.add(document)
-    session.flush()
 
-    write_stock_movements(session, levels, document_id=document.id, date=document.date)
-    write_money_movements(session, document, is_reversal=False)
-    update_stored_totals(session, document, levels, is_reversal=False)
-    write_entries(session, principal, build_posting_entries(business, document, levels))
-    session.flush()
+    entries = build_posting_entries(business, document, levels)
+    write_effects(session, principal, document, levels, entries, before)
 
 
 def cancel_document(
@@ -122,14 +123,30 @@ def cancel_document(
     document.cancelled_at = get_now()
     document.cancellation_note = note
 
-    write_stock_movements(session, levels, document_id=document.id, date=document.date)
-    write_money_movements(session, document, is_reversal=True)
-    update_stored_totals(session, document, levels, is_reversal=True)
     entries = build_cancellation_entries(session, business, document, levels)
-    write_entries(session, principal, entries)
-    record_document_change(session, principal, "cancel", document, before)
-    session.flush()
+    write_effects(session, principal, document, levels, entries, before)
     return document
+
+
+def write_effects(
+    session: Session,
+    principal: Principal,
+    document: Document,
+    levels: LockedLevels,
+    entries: list[PendingEntry],
+    before: Snapshot | None,
+) -> None:
+    """Store a document that has just been posted or cancelled, with all that follows from it."""
+    is_reversal = document.status is DocumentStatus.CANCELLED
+    store_document(
+        session,
+        document,
+        *build_stock_writes(levels, document_id=document.id, date=document.date),
+        *build_money_writes(document, is_reversal=is_reversal),
+        *build_total_writes(document, levels, is_reversal=is_reversal),
+        *build_entry_writes(session, principal, entries),
+        *build_history_writes(principal, "cancel" if is_reversal else "post", document, before),
+    )
 
 
 def require_expected_total(document: Document, expected_total: Decimal | None) -> None:

@@ -89,6 +89,7 @@ def resolve_return(session: Session, principal: Principal, document: Document) -
     validate_original(document, original)
     document.original_document = original
     document.contact_id, document.agent_id = original.contact_id, original.agent_id
+    document.contact, document.agent = original.contact, original.agent
     document.warehouse_id = document.warehouse_id or original.warehouse_id
     document.prices_include_tax = original.prices_include_tax
 

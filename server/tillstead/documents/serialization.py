@@ -2,7 +2,6 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from tillstead.core.money import sum_amounts
 from tillstead.core.principal import Principal
 from tillstead.documents.models import Document
 from tillstead.documents.returns import group_return_lines, load_posted_returns
@@ -11,8 +10,10 @@ from tillstead.members.models import Member
 from tillstead.pos.models import Warehouse
 
 
-def get_display_name(member: Member | None) -> str | None:
-    return member.display_name if member else None
+def load_display_name(session: Session, principal: Principal, member_id: UUID) -> str:
+    if member_id == principal.member_id:
+        return principal.display_name
+    return session.get_one(Member, member_id).display_name
 
 
 def describe_warehouse(
@@ -41,18 +42,22 @@ def serialize_document(
 ) -> DocumentResponse:
     response = DocumentResponse.model_validate(document)
     assign_names(response, principal, document)
-    response.agent_name = get_display_name(document.agent)
-    response.created_by_name = document.creator.display_name
-    response.posted_by_name = get_display_name(document.posting_member)
-    response.cancelled_by_name = get_display_name(document.cancelling_member)
+    for field_name, member_id in (
+        ("agent_name", document.agent_id),
+        ("created_by_name", document.created_by),
+        ("posted_by_name", document.posted_by),
+        ("cancelled_by_name", document.cancelled_by),
+    ):
+        if member_id:
+            setattr(response, field_name, load_display_name(session, principal, member_id))
 
-    posted_returns = load_posted_returns(session, document)
+    # A document that this request created is in no session, and can have no returns yet.
+    posted_returns = load_posted_returns(session, document) if document in session else []
     return_lines = group_return_lines(posted_returns)
     for line in response.lines:
-        line.returned_quantity = sum_amounts(
-            returned.quantity for returned in return_lines[line.id]
-        )
-        line.returned_total = sum_amounts(returned.total for returned in return_lines[line.id])
+        for return_line in return_lines[line.id]:
+            line.returned_quantity += return_line.quantity
+            line.returned_total += return_line.total
     if principal.is_agent:
         response.total_cost = None
         for line in response.lines:

@@ -4,10 +4,9 @@ from collections import defaultdict
 from collections.abc import Iterator
 from typing import Any
 
-from sqlalchemy.orm import Session
-
+from tillstead.core.bulk import BulkWrite
 from tillstead.core.money import sum_amounts
-from tillstead.core.totals import PeriodTotal, increment_totals
+from tillstead.core.totals import PeriodTotal, build_increments
 from tillstead.documents.enums import DocumentType
 from tillstead.documents.models import Document
 from tillstead.documents.totals_models import (
@@ -17,7 +16,7 @@ from tillstead.documents.totals_models import (
     SalesTotal,
     TaxTotal,
 )
-from tillstead.inventory.movements import LockedLevels
+from tillstead.inventory.movements import LockedLevel, LockedLevels
 
 Increments = Iterator[tuple[type[PeriodTotal], dict[str, Any]]]
 
@@ -62,25 +61,34 @@ def generate_purchase_increments(document: Document, posting_sign: int) -> Incre
         yield TaxTotal, {"tax_percent": line.tax_percent, **tax_amounts}
 
 
+def generate_stock_increments(level: LockedLevel) -> Increments:
+    pos_key = {"pos_id": level.warehouse.pos_id}
+    key = {**pos_key, "product_id": level.product_id}
+    for movement in level.movements:
+        yield (
+            ProductTotal,
+            {**key, "stock_quantity": movement.quantity, "stock_value": movement.value},
+        )
+    if level.revaluation:
+        yield SalesTotal, {**pos_key, "agent_id": None, "cogs": -level.revaluation}
+        yield ProductTotal, {**key, "cogs": -level.revaluation}
+
+
 def generate_increments(document: Document, levels: LockedLevels, posting_sign: int) -> Increments:
     if document.type in SALE_SIGNS:
         yield from generate_sale_increments(document, posting_sign)
     if document.type in PURCHASE_SIGNS:
         yield from generate_purchase_increments(document, posting_sign)
     for level in levels.values():
-        if level.revaluation:
-            amounts = {"pos_id": level.warehouse.pos_id, "cogs": -level.revaluation}
-            yield SalesTotal, {"agent_id": None, **amounts}
-            yield ProductTotal, {"product_id": level.product_id, **amounts}
+        yield from generate_stock_increments(level)
 
 
-def update_stored_totals(
-    session: Session, document: Document, levels: LockedLevels, *, is_reversal: bool
-) -> None:
+def build_total_writes(
+    document: Document, levels: LockedLevels, *, is_reversal: bool
+) -> list[BulkWrite]:
     key = {"business_id": document.business_id, "date": document.date, "pos_id": document.pos_id}
     increments_by_model = defaultdict(list)
     for model, increment in generate_increments(document, levels, -1 if is_reversal else 1):
         increments_by_model[model].append(key | increment)
     increments_by_model[BusinessProductTotal] = increments_by_model[ProductTotal]
-    for model in TOTAL_MODELS:
-        increment_totals(session, model, increments_by_model[model])
+    return [build_increments(model, increments_by_model[model]) for model in TOTAL_MODELS]

@@ -6,7 +6,8 @@ from sqlalchemy import Index
 from sqlalchemy.orm import Mapped
 
 from tillstead.core.models import MoneyColumn, PercentColumn, QuantityColumn
-from tillstead.core.totals import PeriodTotal, define_total_key
+from tillstead.core.periods import Period
+from tillstead.core.totals import PeriodTotal, define_period_index, define_total_key
 
 
 class SalesTotal(PeriodTotal):
@@ -32,7 +33,8 @@ class SalesTotal(PeriodTotal):
 
 class ProductAmounts(PeriodTotal):
     __abstract__ = True
-    amount_columns = ("net_revenue", "cogs", "quantity", "line_count")
+    sales_columns = ("net_revenue", "cogs", "quantity", "line_count")
+    amount_columns = (*sales_columns, "stock_quantity", "stock_value")
 
     product_id: Mapped[UUID]
     net_revenue: Mapped[MoneyColumn]
@@ -41,6 +43,9 @@ class ProductAmounts(PeriodTotal):
     quantity: Mapped[QuantityColumn]
     # Of sales only.
     line_count: Mapped[int]
+    # The change in stock, from the movements of every document type.
+    stock_quantity: Mapped[QuantityColumn]
+    stock_value: Mapped[MoneyColumn]
 
 
 class ProductTotal(ProductAmounts):
@@ -58,15 +63,16 @@ class BusinessProductTotal(ProductAmounts):
     """`ProductTotal` over all POS units. It has no scope, so only an admin's query may read it."""
 
     __tablename__ = "business_product_totals"
+    periods = (Period.QUARTER, Period.MONTH, Period.DAY)
     key_columns = ("product_id",)
-    __table_args__ = (define_total_key(__tablename__, key_columns),)
+    __table_args__ = (define_total_key(__tablename__, key_columns), define_period_index())
 
 
 class CustomerTotal(PeriodTotal):
     __tablename__ = "customer_totals"
     key_columns = ("pos_id", "contact_id")
     amount_columns = ("net_revenue", "sale_count")
-    __table_args__ = (define_total_key(__tablename__, key_columns),)
+    __table_args__ = (define_total_key(__tablename__, key_columns), define_period_index())
 
     pos_id: Mapped[UUID]
     # NULL for walk-in sales.

@@ -2,15 +2,22 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import text
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from tillstead.core.bulk import build_insert, execute_with_rows
+from tillstead.core.bulk import BulkWrite, bind_rows, build_insert, execute_writes
 from tillstead.core.database import acquire_advisory_lock
 from tillstead.events.models import CatalogChange, CatalogEntity
 
 EVENT_CHANNEL = "tillstead_events"
-NOTIFY_STATEMENT = text("SELECT pg_notify(:channel, unnest(CAST(:payloads AS text[])))")
+NOTIFY_STATEMENT = select(
+    func.pg_notify(EVENT_CHANNEL, func.json_array_elements_text(bind_rows("events")))
+)
+CHANGE_KEY_COLUMNS = ("business_id", "entity", "entity_id")
+INSERT_CHANGES = build_insert(CatalogChange, CHANGE_KEY_COLUMNS)
+UPSERT_CHANGES = INSERT_CHANGES.on_conflict_do_update(
+    index_elements=CHANGE_KEY_COLUMNS, set_={"revision": INSERT_CHANGES.excluded.revision}
+)
 
 
 class LiveEvent(BaseModel):
@@ -27,10 +34,13 @@ class LiveEvent(BaseModel):
     member_id: UUID | None = None
 
 
-def publish_events(session: Session, *events: LiveEvent) -> None:
+def build_event_write(*events: LiveEvent) -> BulkWrite:
     """Queue `events` for delivery when the transaction commits."""
-    payloads = [event.model_dump_json() for event in events]
-    session.connection().execute(NOTIFY_STATEMENT, {"channel": EVENT_CHANNEL, "payloads": payloads})
+    return BulkWrite("events", NOTIFY_STATEMENT, events)
+
+
+def publish_events(session: Session, *events: LiveEvent) -> None:
+    execute_writes(session, build_event_write(*events))
 
 
 def publish_catalog_changes(
@@ -46,10 +56,8 @@ def publish_catalog_changes(
     acquire_advisory_lock(session, f"catalog:{business_id}")
     shared_values = {"business_id": business_id, "entity": entity}
     rows = [{**shared_values, "entity_id": entity_id} for entity_id in dict.fromkeys(entity_ids)]
-    key_names = ("business_id", "entity", "entity_id")
-    insert = build_insert(CatalogChange, key_names)
-    upsert = insert.on_conflict_do_update(
-        index_elements=key_names, set_={"revision": insert.excluded.revision}
+    execute_writes(
+        session,
+        BulkWrite(CatalogChange.__tablename__, UPSERT_CHANGES, rows),
+        build_event_write(LiveEvent(business_id=business_id, entity=entity)),
     )
-    execute_with_rows(session, upsert, rows)
-    publish_events(session, LiveEvent(business_id=business_id, entity=entity))

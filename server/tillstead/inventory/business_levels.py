@@ -1,16 +1,14 @@
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session
 
-from tillstead.core.bulk import Rows, build_row_source, execute_with_rows
-from tillstead.inventory.models import BusinessStockLevel, StockMovement
+from tillstead.core.bulk import BulkWrite, Rows, build_row_source
+from tillstead.inventory.models import BusinessStockLevel
 
-MOVEMENT = build_row_source(
-    StockMovement, ("business_id", "product_id", "date", "quantity", "value")
-).columns
-GROUP_KEYS = (MOVEMENT.business_id, MOVEMENT.product_id, MOVEMENT.date)
+COLUMN_NAMES = ("business_id", "product_id", "last_movement_date", "quantity", "value")
+MOVEMENT = build_row_source(BusinessStockLevel, COLUMN_NAMES).columns
+GROUP_KEYS = (MOVEMENT.business_id, MOVEMENT.product_id, MOVEMENT.last_movement_date)
 INSERT_LEVELS = insert(BusinessStockLevel).from_select(
-    ("business_id", "product_id", "last_movement_date", "quantity", "value"),
+    COLUMN_NAMES,
     select(*GROUP_KEYS, func.sum(MOVEMENT.quantity), func.sum(MOVEMENT.value))
     .group_by(*GROUP_KEYS)
     # Lock rows in product_id order to prevent deadlocks.
@@ -28,6 +26,7 @@ INCREMENT_LEVELS = INSERT_LEVELS.on_conflict_do_update(
 )
 
 
-def increment_business_levels(session: Session, movement_rows: Rows) -> None:
+def build_business_level_increments(movement_rows: Rows) -> BulkWrite:
     """Add the stock movements of one document to their products' `BusinessStockLevel`."""
-    execute_with_rows(session, INCREMENT_LEVELS, movement_rows)
+    rows = [{**row, "last_movement_date": row["date"]} for row in movement_rows]
+    return BulkWrite(BusinessStockLevel.__tablename__, INCREMENT_LEVELS, rows)

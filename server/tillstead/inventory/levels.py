@@ -2,7 +2,7 @@ from collections.abc import Iterable, Sequence
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ColumnElement, Text, cast, func, select, tuple_
+from sqlalchemy import BigInteger, ColumnElement, Text, cast, exists, func, select, update
 from sqlalchemy.orm import Session, aliased
 
 from tillstead.catalog.models import Product
@@ -12,6 +12,7 @@ from tillstead.core.principal import Principal
 from tillstead.core.scope import build_scope_filter
 from tillstead.inventory.models import StockLevel
 from tillstead.inventory.schemas import StockQuantities
+from tillstead.pos.models import Warehouse
 
 RECEIPT_UNIT_COST = func.round(
     StockLevel.receipt_value / func.nullif(StockLevel.receipt_quantity, 0), 2
@@ -21,13 +22,16 @@ PosLevel = aliased(StockLevel)
 POS_QUANTITY = select(func.sum(PosLevel.quantity)).where(
     PosLevel.product_id == StockLevel.product_id, PosLevel.pos_id == StockLevel.pos_id
 )
+PosWarehouse = aliased(Warehouse)
+IS_ONLY_WAREHOUSE = ~exists().where(
+    PosWarehouse.pos_id == StockLevel.pos_id, PosWarehouse.position > 0
+)
 # Stock is low when the level's POS, over all its warehouses, holds at most the reorder level.
-# Such a POS has a level that is this low too, and testing that first skips most subqueries.
+# Such a POS has a level that is this low too, and an index finds those.
 IS_LOW_STOCK = (
-    Product.active
-    & Product.reorder_level.is_not(None)
-    & (StockLevel.quantity <= Product.reorder_level)
-    & (POS_QUANTITY.scalar_subquery() <= Product.reorder_level)
+    StockLevel.is_at_reorder_level
+    & Product.active
+    & (IS_ONLY_WAREHOUSE | (POS_QUANTITY.scalar_subquery() <= Product.reorder_level))
 )
 
 
@@ -67,16 +71,27 @@ def count_low_stock(
     session: Session, principal: Principal, *conditions: ColumnElement[bool]
 ) -> int:
     """Count a product once for each POS in which one of the matching levels is low."""
-    product_filter = build_scope_filter(principal, Product)
-    max_reorder_level = select(func.max(Product.reorder_level)).where(product_filter)
-    query = (
-        select(func.count(tuple_(StockLevel.pos_id, StockLevel.product_id).distinct()))
+    low_stock = (
+        select(StockLevel.pos_id, StockLevel.product_id)
         .join(Product, Product.id == StockLevel.product_id)
-        # This drops most levels before the join.
-        .where(StockLevel.quantity <= max_reorder_level.correlate(None).scalar_subquery())
-        .where(product_filter, IS_LOW_STOCK, *conditions)
+        .where(build_scope_filter(principal, Product), IS_LOW_STOCK, *conditions)
+        .distinct()
     )
-    return session.scalars(query).one()
+    return session.scalars(select(func.count()).select_from(low_stock.subquery())).one()
+
+
+def apply_reorder_levels(session: Session, product_ids: Iterable[UUID]) -> None:
+    """Update `is_at_reorder_level` after an edit. It requires the exclusive business lock."""
+    is_at_reorder_level = (StockLevel.quantity <= Product.reorder_level).is_(True)
+    session.connection().execute(
+        update(StockLevel)
+        .values(is_at_reorder_level=is_at_reorder_level)
+        .where(
+            StockLevel.product_id == Product.id,
+            build_id_filter(Product.id, product_ids),
+            StockLevel.is_at_reorder_level != is_at_reorder_level,
+        )
+    )
 
 
 def has_stock_history(session: Session, product_id: UUID) -> bool:

@@ -12,6 +12,7 @@ from tillstead.core.models import (
     QuantityColumn,
     SequenceKey,
 )
+from tillstead.core.totals import PeriodTotal, define_total_key
 
 CURRENT_TRANSACTION_ID = text("pg_current_xact_id()::text::bigint")
 
@@ -29,7 +30,15 @@ class MovementKind(StrEnum):
 
 class StockLevel(BusinessRow):
     __tablename__ = "stock_levels"
-    __table_args__ = (Index(None, "business_id"), Index(None, "product_id", "pos_id"))
+    __table_args__ = (
+        Index(None, "business_id"),
+        Index(None, "product_id", "pos_id"),
+        Index(
+            "ix_stock_levels_at_reorder_level",
+            *("business_id", "product_id", "pos_id"),
+            postgresql_where=text("is_at_reorder_level"),
+        ),
+    )
 
     warehouse_id: Mapped[UUID] = mapped_column(ForeignKey("warehouses.id"), primary_key=True)
     product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"), primary_key=True)
@@ -40,6 +49,8 @@ class StockLevel(BusinessRow):
     receipt_quantity: Mapped[QuantityColumn] = mapped_column(server_default="0")
     receipt_value: Mapped[MoneyColumn] = mapped_column(server_default="0")
     last_movement_date: Mapped[dt.date | None]
+    # True while `quantity` is at most the product's reorder level. Only such a level can be low.
+    is_at_reorder_level: Mapped[bool] = mapped_column(server_default="false")
     # The last transaction that changed the row, so that phones can fetch only what changed.
     transaction_id: Mapped[int] = mapped_column(BigInteger, server_default=CURRENT_TRANSACTION_ID)
 
@@ -54,6 +65,19 @@ class BusinessStockLevel(BusinessRow):
     quantity: Mapped[QuantityColumn]
     value: Mapped[MoneyColumn]
     last_movement_date: Mapped[dt.date]
+
+
+class WarehouseTotal(PeriodTotal):
+    """Sums of the values of stock movements."""
+
+    __tablename__ = "warehouse_totals"
+    key_columns = ("pos_id", "warehouse_id")
+    amount_columns = ("value",)
+    __table_args__ = (define_total_key(__tablename__, key_columns),)
+
+    pos_id: Mapped[UUID]
+    warehouse_id: Mapped[UUID]
+    value: Mapped[MoneyColumn]
 
 
 class StockMovement(BusinessRow):

@@ -3,25 +3,31 @@
 import datetime as dt
 from collections.abc import Collection
 from dataclasses import dataclass
+from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import false, func, select
 from sqlalchemy.orm import Session
 
-from tillstead.balances.totals_models import MovementTotal
 from tillstead.catalog.models import Product
-from tillstead.core.bulk import build_insert, execute_with_rows, insert_rows
+from tillstead.core.bulk import BulkWrite, build_insert, build_inserts, execute_writes
 from tillstead.core.database import build_id_parameter_filter
 from tillstead.core.errors import InactiveRecordError
 from tillstead.core.money import require_amounts_in_range
-from tillstead.core.totals import increment_totals
-from tillstead.inventory.business_levels import increment_business_levels
+from tillstead.core.totals import build_increments
+from tillstead.inventory.business_levels import build_business_level_increments
 from tillstead.inventory.costing import CostedLevel, UnitCost
-from tillstead.inventory.models import StockLevel, StockMovement
+from tillstead.inventory.models import StockLevel, StockMovement, WarehouseTotal
 from tillstead.pos.models import Warehouse
 
 LEVEL_KEY_COLUMNS = ("business_id", "pos_id", "warehouse_id", "product_id")
-LEVEL_STATE_COLUMNS = ("quantity", "value", "receipt_quantity", "receipt_value")
+LEVEL_STATE_COLUMNS = (
+    "quantity",
+    "value",
+    "receipt_quantity",
+    "receipt_value",
+    "is_at_reorder_level",
+)
 
 # DO UPDATE locks an existing row even when its WHERE clause is false, so one statement creates
 # the missing levels and locks all of them in the order given.
@@ -29,7 +35,9 @@ LOCK_LEVELS = build_insert(StockLevel, LEVEL_KEY_COLUMNS).on_conflict_do_update(
     "pk_stock_levels", set_={"quantity": StockLevel.quantity}, where=false()
 )
 LEVEL_QUERY = (
-    select(StockLevel.__table__, Product.name, Product.cost)
+    select(StockLevel.warehouse_id, StockLevel.product_id, StockLevel.quantity, StockLevel.value)
+    .add_columns(StockLevel.receipt_quantity, StockLevel.receipt_value)
+    .add_columns(Product.name, Product.cost, Product.reorder_level)
     .join(Product, Product.id == StockLevel.product_id)
     .where(
         build_id_parameter_filter(StockLevel.warehouse_id, "warehouse_ids"),
@@ -56,6 +64,11 @@ class LockedLevel(CostedLevel):
     warehouse: Warehouse
     product_id: UUID
     product_name: str
+    reorder_level: Decimal | None
+
+    @property
+    def is_at_reorder_level(self) -> bool:
+        return self.reorder_level is not None and self.quantity <= self.reorder_level
 
 
 # Keyed by (warehouse_id, product_id).
@@ -82,7 +95,7 @@ def lock_stock_levels(
         for _, warehouse in sorted(warehouses_by_id.items())
         for product_id in sorted(product_ids)
     ]
-    execute_with_rows(session, LOCK_LEVELS, key_rows)
+    execute_writes(session, BulkWrite(StockLevel.__tablename__, LOCK_LEVELS, key_rows))
     parameters = {"warehouse_ids": list(warehouses_by_id), "product_ids": list(product_ids)}
     rows = session.connection().execute(LEVEL_QUERY, parameters)
     levels: LockedLevels = {}
@@ -93,6 +106,7 @@ def lock_stock_levels(
             product_id=row.product_id,
             product_name=row.name,
             product_cost=row.cost,
+            reorder_level=row.reorder_level,
             quantity=row.quantity,
             value=row.value,
             latest_receipt=receipt if receipt.quantity else None,
@@ -107,15 +121,16 @@ def require_active_warehouse(warehouse: Warehouse, field: str | None = None) -> 
         raise InactiveRecordError("warehouse", warehouse.name, field)
 
 
-def write_stock_movements(
-    session: Session, levels: LockedLevels, *, document_id: UUID, date: dt.date
-) -> None:
+def build_stock_writes(
+    levels: LockedLevels, *, document_id: UUID, date: dt.date
+) -> list[BulkWrite]:
     level_rows = [
         {
             **build_level_key(level.warehouse, level.product_id),
             "quantity": level.quantity,
             "value": level.value,
             "last_movement_date": date,
+            "is_at_reorder_level": level.is_at_reorder_level,
             "receipt_quantity": level.latest_receipt.quantity if level.latest_receipt else 0,
             "receipt_value": level.latest_receipt.value if level.latest_receipt else 0,
         }
@@ -127,7 +142,6 @@ def write_stock_movements(
             **movement._asdict(),
             "document_id": document_id,
             "date": date,
-            "stock_value": movement.value,
         }
         for level in levels.values()
         for movement in level.movements
@@ -135,7 +149,9 @@ def write_stock_movements(
     require_amounts_in_range(
         movement.value for level in levels.values() for movement in level.movements
     )
-    execute_with_rows(session, STORE_LEVELS, level_rows)
-    insert_rows(session, StockMovement, movement_rows)
-    increment_business_levels(session, movement_rows)
-    increment_totals(session, MovementTotal, movement_rows)
+    return [
+        BulkWrite(StockLevel.__tablename__, STORE_LEVELS, level_rows),
+        *build_inserts(StockMovement, movement_rows),
+        build_business_level_increments(movement_rows),
+        build_increments(WarehouseTotal, movement_rows),
+    ]

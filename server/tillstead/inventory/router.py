@@ -7,7 +7,9 @@ from sqlalchemy.orm import Session
 from tillstead.auth.dependencies import ManagerPrincipal, SellerPrincipal
 from tillstead.catalog.models import Product
 from tillstead.core.database import RequestSession
+from tillstead.core.money import ZERO
 from tillstead.core.pagination import AnySelect, Page, fetch_page
+from tillstead.core.periods import Period
 from tillstead.core.principal import Principal
 from tillstead.core.records import get_record
 from tillstead.core.scope import build_scope_filter
@@ -20,7 +22,7 @@ from tillstead.inventory.levels import (
     count_low_stock,
     list_changed_quantities,
 )
-from tillstead.inventory.models import StockLevel, StockMovement
+from tillstead.inventory.models import StockLevel, StockMovement, WarehouseTotal
 from tillstead.inventory.schemas import (
     StockCount,
     StockCountPreview,
@@ -42,7 +44,7 @@ router = APIRouter(tags=["inventory"])
 def build_stock_filters(
     session: Session,
     principal: Principal,
-    model: type[StockLevel] | type[StockMovement],
+    model: type[StockLevel | StockMovement | WarehouseTotal],
     filters: StockFilters,
 ) -> list[ColumnElement[bool]]:
     conditions = [build_scope_filter(principal, model, filters.pos_id)]
@@ -51,7 +53,7 @@ def build_stock_filters(
         conditions.append(model.warehouse_id == filters.warehouse_id)
     if filters.product_id:
         get_record(session, principal, Product, filters.product_id, field="productId")
-        conditions.append(model.product_id == filters.product_id)
+        conditions.append(model.__table__.columns.product_id == filters.product_id)
     return conditions
 
 
@@ -90,9 +92,17 @@ def get_stock_level_summary(
     session: RequestSession, principal: ManagerPrincipal, filters: Annotated[StockFilters, Query()]
 ) -> StockLevelSummary:
     conditions = build_stock_filters(session, principal, StockLevel, filters)
-    value = session.scalar(select(func.coalesce(func.sum(StockLevel.value), 0)).where(*conditions))
-    low_stock_count = count_low_stock(session, principal, *conditions)
-    return StockLevelSummary(value=value, low_stock_count=low_stock_count)
+    if filters.product_id:
+        value_query = select(func.sum(StockLevel.value)).where(*conditions)
+    else:
+        value_query = select(func.sum(WarehouseTotal.value)).where(
+            WarehouseTotal.period == Period.MONTH,
+            *build_stock_filters(session, principal, WarehouseTotal, filters),
+        )
+    return StockLevelSummary(
+        value=session.scalar(value_query) or ZERO,
+        low_stock_count=count_low_stock(session, principal, *conditions),
+    )
 
 
 @router.get("/stock-levels/quantities")

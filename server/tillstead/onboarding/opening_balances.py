@@ -13,9 +13,9 @@ from tillstead.accounting.models import AccountKey, AccountTotal
 from tillstead.balances.models import BalanceMovement, CashMovement
 from tillstead.balances.movements import get_cash_account_key
 from tillstead.contacts.models import ContactType
+from tillstead.core.periods import Period
 from tillstead.core.principal import Principal
 from tillstead.core.scope import build_scope_filter
-from tillstead.core.totals import Period
 from tillstead.documents.totals_models import TaxTotal
 from tillstead.inventory.models import StockLevel
 from tillstead.onboarding.models import LedgerOffset

@@ -4,7 +4,7 @@ import re
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, or_, select, union_all
+from sqlalchemy import ColumnElement, bindparam, exists, or_, select, union_all
 from sqlalchemy.orm import Session
 
 from tillstead.accounting.models import Account, JournalEntry
@@ -12,7 +12,7 @@ from tillstead.audit.models import AuditEvent
 from tillstead.audit.schemas import AuditEventResponse, AuditQuery
 from tillstead.catalog.models import Product, TaxRate
 from tillstead.contacts.models import Contact
-from tillstead.core.database import build_id_filter
+from tillstead.core.database import build_id_parameter_filter
 from tillstead.core.date_ranges import build_instant_filter
 from tillstead.core.errors import NotFoundError
 from tillstead.core.pagination import Page, fetch_page
@@ -36,6 +36,15 @@ NAME_COLUMNS = (
     (Product, Product.name),
     (TaxRate, TaxRate.name),
     (Warehouse, Warehouse.name),
+)
+NAME_QUERY = union_all(
+    *(
+        select(model.id, name_column.label("name")).where(
+            model.business_id == bindparam("business_id"),
+            build_id_parameter_filter(model.id, "ids"),
+        )
+        for model, name_column in NAME_COLUMNS
+    )
 )
 
 
@@ -102,10 +111,8 @@ def extract_record_ids(event: AuditEventResponse) -> set[UUID]:
 def load_record_names(
     session: Session, principal: Principal, record_ids: Collection[UUID]
 ) -> dict[UUID, str]:
-    queries = [
-        select(model.id, name_column.label("name")).where(
-            build_scope_filter(principal, model), build_id_filter(model.id, record_ids)
-        )
-        for model, name_column in NAME_COLUMNS
-    ]
-    return {row.id: row.name for row in session.execute(union_all(*queries)) if row.name}
+    """Only an admin reads the audit log, so the whole business is in scope."""
+    rows = session.execute(
+        NAME_QUERY, {"business_id": principal.business_id, "ids": list(record_ids)}
+    )
+    return {row.id: row.name for row in rows if row.name}

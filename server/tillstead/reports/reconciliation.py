@@ -1,35 +1,38 @@
 """Recomputes each invariant of the books from the underlying rows."""
 
-from collections.abc import Callable
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, literal, select, text
+from sqlalchemy import func, literal, select, text
 from sqlalchemy.orm import Session
 
 from tillstead.accounting.models import Account, AccountKey, JournalLine
 from tillstead.balances.models import BalanceMovement
 from tillstead.business.models import Business
 from tillstead.contacts.models import ContactType
-from tillstead.core.models import BusinessRow
 from tillstead.core.pagination import AnySelect
 from tillstead.core.principal import Principal
 from tillstead.core.scope import build_scope_filter
-from tillstead.core.totals import Period, PeriodTotal
 from tillstead.documents.enums import DocumentStatus
 from tillstead.documents.models import Document, DocumentCounter, DocumentLine
-from tillstead.documents.totals_models import BusinessProductTotal, ProductTotal
-from tillstead.inventory.models import BusinessStockLevel, StockLevel, StockMovement
+from tillstead.inventory.models import StockLevel, StockMovement
 from tillstead.pos.models import Pos
-from tillstead.reports.reconciliation_comparison import Comparison, run_comparison
-from tillstead.reports.reconciliation_sources import SOURCES_BY_TOTAL
+from tillstead.reports.reconciliation_comparison import (
+    Checks,
+    Comparison,
+    ScopeFilter,
+    compare_queries,
+    run_comparison,
+)
+from tillstead.reports.reconciliation_totals import (
+    define_business_level_check,
+    define_business_product_check,
+    define_reorder_level_check,
+    define_total_checks,
+)
 from tillstead.reports.table import Table, ValueType, build_table, define_columns, format_cell
 from tillstead.staff.compensation import BALANCE_CHANGE
 from tillstead.staff.models import CompensationEntry
-
-ScopeFilter = Callable[[type[BusinessRow]], ColumnElement[bool]]
-# A check passes when all its comparisons do, and shows the figures of the first that fails.
-Checks = dict[str, list[Comparison]]
 
 COLUMNS = define_columns(
     check=ValueType.CODE,
@@ -39,10 +42,6 @@ COLUMNS = define_columns(
 )
 FIGURE_TYPES = {"stock_quantities": ValueType.QUANTITY, "document_numbers": ValueType.INTEGER}
 DOCUMENT_AMOUNTS = ("total", "subtotal", "discount", "tax", "total_cost")
-
-
-def compare_queries(key_count: int, expected: AnySelect, actual: AnySelect) -> list[Comparison]:
-    return [Comparison(key_count, [expected], [actual])]
 
 
 def select_ledger_balances(in_scope: ScopeFilter, key: AccountKey, sign: int) -> AnySelect:
@@ -93,36 +92,6 @@ def define_stock_check(in_scope: ScopeFilter, amount_name: str) -> list[Comparis
     return compare_queries(2, movements, levels)
 
 
-def define_total_check(in_scope: ScopeFilter, model: type[PeriodTotal]) -> list[Comparison]:
-    """Compare the day rows with their sources, and the month rows with the day rows."""
-    sources = [
-        source.build_query(model).where(in_scope(source.model))
-        for source in SOURCES_BY_TOTAL[model]
-    ]
-    columns = model.__table__.columns[*model.key_columns, *model.amount_columns]
-    day_rows = select(model.date, *columns).where(in_scope(model), model.period == Period.DAY)
-    months = select(func.date_trunc("month", model.date), *columns).where(in_scope(model))
-    key_count = 1 + len(model.key_columns)
-    return [
-        Comparison(key_count, sources, [day_rows]),
-        *compare_queries(key_count, *(months.where(model.period == period) for period in Period)),
-    ]
-
-
-def define_rollup_check(
-    in_scope: ScopeFilter,
-    models: tuple[type[BusinessRow], type[BusinessRow]],
-    key_names: tuple[str, ...],
-    amount_names: tuple[str, ...],
-) -> list[Comparison]:
-    """Compare the rows per POS of the first model with the business-wide rows of the second."""
-    pos_rows, business_rows = (
-        select(*model.__table__.columns[*key_names, *amount_names]).where(in_scope(model))
-        for model in models
-    )
-    return compare_queries(len(key_names), pos_rows, business_rows)
-
-
 def define_document_total_check(in_scope: ScopeFilter) -> list[Comparison]:
     line_amounts = select(Document.id, *DocumentLine.__table__.columns[DOCUMENT_AMOUNTS]).join(
         Document.lines
@@ -163,22 +132,18 @@ def define_checks(business: Business, principal: Principal, pos_id: UUID | None)
     if business.financial_mode and is_whole_business:
         checks["clearing_zero"] = define_clearing_check(in_scope)
     checks |= {
-        "stock_quantities": define_stock_check(in_scope, "quantity"),
+        "stock_quantities": [
+            *define_stock_check(in_scope, "quantity"),
+            *define_reorder_level_check(in_scope),
+        ],
         "stock_values": define_stock_check(in_scope, "value"),
-        **{model.__tablename__: define_total_check(in_scope, model) for model in SOURCES_BY_TOTAL},
+        **define_total_checks(in_scope),
         "document_totals": define_document_total_check(in_scope),
         "document_numbers": define_number_check(in_scope),
     }
     if is_whole_business:
-        checks["product_totals"] += define_rollup_check(
-            in_scope,
-            (ProductTotal, BusinessProductTotal),
-            ("period", "date", "product_id"),
-            ProductTotal.amount_columns,
-        )
-        checks["stock_values"] += define_rollup_check(
-            in_scope, (StockLevel, BusinessStockLevel), ("product_id",), ("value", "quantity")
-        )
+        checks["product_totals"] += define_business_product_check(in_scope)
+        checks["stock_values"] += define_business_level_check(in_scope)
     return checks
 
 

@@ -1,10 +1,11 @@
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from decimal import Decimal
 
-from sqlalchemy import func, literal, or_, select, union_all
+from sqlalchemy import ColumnElement, func, literal, or_, select, union_all
 from sqlalchemy.orm import Session
 
+from tillstead.core.models import BusinessRow
 from tillstead.core.money import ZERO
 from tillstead.core.pagination import AnySelect
 
@@ -19,6 +20,15 @@ class Comparison:
     key_count: int
     expected: Sequence[AnySelect]
     actual: Sequence[AnySelect]
+
+
+ScopeFilter = Callable[[type[BusinessRow]], ColumnElement[bool]]
+# A check passes when all its comparisons do, and shows the figures of the first that fails.
+Checks = dict[str, list[Comparison]]
+
+
+def compare_queries(key_count: int, expected: AnySelect, actual: AnySelect) -> list[Comparison]:
+    return [Comparison(key_count, [expected], [actual])]
 
 
 def select_differences(query: AnySelect, key_count: int, *, is_expected: bool) -> AnySelect:

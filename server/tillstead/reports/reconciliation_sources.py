@@ -26,14 +26,14 @@ from tillstead.accounting.models import (
     ManualFlowTotal,
 )
 from tillstead.balances.models import CashMovement
-from tillstead.balances.totals_models import MovementTotal
+from tillstead.balances.totals_models import CashTotal
 from tillstead.core.models import BusinessRow
 from tillstead.core.pagination import AnySelect, Expression
 from tillstead.core.totals import PeriodTotal
 from tillstead.documents.enums import DocumentStatus, DocumentType
 from tillstead.documents.models import Document, DocumentLine
 from tillstead.documents.totals_models import CustomerTotal, ProductTotal, SalesTotal, TaxTotal
-from tillstead.inventory.models import MovementKind, StockMovement
+from tillstead.inventory.models import MovementKind, StockMovement, WarehouseTotal
 
 
 def build_type_sign(**signs_by_type: int) -> ColumnElement[int]:
@@ -140,8 +140,13 @@ SOURCES_BY_TOTAL: dict[type[PeriodTotal], list[TotalSource]] = {
         ),
         TotalSource(
             StockMovement,
-            IS_REVALUATION,
-            {"product_id": StockMovement.product_id, "cogs": -StockMovement.value},
+            true(),
+            {
+                "product_id": StockMovement.product_id,
+                "cogs": case((IS_REVALUATION, -StockMovement.value), else_=0),
+                "stock_quantity": StockMovement.quantity,
+                "stock_value": StockMovement.value,
+            },
         ),
     ],
     CustomerTotal: [
@@ -168,8 +173,14 @@ SOURCES_BY_TOTAL: dict[type[PeriodTotal], list[TotalSource]] = {
             },
         )
     ],
-    MovementTotal: [
-        TotalSource(StockMovement, true(), {"stock_value": StockMovement.value}),
+    WarehouseTotal: [
+        TotalSource(
+            StockMovement,
+            true(),
+            {"warehouse_id": StockMovement.warehouse_id, "value": StockMovement.value},
+        )
+    ],
+    CashTotal: [
         TotalSource(
             CashMovement,
             true(),

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from tillstead.audit.log import Actor, SystemActor, audit_changes
 from tillstead.business.models import Business
 from tillstead.core.clock import get_now
+from tillstead.core.database import SQL_ZERO
 from tillstead.core.errors import ConflictError, InvalidRequestError
 from tillstead.core.money import round_money
 from tillstead.core.pagination import Page, fetch_record_page
@@ -28,7 +29,7 @@ from tillstead.staff.schemas import AttendanceQuery, AttendanceResponse
 from tillstead.staff.wages import get_hourly_rate, write_wage_difference
 
 MICROSECONDS_PER_HOUR = 3_600_000_000
-IS_FLAGGED = func.cardinality(AttendanceRecord.flags) > 0
+IS_FLAGGED = func.cardinality(AttendanceRecord.flags) > SQL_ZERO
 
 
 def calculate_hours(duration: dt.timedelta) -> Decimal:

@@ -9,8 +9,9 @@ from tillstead.accounting.automatic_entries import apply_financial_mode
 from tillstead.accounting.entries import PendingEntry, credit_account, debit_account, write_entries
 from tillstead.accounting.models import AccountKey, EntrySource
 from tillstead.audit.log import Actor, insert_with_audit
-from tillstead.balances.movements import CashChange, get_cash_account_key, write_cash_movements
+from tillstead.balances.movements import CashChange, build_cash_writes, get_cash_account_key
 from tillstead.business.models import Business
+from tillstead.core.bulk import execute_writes
 from tillstead.core.database import build_id_filter
 from tillstead.core.principal import Principal, Role
 from tillstead.members.models import Member
@@ -89,13 +90,13 @@ def write_compensation_entries(
     for entry in entries:
         insert_with_audit(session, actor, entry)
         if entry.method:
-            write_cash_movements(
-                session,
+            cash_writes = build_cash_writes(
                 [CashChange(entry.pos_id, entry.method, -entry.amount)],
                 business_id=business.id,
                 date=entry.date,
                 compensation_entry_id=entry.id,
             )
+            execute_writes(session, *cash_writes)
         publish_staff_event(session, "compensation", entry)
     # A manager reads the ledger of a POS, but may not read the pay of other managers or admins.
     memo = member.display_name if member.role in (Role.AGENT, Role.EMPLOYEE) else ""

@@ -32,6 +32,11 @@ class AttendanceRecord(Record):
         Index(None, "member_id", unique=True, postgresql_where=text("clock_out IS NULL")),
         Index(None, "member_id", "clock_in"),
         Index(None, "business_id", "date", "clock_in"),
+        Index(
+            "ix_attendance_records_flagged",
+            *("business_id", "date", "clock_in"),
+            postgresql_where=text("cardinality(flags) > 0"),
+        ),
         UniqueConstraint("member_id", "clock_out_id"),
     )
 
@@ -114,6 +119,12 @@ class CompensationEntry(Record):
     __table_args__ = (
         Index(None, "member_id", "date"),
         Index(None, "business_id", "date"),
+        Index(
+            "ix_compensation_entries_paid",
+            "member_id",
+            "date",
+            postgresql_where=text("type = 'paid'"),
+        ),
         UniqueConstraint("member_id", "salary_end_date"),
     )
 

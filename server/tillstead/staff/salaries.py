@@ -17,7 +17,7 @@ from tillstead.business.periods import clamp_to_open_period
 from tillstead.core.clock import get_today
 from tillstead.core.fields import MIN_DATE
 from tillstead.core.money import round_money, sum_amounts
-from tillstead.core.totals import get_next_month_start
+from tillstead.core.periods import ONE_DAY, Period, get_next_period_start
 from tillstead.members.models import Member, PayType
 from tillstead.staff.access import get_default_pos_id
 from tillstead.staff.compensation import write_compensation_entries
@@ -28,11 +28,9 @@ from tillstead.staff.models import (
     SalaryPeriod,
 )
 
-ONE_DAY = dt.timedelta(days=1)
-
 
 def get_month_end(date: dt.date) -> dt.date:
-    return get_next_month_start(date) - ONE_DAY
+    return get_next_period_start(Period.MONTH, date) - ONE_DAY
 
 
 def load_periods(session: Session, member: Member) -> Sequence[SalaryPeriod]:

@@ -18,7 +18,7 @@ from tillstead.core.scope import build_scope_filter
 from tillstead.core.search import build_name_key, build_search_text_filter
 from tillstead.documents.adjustments import create_stocked_product
 from tillstead.documents.usage import is_product_in_use
-from tillstead.inventory.levels import has_stock_history
+from tillstead.inventory.levels import apply_reorder_levels, has_stock_history
 
 router = APIRouter(prefix="/products", tags=["catalog"])
 
@@ -69,6 +69,7 @@ def update_product(
         message = f"product_id={id} has stock movements and cannot become a service"
         raise ConflictError("product_has_stock_history", message, field="kind")
     products.update_product(session, principal, product, body)
+    apply_reorder_levels(session, [product.id])
     return products.serialize_product(principal, product)
 
 

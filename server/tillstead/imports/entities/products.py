@@ -25,6 +25,7 @@ from tillstead.imports.reading.text import normalize_key, normalize_keyword, par
 from tillstead.imports.records import write_catalog_records
 from tillstead.imports.rows import DuplicateDetector, ImportRow
 from tillstead.imports.validation import assign_changes
+from tillstead.inventory.levels import apply_reorder_levels
 from tillstead.inventory.models import StockLevel
 
 # What other products export as the variant of an item that has none.
@@ -149,6 +150,10 @@ def check_stock_history(context: ImportContext, rows: Sequence[ImportRow]) -> No
 def write_products(context: ImportContext, rows: Sequence[ImportRow]) -> None:
     with reject_duplicates(UNIQUE_FIELDS):
         write_catalog_records(context, Product, rows)
+    product_ids = [
+        row.existing.id for row in rows if row.existing and "reorder_level" in row.changes
+    ]
+    apply_reorder_levels(context.session, product_ids)
 
 
 def define_product_importer(*, prices_include_tax: bool) -> Importer:

@@ -3,14 +3,16 @@ from collections import defaultdict
 from sqlalchemy.orm import Session
 
 from tillstead.accounting.models import AccountClass, AccountKey, AccountTotal
+from tillstead.accounting.scope import build_book_filter
 from tillstead.business.models import Business
 from tillstead.business.periods import get_fiscal_year_start
 from tillstead.core.money import sum_amounts
+from tillstead.core.periods import ONE_DAY
 from tillstead.core.principal import Principal
+from tillstead.core.totals import build_period_filter
 from tillstead.reports.statements.amounts import (
     add_amounts,
     apply_sign,
-    build_balance_filter,
     load_accounts,
     load_net_debits,
 )
@@ -29,13 +31,16 @@ from tillstead.reports.table import Table
 def build_balance_sheet(session: Session, principal: Principal, filters: BalanceQuery) -> Table:
     business = session.get_one(Business, principal.business_id)
     year_start = get_fiscal_year_start(business, filters.end_date)
-    balance_filter = build_balance_filter(principal, filters)
-    # A fiscal year starts on the first of a month, so no month row spans two years.
-    is_in_current_year = balance_filter & (AccountTotal.date >= year_start)
     accounts = load_accounts(session, principal)
-    current_profit = calculate_profit(load_net_debits(session, accounts, is_in_current_year))
-    net_debits = load_net_debits(session, accounts, balance_filter)
-    earlier_profit = add_amounts([calculate_profit(net_debits), apply_sign(-1, current_profit)])
+    book_filter = build_book_filter(principal, AccountTotal, filters)
+    is_earlier = build_period_filter(AccountTotal, None, year_start - ONE_DAY)
+    is_current = build_period_filter(AccountTotal, year_start, filters.end_date)
+    earlier = load_net_debits(session, accounts, book_filter, is_earlier)
+    current = load_net_debits(session, accounts, book_filter, is_current)
+    net_debits = {
+        account: add_amounts([earlier[account], current[account]]) for account in accounts
+    }
+    earlier_profit, current_profit = calculate_profit(earlier), calculate_profit(current)
 
     # There are no closing entries, so the profit of earlier years is credited here.
     retained = next(

@@ -3,6 +3,7 @@
 from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass, replace
 from decimal import Decimal
+from functools import cached_property
 from uuid import UUID
 
 from sqlalchemy.orm import Session
@@ -57,7 +58,7 @@ class Section:
     name: str
     detail_rows: Sequence[StatementRow]
 
-    @property
+    @cached_property
     def amounts(self) -> PosAmounts:
         return add_amounts(row.amounts for row in self.detail_rows)
 
