@@ -22,7 +22,7 @@ function dropPostReplies(page, routeOptions) {
     await route.fetch()
     await route.abort()
   }
-  return page.route(`${API_URL}/documents/*/post`, dropReply, routeOptions)
+  return page.route(`${API_URL}/documents/post`, dropReply, routeOptions)
 }
 
 test('a draft and a clock-in made offline survive a reload and sync once', async ({

@@ -2,8 +2,10 @@
 import { advanceTime, pressButton, renderApp, typeText } from './renderApp'
 
 export const SEARCH_LABEL = 'Name, SKU or barcode'
+export const SALE_POST_ROUTE = 'POST /documents/post'
 
-export const listCreatedDocuments = (api) => api.listBodies('POST /documents')
+export const listCreatedDocuments = (api) =>
+  ['POST /documents', SALE_POST_ROUTE].flatMap((route) => api.listBodies(route))
 
 export async function addProduct(name) {
   await typeText(SEARCH_LABEL, name)

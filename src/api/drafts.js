@@ -39,7 +39,7 @@ export function useQueueDraft() {
   }
 }
 
-/** Takes `{ draft, expectedTotal }`. See `postDraft` for its results. */
+/** Takes `{ draft, expectedTotal, isServerReachable }`. See `postDraft` for its results. */
 export function usePostDraft() {
   const queryClient = useQueryClient()
   const outbox = useOutbox()

@@ -37,13 +37,23 @@ async function saveBeforePosting(context, draft) {
   }
 }
 
+/** True when no version of `draft`, and no new customer of it, has been sent or waits to be. */
+function isNewDraft({ outbox, storage }, { id, version, content }) {
+  const state = readSyncState(storage, id)
+  const isSent = version || state.version || state.unconfirmedSave
+  return !isSent && !outbox.findItem(id) && !outbox.findItem(content.contactId)
+}
+
 // Posting is idempotent, so repeating the request reveals the outcome of a lost reply.
-async function postWithRetry(api, id, expectedTotal) {
+async function postWithRetry({ api, storage }, id, route, options) {
+  updateSyncState(storage, id, { isPostUnconfirmed: true })
   for (let attempt = 0; attempt < POST_ATTEMPT_COUNT; attempt += 1) {
     try {
-      return await api.post('/documents/{id}/post', { path: { id }, body: { expectedTotal } })
+      return await api.post(route, options)
     } catch (error) {
-      if (!error.isTransient) throw error
+      if (error.isTransient) continue
+      updateSyncState(storage, id, { isPostUnconfirmed: false })
+      throw error
     }
   }
   throw new ApiError({ code: 'outcome_unknown' })
@@ -53,15 +63,17 @@ async function postWithRetry(api, id, expectedTotal) {
  * Saves and posts `draft`, and resolves to the posted document. Besides the server's codes, it
  * rejects with `posting_offline` (the draft is in the outbox), `outcome_unknown` (calling it again
  * is safe) and `document_not_draft` (an earlier attempt or another phone posted other content).
+ *
+ * With `isServerReachable`, a new draft takes one request. Otherwise it is saved first, because a
+ * save that gets no reply still proves that nothing was posted.
  */
-export async function postDraft(context, { draft, expectedTotal }) {
-  const { api, storage } = context
-  await saveBeforePosting(context, draft)
-  updateSyncState(storage, draft.id, { isPostUnconfirmed: true })
-  try {
-    return await postWithRetry(api, draft.id, expectedTotal)
-  } catch (error) {
-    if (!error.isTransient) updateSyncState(storage, draft.id, { isPostUnconfirmed: false })
-    throw error
+export async function postDraft(context, { draft, expectedTotal, isServerReachable }) {
+  const { id, content } = draft
+  if (context.isOnline && isServerReachable && isNewDraft(context, draft)) {
+    const body = { ...content, id, expectedTotal }
+    return postWithRetry(context, id, '/documents/post', { body })
   }
+  await saveBeforePosting(context, draft)
+  const options = { path: { id }, body: { expectedTotal } }
+  return postWithRetry(context, id, '/documents/{id}/post', options)
 }

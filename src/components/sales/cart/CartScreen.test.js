@@ -7,6 +7,7 @@ import {
   listCreatedDocuments,
   postCashSale,
   renderCart,
+  SALE_POST_ROUTE,
 } from '@/dev/testing/saleSteps'
 import { Button } from '@/src/components/common'
 
@@ -155,8 +156,6 @@ test('decreasing the last unit empties the cart', async () => {
 })
 
 describe('a refused post', () => {
-  const POST_ROUTE = 'POST /documents/{id}/post'
-
   test.each([
     ['price_override_forbidden', { field: 'lines.0.unitPrice' }, /don’t have the right/],
     ['price_override_forbidden', { field: 'fixedDiscount' }, /don’t have the right/],
@@ -168,7 +167,7 @@ describe('a refused post', () => {
     ['total_changed', { total: '30.00' }, /Prices have changed/],
   ])('shows %s %j beside its line or field', async (code, details, expectedMessage) => {
     const { api } = await renderCart()
-    api.refuseRoute(POST_ROUTE, 409, code, details)
+    api.refuseRoute(SALE_POST_ROUTE, 409, code, details)
 
     await postCashSale()
 
@@ -178,7 +177,7 @@ describe('a refused post', () => {
 
   test('shows the new total after total_changed', async () => {
     const { api } = await renderCart()
-    api.refuseRoute(POST_ROUTE, 409, 'total_changed', { total: '33.00' })
+    api.refuseRoute(SALE_POST_ROUTE, 409, 'total_changed', { total: '33.00' })
     findByName(api.state.products, 'Espresso beans 1 kg').basePrice = '30.00'
     api.state.revision += 1
 
@@ -192,7 +191,7 @@ describe('a refused post', () => {
     const productId = findByName(api.state.products, 'Espresso beans 1 kg').id
     const [warehouseId] = api.state.posUnits[0].warehouseIds
     const shortages = [{ productId, warehouseId, availableQuantity: '2.000' }]
-    api.refuseRoute(POST_ROUTE, 409, 'insufficient_stock', { shortages })
+    api.refuseRoute(SALE_POST_ROUTE, 409, 'insufficient_stock', { shortages })
     api.disconnectRoute('GET /stock-levels/quantities')
     await editLine('Quantity', '3')
     await postCashSale()
@@ -217,9 +216,9 @@ describe('a refused post', () => {
 
   test('can be kept as a new sale when another phone posted the draft', async () => {
     const { api } = await renderCart()
-    api.refuseRoute('POST /documents', 409, 'document_not_draft')
+    api.refuseRoute(SALE_POST_ROUTE, 409, 'document_not_draft')
     await postCashSale()
-    api.restoreRoute('POST /documents')
+    api.restoreRoute(SALE_POST_ROUTE)
 
     await pressButton('Keep as a new sale')
     await postCashSale()

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { buildFakeDocument } from '@/dev/fake-api/routes/documents'
 import {
   advanceTime,
   getButton,
@@ -7,9 +8,12 @@ import {
   setIsOnline,
   typeText,
 } from '@/dev/testing/renderApp'
-import { listCreatedDocuments, postCashSale, renderCart } from '@/dev/testing/saleSteps'
-
-const POST_ROUTE = 'POST /documents/{id}/post'
+import {
+  listCreatedDocuments,
+  postCashSale,
+  renderCart,
+  SALE_POST_ROUTE,
+} from '@/dev/testing/saleSteps'
 
 test('shows the change after posting', async () => {
   await renderCart()
@@ -26,7 +30,7 @@ test('sends the total that the user saw', async () => {
 
   await postCashSale()
 
-  expect(api.listRequests(POST_ROUTE)).toMatchObject([{ body: { expectedTotal: '26.40' } }])
+  expect(api.listRequests(SALE_POST_ROUTE)).toMatchObject([{ body: { expectedTotal: '26.40' } }])
 })
 
 test('refuses pay later without a customer', async () => {
@@ -42,11 +46,11 @@ test('refuses pay later without a customer', async () => {
 
 test('charges the new total by the same method after a refused sale is edited', async () => {
   const { api } = await renderCart()
-  api.refuseRoute(POST_ROUTE, 409, 'total_changed')
+  api.refuseRoute(SALE_POST_ROUTE, 409, 'total_changed')
   await pressButton(/^Charge/)
   await pressButton('Card', 'tab')
   await pressButton('Post sale')
-  api.restoreRoute(POST_ROUTE)
+  api.restoreRoute(SALE_POST_ROUTE)
 
   await pressButton(/^One more/)
   await pressButton(/^Charge/)
@@ -65,7 +69,7 @@ test('does not request the catalog after a sale', async () => {
 
 test('stays on Payment while the post is in flight', async () => {
   const { api, getPathname } = await renderCart()
-  api.setHandler(POST_ROUTE, () => new Promise(() => {}))
+  api.setHandler(SALE_POST_ROUTE, () => new Promise(() => {}))
   await postCashSale()
 
   await pressButton('Back')
@@ -125,13 +129,23 @@ describe('posting offline', () => {
   })
 })
 
+test('says that nothing was posted when the phone is online but the server is not', async () => {
+  const { api } = await renderCart()
+  for (const route of ['GET /health', 'POST /documents', SALE_POST_ROUTE])
+    api.disconnectRoute(route)
+
+  await postCashSale()
+
+  expect(screen.getByText('Posting needs a connection')).toBeOnTheScreen()
+})
+
 describe('a post that gets no reply', () => {
   async function postWithoutReply() {
     const view = await renderCart()
-    view.api.disconnectRoute(POST_ROUTE)
+    view.api.disconnectRoute(SALE_POST_ROUTE)
     view.api.disconnectRoute('GET /documents/{id}')
     await postCashSale()
-    return { ...view, sale: view.api.state.documents[0] }
+    return { ...view, sale: buildFakeDocument(view.api.state, listCreatedDocuments(view.api)[0]) }
   }
 
   test('hides the cart until the outcome is known', async () => {
