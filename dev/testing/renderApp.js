@@ -84,6 +84,6 @@ export async function setSwitch(label, value) {
 /** Types `text` and presses the keyboard's return key. */
 export async function submitText(label, text) {
   await typeText(label, text)
-  fireEvent(screen.getByLabelText(label), 'submitEditing')
+  fireEvent(screen.getByLabelText(label), 'submitEditing', { nativeEvent: { text } })
   await advanceTime(50)
 }

@@ -1,3 +1,4 @@
+import { startTransition, useOptimistic } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { radius, spacing } from '@/src/config/theme'
@@ -6,32 +7,44 @@ import { IconButton } from './Button'
 import { Icon } from './Icon'
 import { TextInput } from './TextInput'
 
-/** `action` is `{ icon, label, onPress }`, a button at the right end. */
+/**
+ * Shows each keystroke at once, and calls `onChange` in a transition, so that rendering the results
+ * never delays typing. `action` is `{ icon, label, onPress }`, a button at the right end.
+ */
 export function SearchField({ value, onChange, placeholder, action, ...inputProps }) {
   const { t } = useTranslation()
   const styles = useStyles()
   const label = placeholder ?? t('search')
+  const [text, showText] = useOptimistic(value)
+
+  function changeText(nextText) {
+    startTransition(() => {
+      showText(nextText)
+      onChange(nextText)
+    })
+  }
+
   return (
     <View style={styles.field}>
       <Icon name="search" size={18} color="textMuted" />
       <TextInput
         aria-label={label}
         placeholder={label}
-        value={value}
-        onChangeText={onChange}
+        value={text}
+        onChangeText={changeText}
         maxLength={200}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         {...inputProps}
       />
-      {value ? (
+      {text ? (
         <IconButton
           icon="close-circle"
           size={18}
           color="textMuted"
           label={t('clearSearch')}
-          onPress={() => onChange('')}
+          onPress={() => changeText('')}
         />
       ) : null}
       {action && <IconButton size={22} color="primary" {...action} />}

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import { memo, useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react'
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useCatalog } from '@/src/api/catalog'
@@ -45,12 +45,8 @@ function useProductFilter(allProducts, search) {
 }
 
 /** Does not subscribe to the cart's lines: each tile reads its own quantity. */
-export function ProductGrid(actions) {
+export function ProductGrid({ onAdd, onEdit }) {
   const { search, setSearch } = useSearch()
-  return <FilteredGrid search={useDeferredValue(search)} onSearchChange={setSearch} {...actions} />
-}
-
-const FilteredGrid = memo(function FilteredGrid({ search, onSearchChange, onAdd, onEdit }) {
   const catalog = useCatalog()
   const stock = useStockQuantities(useSaleLocation().warehouse.id)
   const priceContext = usePriceContext()
@@ -63,10 +59,10 @@ const FilteredGrid = memo(function FilteredGrid({ search, onSearchChange, onAdd,
   }, [category, search])
   const selectCategory = useCallback(
     (value) => {
-      onSearchChange('')
+      setSearch('')
       setCategory(value)
     },
-    [onSearchChange, setCategory],
+    [setSearch, setCategory],
   )
 
   if (!filter.hasProducts) {
@@ -112,7 +108,7 @@ const FilteredGrid = memo(function FilteredGrid({ search, onSearchChange, onAdd,
       />
     </>
   )
-})
+}
 
 const styles = StyleSheet.create({
   grid: { paddingHorizontal: spacing.lg - TILE_MARGIN, paddingVertical: spacing.xs },

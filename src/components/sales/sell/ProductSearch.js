@@ -23,9 +23,9 @@ export function ProductSearchField({ products, onAdd, onOpenScanner }) {
   const { t } = useTranslation()
   const { search, setSearch } = useSearch()
 
-  // A hardware scanner types the code and then Enter.
-  function addTypedCode() {
-    const product = findProductByCode(products, search)
+  // A hardware scanner types the code and then Enter, which can be before `search` has changed.
+  function addTypedCode({ nativeEvent }) {
+    const product = findProductByCode(products, nativeEvent.text)
     if (!product) {
       Keyboard.dismiss()
       return
