@@ -1,8 +1,9 @@
-import { StyleSheet, useColorScheme } from 'react-native'
-import { darkColors, lightColors } from '@/src/config/theme'
+import { use } from 'react'
+import { StyleSheet } from 'react-native'
+import { ColorsContext } from '@/src/context/ColorsContext'
 
 export function useColors() {
-  return useColorScheme() === 'dark' ? darkColors : lightColors
+  return use(ColorsContext)
 }
 
 /** Returns a hook that gives the styles of `buildStyles(colors)`, built once per theme. */
