@@ -1,4 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query'
+import { useIsFocused } from 'expo-router'
 import { useIsOnline } from '@/src/hooks/useIsOnline'
 import { useApiQuery, useApiTable } from './queries'
 
@@ -31,6 +32,8 @@ export function useDashboard(name, { preset, from, to }, posId) {
     queryKey: [route, { name, period, posId }],
     entities,
     isPersisted: true,
+    // Home stays mounted under Sell, and must not refetch after every sale that is made there.
+    subscribed: useIsFocused(),
   })
 }
 

@@ -3,6 +3,7 @@ import { RefreshControl } from 'react-native'
 import { createFakeKeyValueStore } from '@/dev/services/fakeServices'
 import { findByName } from '@/dev/testing/catalogRecords'
 import { advanceTime, pressButton, renderApp } from '@/dev/testing/renderApp'
+import { addProduct, postCashSale } from '@/dev/testing/saleSteps'
 
 const DASHBOARD_ROUTE = 'GET /dashboards/{name}'
 const SALES_CHART = 'Sales overview chart. Opens the report.'
@@ -35,6 +36,30 @@ test('starts on the sales overview of the last 30 days', async () => {
   expect(api.getLastRequest(DASHBOARD_ROUTE)).toMatchObject({
     path: { name: 'sales-overview' },
     query: { from: '2027-02-14', to: '2027-03-15' },
+  })
+})
+
+describe('after a sale', () => {
+  async function sellFromHome() {
+    const { api } = await renderApp('/')
+    await pressButton('New sale')
+    await addProduct('Baguette')
+    await postCashSale()
+    return api
+  }
+
+  test('does not refetch while Sell covers it', async () => {
+    const api = await sellFromHome()
+
+    expect(api.listRequests(DASHBOARD_ROUTE)).toHaveLength(1)
+  })
+
+  test('refetches when Sell closes', async () => {
+    const api = await sellFromHome()
+
+    await pressButton('Close')
+
+    expect(api.listRequests(DASHBOARD_ROUTE)).toHaveLength(2)
   })
 })
 
