@@ -3,7 +3,7 @@ import { router, useNavigation } from 'expo-router'
 import { usePreventRemove } from 'expo-router/react-navigation'
 import { useState } from 'react'
 import { usePostDraft } from '@/src/api/drafts'
-import { useServerHealth } from '@/src/api/health'
+import { useReachabilityCheck } from '@/src/api/health'
 import { invalidateEntities } from '@/src/api/queries'
 import { cacheShortages } from '@/src/api/stock'
 import { useServices } from '@/src/context/ServicesContext'
@@ -14,7 +14,6 @@ import { useCartActions } from '../state/useCart'
 import { useCompleteSale, useReturnToSell } from '../useSaleNavigation'
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP']
-const HEALTH_CHECK_INTERVAL_MS = 10_000
 
 /** The cart must not be edited while its post is in flight. */
 function useBlockBackNavigation(isBlocked) {
@@ -34,8 +33,7 @@ export function usePostSale() {
   const { haptics } = useServices()
   const { recordPostState } = useCartActions()
   const postDraft = usePostDraft()
-  const health = useServerHealth({ refetchInterval: HEALTH_CHECK_INTERVAL_MS })
-  const isServerReachable = health.isSuccess && !health.isFetching
+  const isServerReachable = useReachabilityCheck()
   const returnToSell = useReturnToSell()
   const completeSale = useCompleteSale()
   const [submittedSale, setSubmittedSale] = useState(null)
@@ -82,7 +80,7 @@ export function usePostSale() {
     })
     const draft = convertSaleToDraft({ ...sale, cart: { ...sale.cart, tenders } })
     postDraft.mutate(
-      { draft, expectedTotal: sale.total, isServerReachable },
+      { draft, expectedTotal: sale.total, isServerReachable: isServerReachable() },
       { onSuccess: handleSuccess, onError: handleError },
     )
   }
