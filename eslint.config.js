@@ -59,7 +59,13 @@ module.exports = defineConfig([
   },
   { files: ['**/*.test.js', 'dev/testing/**/*.js'], languageOptions: { globals: globals.jest } },
   {
-    files: ['**/*.config.js', '**/*.mjs', '**/*.test.js', 'e2e/**/*.js', 'dev/screenshots/*.js'],
+    files: [
+      '**/*.config.js',
+      '**/*.mjs',
+      '**/*.test.js',
+      'e2e/**/*.js',
+      'dev/{benchmark,screenshots}/*.js',
+    ],
     languageOptions: { globals: globals.node },
   },
 ])

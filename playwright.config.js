@@ -18,5 +18,5 @@ module.exports = defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: getLaunchOptions(),
   },
-  webServer: defineWebServers({ seedsDemo: false }),
+  webServer: defineWebServers({ databaseOptions: '--recreate' }),
 })

@@ -10,11 +10,11 @@ async function fetchJson(url, options) {
 }
 
 /** Signs in to the demo business of a running server. */
-async function signInToDemo(role, apiUrl) {
+async function signInToDemo(role, apiUrl, password = DEMO_PASSWORD) {
   const login = await fetchJson(`${apiUrl}/auth/login`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify({ email: `${role}@example.com`, password: DEMO_PASSWORD }),
+    body: JSON.stringify({ email: `${role}@example.com`, password }),
   })
   const getJson = (route) =>
     fetchJson(apiUrl + route, { headers: { Authorization: `Bearer ${login.token}` } })

@@ -8,7 +8,7 @@ module.exports = defineConfig({
   ...endToEndConfig,
   testDir: '.',
   testMatch: 'capture.js',
-  webServer: defineWebServers({ seedsDemo: true }),
+  webServer: defineWebServers({ databaseOptions: '--recreate --seed' }),
   projects: [
     { name: 'light' },
     { name: 'dark', use: { colorScheme: 'dark', viewport: NARROW_VIEWPORT } },

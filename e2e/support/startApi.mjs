@@ -1,9 +1,9 @@
-// Starts the API on a new database. Further arguments go to prepare_database.py.
+// Starts the API on the named database. Further arguments go to prepare_database.py.
 import { environment, runPython } from '../../dev/environment.mjs'
 
-const [apiUrl, previewUrl, ...databaseOptions] = process.argv.slice(2)
+const [apiUrl, previewUrl, databaseName, ...databaseOptions] = process.argv.slice(2)
 const databaseUrl = new URL(environment.DATABASE_URL)
-databaseUrl.pathname = 'tillstead_e2e'
+databaseUrl.pathname = databaseName
 
 const env = {
   ...environment,
@@ -11,7 +11,7 @@ const env = {
   CORS_ORIGINS: JSON.stringify([previewUrl]),
   PASSWORD_HASH_ROUNDS: '4',
 }
-runPython(['../dev/prepare_database.py', '--recreate', ...databaseOptions], { env })
+runPython(['../dev/prepare_database.py', ...databaseOptions], { env })
 runPython(
   ['-m', 'uvicorn', 'tillstead.main:app', '--port', new URL(apiUrl).port, '--log-level', 'warning'],
   { env },

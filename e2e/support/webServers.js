@@ -4,15 +4,18 @@ const { API_URL, PREVIEW_URL, usesDevelopmentServers } = require('./addresses')
 const ROOT_DIRECTORY = path.resolve(__dirname, '../..')
 const START_TIMEOUT_MS = 600_000
 
-/** Playwright's `webServer` entries: the API on a new database, and the exported preview. */
-function defineWebServers({ seedsDemo }) {
+/**
+ * Playwright's `webServer` entries: the API and the exported preview. `databaseOptions` are those
+ * of prepare_database.py.
+ */
+function defineWebServers({ databaseName = 'tillstead_e2e', databaseOptions = '' }) {
   if (usesDevelopmentServers) return []
   const serveOptions = `--single --quiet --host 127.0.0.1 --port ${new URL(PREVIEW_URL).port}`
   return [
     {
       cwd: ROOT_DIRECTORY,
       timeout: START_TIMEOUT_MS,
-      command: `node e2e/support/startApi.mjs ${API_URL} ${PREVIEW_URL} ${seedsDemo ? '--seed' : ''}`,
+      command: `node e2e/support/startApi.mjs ${API_URL} ${PREVIEW_URL} ${databaseName} ${databaseOptions}`,
       url: `${API_URL}/health`,
     },
     {
