@@ -124,5 +124,5 @@ def build_entry_writes(
 
 
 def load_account_ids(session: Session, business_id: UUID) -> dict[AccountKey, UUID]:
-    rows = session.connection().execute(ACCOUNT_ID_QUERY, {"business_id": business_id})
+    rows = session.connection().execute(ACCOUNT_ID_QUERY, {"business_id": business_id}).all()
     return {key: account_id for key, account_id in rows if key}

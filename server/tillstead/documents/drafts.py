@@ -13,10 +13,7 @@ from tillstead.core.records import find_created_record
 from tillstead.documents.access import build_document_filter, lock_document
 from tillstead.documents.content import assign_content, calculate_content_hash, validate_content
 from tillstead.documents.enums import DocumentStatus
-from tillstead.documents.history import (
-    build_history_writes,
-    take_document_snapshot,
-)
+from tillstead.documents.history import build_history_writes, take_document_snapshot
 from tillstead.documents.models import Document
 from tillstead.documents.references import assign_destination_pos
 from tillstead.documents.resolution import resolve_document

@@ -23,6 +23,7 @@ def take_document_snapshot(document: Document) -> Snapshot:
         {"method": tender.method, "amount": format_money(tender.amount)}
         for tender in document.tenders
     ]
+    # A new or locked document has every column in `vars`, which is far faster than `getattr`.
     return build_snapshot(Document, vars(document)) | {"lines": lines, "tenders": tenders}
 
 

@@ -22,10 +22,7 @@ from tillstead.documents.access import lock_document
 from tillstead.documents.content import require_fields, validate_content
 from tillstead.documents.drafts import build_draft, find_created_document, require_draft
 from tillstead.documents.enums import DocumentStatus, DocumentType
-from tillstead.documents.history import (
-    build_history_writes,
-    take_document_snapshot,
-)
+from tillstead.documents.history import build_history_writes, take_document_snapshot
 from tillstead.documents.journal import build_cancellation_entries, build_posting_entries
 from tillstead.documents.models import Document
 from tillstead.documents.movements import build_money_writes, lock_document_stock

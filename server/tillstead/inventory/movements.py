@@ -1,12 +1,12 @@
 """Locks stock levels for a document, checks them, and stores the movements made on them."""
 
 import datetime as dt
-from collections.abc import Collection
+from collections.abc import Collection, Iterator
 from dataclasses import dataclass
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import false, func, select
+from sqlalchemy import bindparam, false, func, select
 from sqlalchemy.orm import Session
 
 from tillstead.catalog.models import Product
@@ -35,12 +35,12 @@ LOCK_LEVELS = build_insert(StockLevel, LEVEL_KEY_COLUMNS).on_conflict_do_update(
     "pk_stock_levels", set_={"quantity": StockLevel.quantity}, where=false()
 )
 LEVEL_QUERY = (
-    select(StockLevel.warehouse_id, StockLevel.product_id, StockLevel.quantity, StockLevel.value)
+    select(StockLevel.product_id, StockLevel.quantity, StockLevel.value)
     .add_columns(StockLevel.receipt_quantity, StockLevel.receipt_value)
     .add_columns(Product.name, Product.cost, Product.reorder_level)
     .join(Product, Product.id == StockLevel.product_id)
     .where(
-        build_id_parameter_filter(StockLevel.warehouse_id, "warehouse_ids"),
+        StockLevel.warehouse_id == bindparam("warehouse_id"),
         build_id_parameter_filter(StockLevel.product_id, "product_ids"),
     )
 )
@@ -88,21 +88,29 @@ def lock_stock_levels(
         return {}
     for warehouse in warehouses:
         require_active_warehouse(warehouse)
-    warehouses_by_id = {warehouse.id: warehouse for warehouse in warehouses}
     # Lock rows in (warehouse_id, product_id) order to prevent deadlocks.
+    sorted_warehouses = sorted(warehouses, key=lambda warehouse: warehouse.id)
     key_rows = [
         build_level_key(warehouse, product_id)
-        for _, warehouse in sorted(warehouses_by_id.items())
+        for warehouse in sorted_warehouses
         for product_id in sorted(product_ids)
     ]
     execute_writes(session, BulkWrite(StockLevel.__tablename__, LOCK_LEVELS, key_rows))
-    parameters = {"warehouse_ids": list(warehouses_by_id), "product_ids": list(product_ids)}
-    rows = session.connection().execute(LEVEL_QUERY, parameters)
-    levels: LockedLevels = {}
-    for row in rows:
+    return {
+        (warehouse.id, level.product_id): level
+        for warehouse in sorted_warehouses
+        for level in load_locked_levels(session, warehouse, product_ids)
+    }
+
+
+def load_locked_levels(
+    session: Session, warehouse: Warehouse, product_ids: Collection[UUID]
+) -> Iterator[LockedLevel]:
+    parameters = {"warehouse_id": warehouse.id, "product_ids": list(product_ids)}
+    for row in session.connection().execute(LEVEL_QUERY, parameters).all():
         receipt = UnitCost(row.receipt_value, row.receipt_quantity)
-        levels[row.warehouse_id, row.product_id] = LockedLevel(
-            warehouse=warehouses_by_id[row.warehouse_id],
+        yield LockedLevel(
+            warehouse=warehouse,
             product_id=row.product_id,
             product_name=row.name,
             product_cost=row.cost,
@@ -111,7 +119,6 @@ def lock_stock_levels(
             value=row.value,
             latest_receipt=receipt if receipt.quantity else None,
         )
-    return levels
 
 
 def require_active_warehouse(warehouse: Warehouse, field: str | None = None) -> None:
