@@ -1,5 +1,6 @@
 """Previews and commits an import. Both plan the rows in the same way."""
 
+import gc
 from collections.abc import Sequence
 from hashlib import sha256
 
@@ -59,6 +60,9 @@ def run_import(
     sheets = load_visible_sheets(content, file_name)
     layout = detect_layout(sheets, importer, form)
     rows = read_table(sheets[layout.sheet], layout, importer, business.currency)
+    # openpyxl's objects form cycles that hold the expanded file until a full collection.
+    del sheets
+    gc.collect()
     if not form.commit:
         return build_response(layout, plan_import(context, importer, rows), rows)
 

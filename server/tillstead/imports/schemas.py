@@ -1,9 +1,10 @@
 from enum import StrEnum
 from typing import Annotated, Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from fastapi import UploadFile
 from pydantic import Field, Json
+from uuid_utils.compat import uuid7
 
 from tillstead.core.fields import LongText
 from tillstead.core.schemas import RequestModel, ResponseModel
@@ -31,7 +32,7 @@ class SkipReason(StrEnum):
 class ImportForm(RequestModel):
     file: UploadFile
     file_name: LongText = Field("", description="Defaults to the name of the `file` part.")
-    id: UUID = Field(default_factory=uuid4)
+    id: UUID = Field(default_factory=uuid7)
     commit: bool = False
     update_existing: bool = False
     skip_errors: bool = False

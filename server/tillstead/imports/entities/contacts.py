@@ -25,6 +25,8 @@ from tillstead.imports.rows import DuplicateDetector, ImportRow
 from tillstead.imports.validation import assign_changes, validate_body
 from tillstead.members.models import Member
 
+# Bounds the memory that the documents and their rows take.
+BALANCE_BATCH_SIZE = 500
 BALANCE_FIELD_KEYS = {"amount": "opening_balance", "date": "opening_balance_date"}
 
 
@@ -77,24 +79,30 @@ def validate_opening_balances(context: ImportContext, rows: Sequence[ImportRow])
                 require_open_date(context.business, date)
 
 
-def write_contacts(context: ImportContext, rows: Sequence[ImportRow]) -> None:
-    session, business = context.session, context.business
-    write_catalog_records(context, Contact, rows)
+def write_opening_balances(context: ImportContext, rows: Sequence[ImportRow]) -> None:
+    business, pos = context.business, load_target_pos(context)
     balances = [
         OpeningBalance(
             contact=Contact(business_id=business.id, **row.changes),
             amount=row.values["opening_balance"],
             date=row.values.get("opening_balance_date"),
         )
-        for row in filter(has_opening_balance, rows)
+        for row in rows
     ]
-    if balances:
-        pos = load_target_pos(context)
-        post_opening_balances(session, context.principal, business, pos, balances)
+    post_opening_balances(context.session, context.principal, business, pos, balances)
+
+
+def write_contacts(context: ImportContext, rows: Sequence[ImportRow]) -> None:
+    write_catalog_records(context, Contact, rows)
+    balance_rows = list(filter(has_opening_balance, rows))
+    for start_index in range(0, len(balance_rows), BALANCE_BATCH_SIZE):
+        write_opening_balances(
+            context, balance_rows[start_index : start_index + BALANCE_BATCH_SIZE]
+        )
 
     # The prices of a customer who has another agent now are visible on other phones.
     contact_ids = [row.existing.id for row in rows if row.existing and "agent_id" in row.changes]
-    publish_price_list_changes(session, business.id, contact_ids)
+    publish_price_list_changes(context.session, context.business.id, contact_ids)
 
 
 def define_fields(type_headings: str, *extra_fields: ImportField) -> list[ImportField]:
