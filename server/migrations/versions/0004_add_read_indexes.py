@@ -18,6 +18,12 @@ def upgrade() -> None:
     op.create_index(
         "ix_contacts_type_name", "contacts", ["business_id", "type", sa.text("lower(name)"), "id"]
     )
+    op.drop_index("ix_documents_agent_id_date")
+    op.create_index(
+        "ix_documents_agent_id_date_recorded_at_id",
+        "documents",
+        ["agent_id", "date", "recorded_at", "id"],
+    )
     op.drop_index("ix_document_lines_product_id")
     op.create_index(
         "ix_document_lines_product_id_document_id", "document_lines", ["product_id", "document_id"]

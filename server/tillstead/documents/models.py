@@ -80,7 +80,7 @@ class Document(Record):
         Index(None, "business_id", "status", "date", postgresql_where=text("status <> 'posted'")),
         Index(None, "business_id", "sequence_number"),
         Index(None, "contact_id", "date"),
-        Index(None, "agent_id", "date"),
+        Index(None, "agent_id", "date", "recorded_at", "id"),
         Index(None, "original_document_id"),
     )
 
