@@ -1,8 +1,9 @@
 """Loads the records that a draft names, and refuses those that are out of scope or inactive."""
 
+from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import Session, joinedload
 
 from tillstead.accounting.models import Account, AccountClass
@@ -13,7 +14,7 @@ from tillstead.core.database import build_id_parameter_filter
 from tillstead.core.errors import InactiveRecordError, InvalidRequestError, NotFoundError
 from tillstead.core.principal import Principal
 from tillstead.core.records import get_record
-from tillstead.core.scope import require_pos_in_scope
+from tillstead.core.scope import build_scope_filter, require_pos_in_scope
 from tillstead.documents.enums import DocumentType
 from tillstead.documents.models import Document
 from tillstead.documents.rules.registry import RULES_BY_TYPE
@@ -86,15 +87,24 @@ def resolve_destination(session: Session, principal: Principal, document: Docume
     document.destination_warehouse_id = warehouse.id
 
 
+@lru_cache(maxsize=1024)
+def build_contact_query(principal: Principal, *, is_sale: bool) -> Select[Contact]:
+    build_filter = build_sale_contact_filter if is_sale else build_contact_filter
+    return select(Contact).where(
+        Contact.id == bindparam("id"),
+        build_scope_filter(principal, Contact),
+        build_filter(principal),
+    )
+
+
 def resolve_contact(session: Session, principal: Principal, document: Document) -> None:
     if document.contact_id is None:
         return
-    is_sale = document.type is DocumentType.SALE
-    is_visible = (
-        build_sale_contact_filter(principal) if is_sale else build_contact_filter(principal)
-    )
     field = "contactId"
-    contact = get_record(session, principal, Contact, document.contact_id, is_visible, field=field)
+    query = build_contact_query(principal, is_sale=document.type is DocumentType.SALE)
+    contact = session.scalar(query, {"id": document.contact_id})
+    if contact is None:
+        raise NotFoundError("contact", document.contact_id, field)
     expected_type = RULES_BY_TYPE[document.type].contact_type
     if expected_type not in (None, contact.type):
         message = f"contactId must name a {expected_type}, not a {contact.type}"
