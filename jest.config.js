@@ -7,6 +7,7 @@ const ES_MODULE_PACKAGES = [
   '@shopify/flash-list',
   'd3-',
   'internmap',
+  'uuid',
 ]
 
 function defineProject(platform) {

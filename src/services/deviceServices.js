@@ -1,9 +1,9 @@
-import { randomUUID } from 'expo-crypto'
 import { getApiUrl } from '@/src/config/apiUrl'
 import { connectivity } from './connectivity'
 import { DatePicker } from './DatePicker'
 import { files } from './files'
 import { haptics } from './haptics'
+import { generateId } from './ids'
 import { keyValueStore } from './keyValueStore'
 import { getDeviceLocale } from './locale'
 import { location } from './location'
@@ -17,7 +17,7 @@ export const deviceServices = {
   apiUrl: getApiUrl(),
   fetch: (request) => fetch(request),
   openWebSocket: (url) => new WebSocket(url),
-  generateId: randomUUID,
+  generateId,
   locale: getDeviceLocale(),
   connectivity,
   DatePicker,

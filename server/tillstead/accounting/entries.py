@@ -6,10 +6,11 @@ from collections.abc import Iterable, Sequence
 from dataclasses import dataclass, field
 from decimal import Decimal
 from typing import NamedTuple
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
+from uuid_utils.compat import uuid7
 
 from tillstead.accounting.models import (
     Account,
@@ -59,7 +60,7 @@ def merge_lines(lines: Iterable[PendingLine]) -> list[PendingLine]:
 
 @dataclass(frozen=True, kw_only=True)
 class PendingEntry:
-    id: UUID = field(default_factory=uuid4)
+    id: UUID = field(default_factory=uuid7)
     pos_id: UUID | None
     date: dt.date
     source: EntrySource

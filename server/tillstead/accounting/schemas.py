@@ -1,8 +1,9 @@
 import datetime as dt
 from typing import Annotated
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic import AliasPath, Field
+from uuid_utils.compat import uuid7
 
 from tillstead.accounting.models import AccountClass, AccountKey, CashFlowCategory, EntrySource
 from tillstead.accounting.scope import BookQuery
@@ -18,7 +19,7 @@ AccountCode = Annotated[str, constrain_text(12)]
 
 
 class AccountCreate(RequestModel):
-    id: UUID = Field(default_factory=uuid4)
+    id: UUID = Field(default_factory=uuid7)
     code: AccountCode
     name: Name
     account_class: AccountClass
@@ -63,7 +64,7 @@ class JournalLineCreate(RequestModel):
 
 
 class JournalEntryCreate(RequestModel):
-    id: UUID = Field(default_factory=uuid4)
+    id: UUID = Field(default_factory=uuid7)
     date: DateInput
     memo: Name
     pos_id: UUID | None = Field(None, description="Null for a head-office entry.")
@@ -71,7 +72,7 @@ class JournalEntryCreate(RequestModel):
 
 
 class ReversalCreate(RequestModel):
-    id: UUID = Field(default_factory=uuid4)
+    id: UUID = Field(default_factory=uuid7)
     date: DateInput | None = Field(default=None, description="By default the entry's own date.")
 
 

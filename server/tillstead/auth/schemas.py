@@ -1,8 +1,9 @@
 from datetime import datetime
 from typing import Annotated
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic import AfterValidator, Field
+from uuid_utils.compat import uuid7
 
 from tillstead.auth.passwords import MAX_PASSWORD_BYTES
 from tillstead.business.schemas import BusinessResponse
@@ -74,7 +75,7 @@ class ResetConfirmation(RequestModel):
 
 
 class InviteCreate(RequestModel):
-    id: UUID = Field(default_factory=uuid4)
+    id: UUID = Field(default_factory=uuid7)
     role: Role
     pos_ids: PosIds = Field(default_factory=list)
     email: Email | None = None

@@ -1,8 +1,9 @@
 from datetime import date
 from typing import Annotated
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic import Field
+from uuid_utils.compat import uuid7
 
 from tillstead.catalog.models import PriceScope, ProductKind
 from tillstead.contacts.schemas import ContactProfile
@@ -24,7 +25,7 @@ from tillstead.core.schemas import IMMUTABLE, UNSET, RequestModel, ResponseModel
 
 
 class TaxRateCreate(RequestModel):
-    id: UUID = Field(default_factory=uuid4)
+    id: UUID = Field(default_factory=uuid7)
     name: ShortText
     percent: PercentInput
 
@@ -50,7 +51,7 @@ class OpeningStock(RequestModel):
 
 
 class ProductCreate(RequestModel):
-    id: UUID = Field(default_factory=uuid4)
+    id: UUID = Field(default_factory=uuid7)
     name: Name
     base_price: MoneyInput
     sku: ShortText | None = None
@@ -100,7 +101,7 @@ class ProductResponse(ResponseModel):
 
 
 class PriceOverrideCreate(RequestModel):
-    id: UUID = Field(default_factory=uuid4)
+    id: UUID = Field(default_factory=uuid7)
     product_id: UUID
     scope: PriceScope
     scope_id: UUID

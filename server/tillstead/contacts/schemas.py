@@ -1,6 +1,7 @@
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic import Field
+from uuid_utils.compat import uuid7
 
 from tillstead.contacts.models import ContactType
 from tillstead.core.fields import Email, Money, Name, ShortText
@@ -10,7 +11,7 @@ from tillstead.core.schemas import IMMUTABLE, UNSET, RequestModel, ResponseModel
 
 
 class ContactCreate(RequestModel):
-    id: UUID = Field(default_factory=uuid4)
+    id: UUID = Field(default_factory=uuid7)
     type: ContactType
     name: Name
     phone: ShortText | None = None

@@ -4,7 +4,6 @@ count takes one statement, compiled and prepared once."""
 from collections.abc import Mapping, Sequence
 from functools import cache
 from typing import Any, NamedTuple
-from uuid import uuid4
 
 from pydantic_core import to_json
 from sqlalchemy import (
@@ -22,6 +21,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import JSON, Insert, insert
 from sqlalchemy.orm import Session
+from uuid_utils.compat import uuid7
 
 from tillstead.core.clock import get_now
 from tillstead.core.models import Base, Record
@@ -78,7 +78,7 @@ def build_inserts(model: type[Base], rows: Rows) -> list[BulkWrite]:
     if not rows:
         return []
     if issubclass(model, Record) and "id" not in rows[0]:
-        rows = [{"id": uuid4(), **row} for row in rows]
+        rows = [{"id": uuid7(), **row} for row in rows]
     names = tuple(name for name in get_column_names(model) if name in rows[0])
     return [BulkWrite(model.__tablename__, build_insert(model, names), rows)]
 

@@ -2,18 +2,20 @@ from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
 from typing import Annotated, Any, ClassVar
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy import BigInteger, DateTime, Enum, ForeignKey, Identity, MetaData, Numeric, Text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
+from uuid_utils.compat import uuid7
 
 from tillstead.core.clock import get_now
 
 MoneyColumn = Annotated[Decimal, mapped_column(Numeric(20, 2))]
 QuantityColumn = Annotated[Decimal, mapped_column(Numeric(18, 3))]
 PercentColumn = Annotated[Decimal, mapped_column(Numeric(7, 4))]
-UuidKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4, sort_order=-2)]
+# Ids in time order keep new rows together in an index. Random ones each dirty a page of their own.
+UuidKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid7, sort_order=-2)]
 SequenceKey = Annotated[int, mapped_column(BigInteger, Identity(), primary_key=True, sort_order=-2)]
 CreationTime = Annotated[datetime, mapped_column(default=get_now)]
 

@@ -8,9 +8,9 @@ import datetime as dt
 from collections.abc import Sequence
 from decimal import Decimal
 from typing import NamedTuple
-from uuid import uuid4
 
 from sqlalchemy.orm import Session
+from uuid_utils.compat import uuid7
 
 from tillstead.accounting.entries import build_entry_writes
 from tillstead.audit.log import AuditedChange, build_audit_writes
@@ -91,7 +91,7 @@ def build_opening_document(
 ) -> Document:
     posting_time = get_now()
     return Document(
-        id=uuid4(),
+        id=uuid7(),
         business_id=principal.business_id,
         type=document_type,
         reason=Reason.OPENING,

@@ -2,9 +2,9 @@
 
 from collections.abc import Iterable
 from hashlib import sha256
-from uuid import uuid4
 
 from pydantic.alias_generators import to_camel
+from uuid_utils.compat import uuid7
 
 from tillstead.balances.models import TenderMethod
 from tillstead.core.errors import ForbiddenError, InvalidRequestError, MissingFieldError
@@ -83,7 +83,7 @@ def calculate_content_hash(content: DocumentContent) -> str:
 def build_line(position: int, content: LineContent) -> DocumentLine:
     return DocumentLine(
         **content.model_dump(exclude={"unit_price"}),
-        id=uuid4(),
+        id=uuid7(),
         position=position,
         unit_price=content.unit_price or ZERO,
         price_source=PriceSource.COST if content.unit_price is None else PriceSource.MANUAL,
@@ -102,7 +102,7 @@ def assign_content(document: Document, content: DocumentContent) -> None:
     document.content_hash = calculate_content_hash(content)
     document.lines = [build_line(position, line) for position, line in enumerate(content.lines)]
     document.tenders = [
-        Tender(id=uuid4(), position=position, **tender.model_dump())
+        Tender(id=uuid7(), position=position, **tender.model_dump())
         for position, tender in enumerate(content.tenders)
         if tender.amount
     ]

@@ -1,7 +1,8 @@
 import datetime as dt
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic import Field
+from uuid_utils.compat import uuid7
 
 from tillstead.balances.models import TenderMethod
 from tillstead.catalog.models import ProductKind
@@ -64,7 +65,7 @@ class DocumentContent(RequestModel):
 
 
 class DocumentCreate(DocumentContent):
-    id: UUID = Field(default_factory=uuid4)
+    id: UUID = Field(default_factory=uuid7)
 
 
 class DocumentUpdate(DocumentContent):

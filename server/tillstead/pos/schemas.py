@@ -1,7 +1,8 @@
 from typing import Annotated
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic import Field, StringConstraints
+from uuid_utils.compat import uuid7
 
 from tillstead.core.fields import Name
 from tillstead.core.pagination import PageQuery
@@ -13,7 +14,7 @@ PosCode = Annotated[
 
 
 class PosCreate(RequestModel):
-    id: UUID = Field(default_factory=uuid4)
+    id: UUID = Field(default_factory=uuid7)
     name: Name
     code: PosCode | None = None
     address: Name | None = None
@@ -29,7 +30,7 @@ class PosUpdate(RequestModel):
 
 
 class WarehouseCreate(RequestModel):
-    id: UUID = Field(default_factory=uuid4)
+    id: UUID = Field(default_factory=uuid7)
     pos_id: UUID
     name: Name
 

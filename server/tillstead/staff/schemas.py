@@ -1,9 +1,10 @@
 import datetime as dt
 from decimal import Decimal
 from typing import Annotated, Self
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic import AfterValidator, AwareDatetime, Field, model_validator
+from uuid_utils.compat import uuid7
 
 from tillstead.balances.models import TenderMethod
 from tillstead.core.clock import get_now
@@ -44,7 +45,7 @@ class MemberRecordQuery(PageQuery, DateRangeQuery):
 class ClockEvent(RequestModel):
     """A clock-in or clock-out. A clock-out ignores the POS and the coordinates."""
 
-    id: UUID = Field(default_factory=uuid4)
+    id: UUID = Field(default_factory=uuid7)
     pos_id: UUID | None = None
     occurred_at: InstantInput = Field(default_factory=get_now)
     latitude: Latitude | None = None
@@ -126,7 +127,7 @@ class LatestLocationResponse(ResponseModel):
 class CompensationCreate(RequestModel):
     """A payment, an advance, or a bonus (`earned`). Only a payout has a `method`."""
 
-    id: UUID = Field(default_factory=uuid4)
+    id: UUID = Field(default_factory=uuid7)
     member_id: UUID
     type: CompensationType
     amount: PositiveMoneyInput
