@@ -16,6 +16,11 @@ def upgrade() -> None:
         name = f"ix_{table}_business_id_period_date"
         op.create_index(name, table, ["business_id", "period", "date"])
     op.create_index(
+        "ix_account_totals_account_id_period_date",
+        "account_totals",
+        ["account_id", "period", "date"],
+    )
+    op.create_index(
         "ix_contacts_type_name", "contacts", ["business_id", "type", sa.text("lower(name)"), "id"]
     )
     op.drop_index("ix_documents_agent_id_date")
@@ -23,6 +28,10 @@ def upgrade() -> None:
         "ix_documents_agent_id_date_recorded_at_id",
         "documents",
         ["agent_id", "date", "recorded_at", "id"],
+    )
+    # An agent works in few POS units. Without this, the planner expects far too few documents.
+    op.execute(
+        "CREATE STATISTICS st_documents_agent_id_pos_id (mcv) ON agent_id, pos_id FROM documents"
     )
     op.drop_index("ix_document_lines_product_id")
     op.create_index(

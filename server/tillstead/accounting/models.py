@@ -173,6 +173,7 @@ class AccountTotal(PeriodTotal):
             postgresql_nulls_not_distinct=True,
         ),
         define_period_index(),
+        Index(None, "account_id", "period", "date"),
     )
 
     pos_id: Mapped[UUID | None] = mapped_column(ForeignKey("pos_units.id"))
