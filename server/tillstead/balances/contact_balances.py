@@ -2,7 +2,7 @@ from collections import defaultdict
 from collections.abc import Iterable
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import Session
 
 from tillstead.balances.schemas import BalanceSummary
@@ -38,14 +38,13 @@ def get_pos_balances(
 
 def build_open_balance_filter(principal: Principal) -> ColumnElement[bool]:
     """Match the contacts whose balance within the scope is not zero."""
-    conditions = (
-        ContactBalance.contact_id == Contact.id,
-        build_scope_filter(principal, ContactBalance),
-        IS_OPEN_BALANCE,
+    in_scope = build_scope_filter(principal, ContactBalance)
+    open_balances = select(ContactBalance.contact_id).where(in_scope, IS_OPEN_BALANCE).subquery()
+    # Unlike GROUP BY, a subquery sums only the contacts that a page reaches.
+    balance = select(func.sum(ContactBalance.balance)).where(
+        in_scope, ContactBalance.contact_id == open_balances.c.contact_id
     )
-    balance = select(func.sum(ContactBalance.balance)).where(*conditions).scalar_subquery()
-    # EXISTS is implied, but it lets PostgreSQL start from the balances when few are open.
-    return exists().where(*conditions) & (balance != 0)
+    return Contact.id.in_(select(open_balances).where(balance.scalar_subquery() != 0))
 
 
 def summarize_balances(

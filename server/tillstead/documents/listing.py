@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session, contains_eager, selectinload
 from tillstead.catalog.models import Product
 from tillstead.contacts.models import Contact
 from tillstead.contacts.visibility import get_contact
-from tillstead.core.database import build_id_filter
+from tillstead.core.database import apply_report_settings, build_id_filter
 from tillstead.core.date_ranges import build_date_filter
 from tillstead.core.pagination import Page, fetch_page
 from tillstead.core.principal import Principal
@@ -36,13 +36,15 @@ def build_contact_name_filter(
     session: Session, principal: Principal, search: str
 ) -> ColumnElement[bool]:
     """Look up the documents of a rare name by contact, and scan the newest for a common one."""
-    is_match = build_search_filter(search, Contact.name, strip_accents(Contact.name))
-    query = select(Contact.id).where(
-        build_scope_filter(principal, Contact),
+    is_in_name = build_search_filter(search, Contact.name, strip_accents(Contact.name))
+    is_match = and_(
         # The stored text has an index, but it also holds the phone and email.
         build_search_text_filter(search, Contact.search_text),
-        is_match,
+        # COALESCE keeps the planner from counting the rarity of the same words twice.
+        func.coalesce(is_in_name, False),
     )
+    query = select(Contact.id).where(build_scope_filter(principal, Contact), is_match)
+    apply_report_settings(session)
     contact_ids = session.scalars(query.limit(COMMON_NAME_MATCH_COUNT)).all()
     if len(contact_ids) == COMMON_NAME_MATCH_COUNT:
         return is_match
