@@ -57,7 +57,11 @@ def get_previous_kpis(client, name):
 def test_top_products_count_each_day_of_the_range_once(viewer):
     (row,) = get_dashboard(viewer, "top-products", YEAR_RANGE)["chart"]["rows"]
 
-    assert (row["quantitySold"], row["netRevenue"]) == ("126.000", "1260.00")
+    assert (row["quantitySold"], row["netRevenue"], row["grossProfit"]) == (
+        "126.000",
+        "1260.00",
+        "756.00",
+    )
 
 
 def test_top_products_compare_with_the_year_before(viewer):

@@ -3,7 +3,7 @@
 import datetime as dt
 from collections.abc import Callable
 
-from sqlalchemy import func, literal, select, union_all
+from sqlalchemy import func, literal, select, true, union_all
 
 from tillstead.catalog.models import Product, ProductKind
 from tillstead.contacts.models import Contact, ContactType
@@ -15,7 +15,7 @@ from tillstead.dashboards.context import ReportContext
 from tillstead.dashboards.debts import select_aged_balances
 from tillstead.dashboards.inventory import get_level_model
 from tillstead.dashboards.queries import NamedModel, group_by_record
-from tillstead.dashboards.rankings import select_quantity_sold, select_sales_by_product
+from tillstead.dashboards.rankings import select_product_details, select_sales_by_product
 from tillstead.dashboards.sales import select_sales_by_pos
 from tillstead.dashboards.tables import Report
 from tillstead.documents.enums import DocumentStatus, DocumentType
@@ -83,9 +83,8 @@ def build_low_best_seller_report(context: ReportContext) -> Report:
         .limit(BEST_SELLER_COUNT)
         .subquery()
     )
-    quantity_sold = select_quantity_sold(recent_period, ranking.c.id).label("quantitySold")
-    # MATERIALIZED runs the lookup once per product, however often the query uses its result.
-    best_sellers = select(ranking, quantity_sold).cte().prefix_with("MATERIALIZED")
+    details = select_product_details(recent_period, ranking.c.id).lateral()
+    best_sellers = select(ranking, details.c.quantitySold).join(details, true()).subquery()
     stock_quantity = (
         select(func.coalesce(func.sum(StockLevel.quantity), 0))
         .where(context.match_scope(StockLevel), StockLevel.product_id == best_sellers.c.id)

@@ -1,16 +1,15 @@
 """Sales by product, customer and agent."""
 
 from collections.abc import Iterable
-from decimal import Decimal
 
-from sqlalchemy import ColumnElement, Integer, cast, func, or_, select
+from sqlalchemy import ColumnElement, Integer, cast, func, or_, select, true
 
 from tillstead.catalog.models import Product
 from tillstead.contacts.models import Contact
 from tillstead.core.database import build_id_filter
 from tillstead.core.pagination import AnySelect, Expression
 from tillstead.core.totals import PeriodTotal, build_period_lookup
-from tillstead.dashboards.columns import label_sums
+from tillstead.dashboards.columns import add_ratios, label_sums
 from tillstead.dashboards.context import ReportContext
 from tillstead.dashboards.figures import (
     RANKING_ROW_COUNT,
@@ -59,15 +58,23 @@ def select_sales_by_product(context: ReportContext) -> AnySelect:
     return group_by_record(sums, model.product_id, Product)
 
 
-def select_quantity_sold(context: ReportContext, product_id: Expression) -> ColumnElement[Decimal]:
-    """Look up one product's quantity. For a few products, that beats a sum for every product."""
+def select_product_details(context: ReportContext, product_id: Expression) -> AnySelect:
+    """Look up one product's sums. For a few products, that beats a sum for every product."""
     model = get_product_total_model(context)
-    query = select(func.sum(model.quantity)).where(
+    sums = label_sums(quantitySold=model.quantity, grossProfit=model.net_revenue - model.cogs)
+    return select(*sums).where(
         context.match_scope(model),
         build_period_lookup(model, context.start_date, context.end_date),
         model.product_id == product_id,
     )
-    return query.scalar_subquery()
+
+
+def add_product_details(context: ReportContext, rows: list[Values]) -> list[Values]:
+    details = select_product_details(context, Product.id).lateral()
+    query = select(Product.id, details).join(details, true())
+    query = query.where(build_id_filter(Product.id, [row["id"] for row in rows]))
+    details_by_id = {row.id: row._asdict() for row in context.session.execute(query)}
+    return [add_ratios(row | details_by_id[row["id"]]) for row in rows]
 
 
 def build_product_report(context: ReportContext) -> Report:
@@ -118,16 +125,12 @@ def load_product_figures(context: ReportContext) -> Figures:
     session, model, previous = context.session, get_product_total_model(context), context.previous
     report = narrow_report(build_product_report(context), "productCount")
     rows, ranking_totals, _ = load_report(session, report, limit=RANKING_ROW_COUNT)
-    quantity_query = select(Product.id, select_quantity_sold(context, Product.id)).where(
-        build_id_filter(Product.id, [row["id"] for row in rows])
-    )
-    quantities = dict(session.execute(quantity_query).all())
     sales_query = STORED_SALES_SUMS.where(context.match_totals(SalesTotal))
     sold_ids = select(model.product_id).where(previous.match_totals(model), model.line_count > 0)
     return Figures(
         totals=load_totals(session, sales_query) | ranking_totals,
         previous_totals=load_sales_totals(previous, "productCount", sold_ids),
-        chart_rows=[row | {"quantitySold": quantities[row["id"]]} for row in rows],
+        chart_rows=add_product_details(context, rows),
     )
 
 
