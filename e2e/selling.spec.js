@@ -36,8 +36,7 @@ test('Acceptance 3: Stock guard', async ({ page, app, admin }) => {
 
   await expect(app.getText('Not enough stock to post this sale.')).toBeVisible()
   await expect(page.getByText(/^Only 2 in /)).toBeVisible()
-  await expect(app.getButton('Charge $30.00')).toBeVisible()
-  expect(await listSales(admin)).toEqual([])
+  expect(await listSales(admin)).toMatchObject([{ status: 'draft', total: '30.00' }])
 })
 
 test('Acceptance 4: Auto-posting', async ({ page, app, admin }) => {

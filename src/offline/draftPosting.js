@@ -59,6 +59,17 @@ async function postWithRetry({ api, storage }, id, route, options) {
   throw new ApiError({ code: 'outcome_unknown' })
 }
 
+async function postNewDraft(context, draft, expectedTotal) {
+  const body = { ...draft.content, id: draft.id, expectedTotal }
+  try {
+    return await postWithRetry(context, draft.id, '/documents/post', { body })
+  } catch (error) {
+    // A refused document stays a draft. The caller needs the refusal, whether or not this saves.
+    if (!error.isTransient) await Promise.allSettled([sendDraft(context, draft)])
+    throw error
+  }
+}
+
 /**
  * Saves and posts `draft`, and resolves to the posted document. Besides the server's codes, it
  * rejects with `posting_offline` (the draft is in the outbox), `outcome_unknown` (calling it again
@@ -68,12 +79,10 @@ async function postWithRetry({ api, storage }, id, route, options) {
  * save that gets no reply still proves that nothing was posted.
  */
 export async function postDraft(context, { draft, expectedTotal, isServerReachable }) {
-  const { id, content } = draft
   if (context.isOnline && isServerReachable && isNewDraft(context, draft)) {
-    const body = { ...content, id, expectedTotal }
-    return postWithRetry(context, id, '/documents/post', { body })
+    return postNewDraft(context, draft, expectedTotal)
   }
   await saveBeforePosting(context, draft)
-  const options = { path: { id }, body: { expectedTotal } }
-  return postWithRetry(context, id, '/documents/{id}/post', options)
+  const options = { path: { id: draft.id }, body: { expectedTotal } }
+  return postWithRetry(context, draft.id, '/documents/{id}/post', options)
 }

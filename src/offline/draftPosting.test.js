@@ -7,6 +7,7 @@ import { getMemberStorage } from './memberStorage'
 const DRAFT = { id: 'sale', content: { contactId: 'customer' } }
 const REQUEST = { draft: DRAFT, expectedTotal: '10.00', isServerReachable: true }
 const TIMEOUT = new ApiError({ code: 'timeout' })
+const SHORTAGE = new ApiError({ status: 409, code: 'insufficient_stock' })
 
 function createContext(queuedIds = []) {
   const items = new Map(queuedIds.map((id) => [id, { id }]))
@@ -55,6 +56,22 @@ test('updates a draft that this phone has saved before it posts it', async () =>
   await postDraft(context, REQUEST)
 
   expect(context.api.put).toHaveBeenCalledTimes(1)
+})
+
+test('saves a new draft whose post is refused', async () => {
+  const context = createContext()
+  context.api.post.mockRejectedValueOnce(SHORTAGE)
+
+  await expect(postDraft(context, REQUEST)).rejects.toBe(SHORTAGE)
+
+  expect(listPostRoutes(context)).toEqual(['/documents/post', '/documents'])
+})
+
+test('reports the refusal when the save after it fails', async () => {
+  const context = createContext()
+  context.api.post.mockRejectedValueOnce(SHORTAGE).mockRejectedValueOnce(TIMEOUT)
+
+  await expect(postDraft(context, REQUEST)).rejects.toBe(SHORTAGE)
 })
 
 test('repeats the same request when its reply is lost', async () => {
