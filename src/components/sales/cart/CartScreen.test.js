@@ -223,7 +223,7 @@ describe('a refused post', () => {
     await pressButton('Keep as a new sale')
     await postCashSale()
 
-    const [refusedSale, newSale] = listCreatedDocuments(api)
+    const [refusedSale, newSale] = api.listBodies(SALE_POST_ROUTE)
     expect(newSale.id).not.toBe(refusedSale.id)
   })
 })
