@@ -133,6 +133,6 @@ def build_id_parameter_filter(column: SQLColumnExpression[Any], name: str) -> Co
 
     Building a statement takes about as long as running it, so posting builds its own on import.
     """
-    # The subquery hides the id count from the planner, which would else plan each call anew.
+    # The subquery hides the id count from the planner, which would otherwise replan each call.
     ids = select(bindparam(name, type_=ARRAY(Uuid))).scalar_subquery()
     return column == any_(cast(ids, ARRAY(Uuid)))

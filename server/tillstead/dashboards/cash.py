@@ -36,7 +36,7 @@ def select_cumulative_rows(context: ReportContext, *, is_ledger: bool) -> Subque
     if is_ledger:
         rows = sources.select_ledger_totals(context, context.match_cumulative_totals(AccountTotal))
     else:
-        rows = sources.select_movement_totals(context.match_cumulative_totals(CashTotal))
+        rows = sources.select_cash_totals(context.match_cumulative_totals(CashTotal))
     columns = rows.selected_columns
     amount = columns.ledger_change if is_ledger else columns.movement_change
     return rows.with_only_columns(columns.pos_id, amount.label("amount")).subquery()
@@ -47,7 +47,7 @@ def list_range_sources(context: ReportContext, *, has_ledger: bool) -> list[AnyS
         movements = sources.select_movements(context)
         ledger = sources.select_ledger_entries(context)
     else:
-        movements = sources.select_movement_totals(context.match_bucket_totals(CashTotal))
+        movements = sources.select_cash_totals(context.match_bucket_totals(CashTotal))
         ledger = sources.select_ledger_totals(context, context.match_bucket_totals(AccountTotal))
     return [movements, ledger, sources.select_manual_flows(context)] if has_ledger else [movements]
 

@@ -40,7 +40,7 @@ def select_cash_account_ids(context: ReportContext) -> AnySelect:
     return select(Account.id).where(context.match_scope(Account), Account.is_cash)
 
 
-def select_movement_totals(condition: ColumnElement[bool]) -> AnySelect:
+def select_cash_totals(condition: ColumnElement[bool]) -> AnySelect:
     return select_cash_rows(
         CashTotal.pos_id,
         CashTotal.date,

@@ -59,7 +59,7 @@ def select_sales_by_product(context: ReportContext) -> AnySelect:
 
 
 def select_product_details(context: ReportContext, product_id: Expression) -> AnySelect:
-    """Look up one product's sums. For a few products, that beats a sum for every product."""
+    """Look up one product's sums. For a few products, that is faster than summing all."""
     model = get_product_total_model(context)
     sums = label_sums(quantitySold=model.quantity, grossProfit=model.net_revenue - model.cogs)
     return select(*sums).where(
@@ -114,22 +114,24 @@ def build_agent_report(context: ReportContext) -> Report:
     return Report(group_by_record(sums, SalesTotal.agent_id, Member), keys, "netRevenue")
 
 
-def load_sales_totals(context: ReportContext, count_key: str, ids: AnySelect) -> Values:
-    """Return a ranking's totals without a sum per record. `count_key` counts distinct `ids`."""
-    record_count = select(func.count(*ids.distinct().subquery().columns))
-    query = STORED_SALES_SUMS.add_columns(record_count.label(count_key))
-    return load_totals(context.session, query.where(context.match_totals(SalesTotal)))
+def load_sales_totals(context: ReportContext, **id_queries: AnySelect) -> Values:
+    """Return the range's sales totals and, under the key of each query, its distinct id count."""
+    counts = [
+        select(func.count(*ids.distinct().subquery().columns)).label(key)
+        for key, ids in id_queries.items()
+    ]
+    query = STORED_SALES_SUMS.add_columns(*counts).where(context.match_totals(SalesTotal))
+    return load_totals(context.session, query)
 
 
 def load_product_figures(context: ReportContext) -> Figures:
-    session, model, previous = context.session, get_product_total_model(context), context.previous
+    model, previous = get_product_total_model(context), context.previous
     report = narrow_report(build_product_report(context), "productCount")
-    rows, ranking_totals, _ = load_report(session, report, limit=RANKING_ROW_COUNT)
-    sales_query = STORED_SALES_SUMS.where(context.match_totals(SalesTotal))
+    rows, ranking_totals, _ = load_report(context.session, report, limit=RANKING_ROW_COUNT)
     sold_ids = select(model.product_id).where(previous.match_totals(model), model.line_count > 0)
     return Figures(
-        totals=load_totals(session, sales_query) | ranking_totals,
-        previous_totals=load_sales_totals(previous, "productCount", sold_ids),
+        totals=load_sales_totals(context) | ranking_totals,
+        previous_totals=load_sales_totals(previous, productCount=sold_ids),
         chart_rows=add_product_details(context, rows),
     )
 
@@ -137,10 +139,10 @@ def load_product_figures(context: ReportContext) -> Figures:
 def load_customer_figures(context: ReportContext) -> Figures:
     report = build_customer_report(context)
     rows, totals, _ = load_report(context.session, report, limit=RANKING_ROW_COUNT)
-    buyer_ids = select(CustomerTotal.contact_id).where(
+    customer_ids = select(CustomerTotal.contact_id).where(
         context.previous.match_totals(CustomerTotal), CustomerTotal.sale_count > 0
     )
-    return Figures(totals, load_sales_totals(context.previous, "customerCount", buyer_ids), rows)
+    return Figures(totals, load_sales_totals(context.previous, customerCount=customer_ids), rows)
 
 
 def load_agent_figures(context: ReportContext) -> Figures:

@@ -23,6 +23,7 @@ POS_QUANTITY = select(func.sum(PosLevel.quantity)).where(
     PosLevel.product_id == StockLevel.product_id, PosLevel.pos_id == StockLevel.pos_id
 )
 PosWarehouse = aliased(Warehouse)
+# The first warehouse of a POS has position 0.
 IS_ONLY_WAREHOUSE = ~exists().where(
     PosWarehouse.pos_id == StockLevel.pos_id, PosWarehouse.position > 0
 )
